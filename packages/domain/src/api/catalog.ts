@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+export const CATALOG_PAGE_SIZE = 20;
+export const MAX_CATALOG_QUERY_LENGTH = 100;
+const MAX_CATALOG_PAGE = 100_000;
+
+export const catalogQuerySchema = z.object({
+  q: z.string().trim().max(MAX_CATALOG_QUERY_LENGTH).default(''),
+  page: z.coerce.number().int().min(1).max(MAX_CATALOG_PAGE).default(1),
+  subject: z.string().max(MAX_CATALOG_QUERY_LENGTH).optional(),
+  sort: z.enum(['title', 'difficulty']).default('title'),
+});
+export type CatalogQuery = z.infer<typeof catalogQuerySchema>;
+
+export const catalogEntrySchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  author: z.string(),
+  description: z.string(),
+  /** This URL and `epubUrl` are relative to the API's address. */
+  coverUrl: z.string(),
+  epubUrl: z.string(),
+  subjects: z.array(z.string()),
+  publicationYear: z.int().nullable(),
+  readingMinutes: z.int(),
+  difficulty: z.enum(['easy', 'medium', 'hard']),
+});
+export type CatalogEntry = z.infer<typeof catalogEntrySchema>;
+
+export const catalogPageSchema = z.object({
+  items: z.array(catalogEntrySchema),
+  page: z.int(),
+  hasMore: z.boolean(),
+});
+export type CatalogPage = z.infer<typeof catalogPageSchema>;
