@@ -1,0 +1,94 @@
+import JSZip from 'jszip';
+import { BookParseError } from '../bookParseError';
+import { concatenateBytes } from '../bytes';
+import { checkLimit } from '../limits';
+import type { ParseTask } from '../parseTask';
+
+declare module 'jszip' {
+  interface JSZipObject {
+    /** Documented, but missing from jszip's type declarations. */
+    internalStream(type: 'uint8array'): JSZip.JSZipStreamHelper<Uint8Array>;
+  }
+}
+
+/** Links in real EPUBs differ from the entry names in letter case and Unicode normalization. */
+function getEntryKey(path: string): string {
+  return path.normalize('NFC').toLowerCase();
+}
+
+/** A ZIP archive whose entries are inflated on demand, within the size limits. */
+export class ZipArchive {
+  readonly paths: string[] = [];
+  private readonly entries = new Map<string, JSZip.JSZipObject>();
+  private readonly pathsByKey = new Map<string, string>();
+  private readonly task: ParseTask;
+  private inflatedByteCount = 0;
+
+  constructor(zip: JSZip, task: ParseTask) {
+    this.task = task;
+    for (const entry of Object.values(zip.files)) {
+      if (entry.dir) continue;
+      // Some Windows archivers separate directories with backslashes.
+      const path = entry.name.replaceAll('\\', '/').replace(/^\/+/, '');
+      this.paths.push(path);
+      this.entries.set(path, entry);
+      this.pathsByKey.set(getEntryKey(path), path);
+    }
+  }
+
+  /** Returns the path as the archive spells it. */
+  findPath(path: string): string | undefined {
+    return this.entries.has(path) ? path : this.pathsByKey.get(getEntryKey(path));
+  }
+
+  async readBytes(path: string): Promise<Uint8Array> {
+    this.task.checkCancellation();
+    const entry = this.entries.get(path);
+    if (!entry) throw new BookParseError('corrupt_book', `The archive has no entry "${path}"`);
+    return concatenateBytes(await this.inflateEntry(entry));
+  }
+
+  /** Streams, because jszip's `async` inflates a whole entry before it checks the size. */
+  private inflateEntry(entry: JSZip.JSZipObject): Promise<Uint8Array[]> {
+    const stream = entry.internalStream('uint8array');
+    const chunks: Uint8Array[] = [];
+    let byteCount = 0;
+    let isPaused = false;
+
+    const receiveChunk = async (chunk: Uint8Array): Promise<void> => {
+      byteCount += chunk.length;
+      this.inflatedByteCount += chunk.length;
+      checkLimit('inflatedEntryByteCount', byteCount);
+      checkLimit('inflatedArchiveByteCount', this.inflatedByteCount);
+      chunks.push(chunk);
+      if (isPaused || !this.task.isYieldDue) return;
+      isPaused = true;
+      stream.pause();
+      await this.task.yieldThread();
+      isPaused = false;
+      stream.resume();
+    };
+
+    return new Promise((resolve, reject) => {
+      const stopWithError = (error: Error): void => {
+        stream.pause();
+        reject(error);
+      };
+      stream
+        .on('data', (chunk) => void receiveChunk(chunk).catch(stopWithError))
+        .on('error', (cause) =>
+          reject(new BookParseError('corrupt_book', `Cannot inflate entry "${entry.name}"`, { cause })),
+        )
+        .on('end', () => resolve(chunks))
+        .resume();
+    });
+  }
+}
+
+export async function openZipArchive(bytes: Uint8Array, task: ParseTask): Promise<ZipArchive> {
+  const zip = await JSZip.loadAsync(bytes).catch((cause: unknown) => {
+    throw new BookParseError('corrupt_book', 'bytes are not a readable ZIP archive', { cause });
+  });
+  checkLimit('archiveEntryCount', Object.keys(zip.files).length);
+  return new ZipArchive(zip, task);
+}

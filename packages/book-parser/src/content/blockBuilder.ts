@@ -1,0 +1,129 @@
+import { type Block, OBJECT_REPLACEMENT_CHARACTER, type StyledRun, type TextBlock } from '../bookContent';
+import { checkLimit } from '../limits';
+import { normalizeText } from './normalizeText';
+
+export type BlockFormat = Omit<TextBlock, 'offset' | 'text' | 'runs'>;
+export type InlineStyle = Pick<StyledRun, 'isItalic' | 'isBold' | 'script'>;
+
+/** A link whose target is resolved once the whole text is known. */
+export interface PendingLink {
+  /** An anchor key, or the URL of an external link. */
+  target: string;
+  type: 'internal' | 'note' | 'external';
+  offset: number;
+  label: string;
+  runs: StyledRun[];
+}
+
+/** A longer block is split at a space, because a section cannot be shorter than one block. */
+export const MAX_BLOCK_LENGTH = 20_000;
+
+const SCENE_BREAK = /^(?:(?:[*•·~=_–—-]\s*){3,}|⁂)$/;
+const MAX_SCENE_BREAK_LENGTH = 200;
+const STARTS_RIGHT_TO_LEFT = /^[^\p{L}]{0,20}[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/u;
+
+/** Turns a stream of styled text and breaks into blocks with book offsets. */
+export class BlockBuilder {
+  readonly blocks: Block[] = [];
+  private blockOffset = 0;
+  private text = '';
+  private runs: StyledRun[] = [];
+  private format: BlockFormat = { type: 'paragraph' };
+  /** Whitespace that is written only if more text follows in the block. */
+  private pendingSeparator: '' | ' ' | '\n' = '';
+  private lineStartIndex = 0;
+
+  /** The book offset of the next character. */
+  get offset(): number {
+    return this.blockOffset + this.text.length + this.pendingSeparator.length;
+  }
+
+  get lineLength(): number {
+    return this.pendingSeparator === '\n' ? 0 : this.text.length - this.lineStartIndex;
+  }
+
+  /** A block takes the `format` of its first text; text of another block type starts a new block. */
+  appendText(rawText: string, format: BlockFormat, style?: InlineStyle, link?: PendingLink): void {
+    const text = normalizeText(rawText);
+    let startIndex = 0;
+    while (text.length - startIndex > MAX_BLOCK_LENGTH) {
+      const slice = text.slice(startIndex, startIndex + MAX_BLOCK_LENGTH);
+      const length = slice.lastIndexOf('. ') + 1 || slice.lastIndexOf(' ') + 1 || slice.length;
+      this.appendFragment(slice.slice(0, length), format, style, link);
+      this.endBlock();
+      startIndex += length;
+    }
+    this.appendFragment(text.slice(startIndex), format, style, link);
+  }
+
+  endLine(): void {
+    if (this.text !== '') this.pendingSeparator = '\n';
+  }
+
+  endBlock(): void {
+    if (this.text === '') return;
+    const { text, runs } = this;
+    this.text = '';
+    this.runs = [];
+    this.pendingSeparator = '';
+    this.lineStartIndex = 0;
+    if (text.length <= MAX_SCENE_BREAK_LENGTH && SCENE_BREAK.test(text)) {
+      this.addSeparator();
+      return;
+    }
+    const block: TextBlock = { ...this.format, offset: this.blockOffset, text };
+    if (runs.length > 0) block.runs = runs;
+    if (STARTS_RIGHT_TO_LEFT.test(text)) block.isRightToLeft = true;
+    this.addBlock(block);
+  }
+
+  addSeparator(): void {
+    this.endBlock();
+    this.addBlock({ type: 'separator', offset: this.blockOffset, text: OBJECT_REPLACEMENT_CHARACTER });
+  }
+
+  /** Call `endBlock` first. `block.offset` must equal `offset`. */
+  addBlock(block: Block): void {
+    checkLimit('blockCount', this.blocks.push(block));
+    this.blockOffset += block.text.length + 1;
+  }
+
+  removeBlocksFrom(startIndex: number): void {
+    this.blockOffset = this.blocks[startIndex]?.offset ?? this.blockOffset;
+    this.blocks.length = startIndex;
+  }
+
+  private appendFragment(
+    fragment: string,
+    format: BlockFormat,
+    style?: InlineStyle,
+    link?: PendingLink,
+  ): void {
+    let content = fragment;
+    if (this.lineLength === 0) {
+      content = content.trimStart();
+    } else if (content[0] === ' ') {
+      this.pendingSeparator = ' ';
+      content = content.slice(1);
+    }
+    if (content === '') return;
+    const hasTrailingSpace = content[content.length - 1] === ' ';
+    if (hasTrailingSpace) content = content.slice(0, -1);
+
+    const isBlockFull = this.text.length >= MAX_BLOCK_LENGTH && this.pendingSeparator !== '';
+    if (isBlockFull || format.type !== this.format.type) this.endBlock();
+    if (this.text === '') this.format = format;
+    if (this.pendingSeparator === '\n') this.lineStartIndex = this.text.length + 1;
+    this.text += this.pendingSeparator + content;
+    this.pendingSeparator = hasTrailingSpace ? ' ' : '';
+    if (style || link) this.addRun(content, style, link);
+  }
+
+  private addRun(content: string, style?: InlineStyle, link?: PendingLink): void {
+    const run: StyledRun = { start: this.text.length - content.length, end: this.text.length, ...style };
+    this.runs.push(run);
+    if (!link) return;
+    link.runs.push(run);
+    link.label += content;
+  }
+}

@@ -1,0 +1,200 @@
+import type { BlockBuilder, BlockFormat, PendingLink } from '../content/blockBuilder';
+import type { Anchor, BookDraft } from '../content/bookDraft';
+import { normalizeLabel } from '../content/normalizeText';
+import { hasToken } from '../markup/elementTree';
+import type { Attributes, MarkupHandler } from '../markup/parseMarkup';
+import { createRootStyle, type ElementStyle, getElementStyle } from './elementStyle';
+import { parseStylesheet, type Stylesheet } from './stylesheet';
+import { TableCollector } from './tableCollector';
+
+/** Resolves the references of one document, whose syntax differs between formats. */
+export interface ReferenceResolver {
+  getAnchorKey(id: string): string;
+  /** Returns the anchor key that an `a` element refers to. */
+  resolveLink(attributes: Attributes): string | undefined;
+  /** Returns the image key that an `img` element refers to. */
+  resolveImage(attributes: Attributes): string | undefined;
+  resolveStylesheet?(href: string): Stylesheet | undefined;
+}
+
+interface OpenList {
+  level: number;
+  /** Undefined in an unordered list. */
+  nextNumber: number | undefined;
+}
+
+/** `link`, `list` and `table` are inherited from the parent element. */
+interface OpenElement {
+  name: string;
+  style: ElementStyle;
+  /** The converter's `lineCount` at the start tag. */
+  startLineCount: number;
+  anchor?: Anchor;
+  link?: PendingLink;
+  list?: OpenList;
+  table?: TableCollector;
+}
+
+const EXTERNAL_URL = /^(?:https?:\/\/|mailto:)/i;
+const DROP_CAP_DESCRIPTION = /^["“‘«]?\p{Lu}$/u;
+/** A `<br>` after a longer line separates paragraphs, not lines. */
+const MAX_LINE_LENGTH = 200;
+const BULLET = '•';
+
+/** Converts the events of one HTML document into blocks, anchors, links and images of a `BookDraft`. */
+export class HtmlConverter implements MarkupHandler {
+  private readonly draft: BookDraft;
+  private readonly builder: BlockBuilder;
+  private readonly resolver: ReferenceResolver;
+  private readonly stylesheets = new Set<Stylesheet>();
+  private readonly ancestors: OpenElement[] = [];
+  private element: OpenElement = { name: '', style: createRootStyle(), startLineCount: 0 };
+  private lineCount = 0;
+  private pendingListMarker: string | undefined;
+
+  constructor(draft: BookDraft, resolver: ReferenceResolver) {
+    this.draft = draft;
+    this.builder = draft.builder;
+    this.resolver = resolver;
+  }
+
+  openElement(name: string, attributes: Attributes): void {
+    const parent = this.element;
+    const { link, list, table } = parent;
+    const style = getElementStyle(name, attributes, parent.style, this.stylesheets);
+    this.ancestors.push(parent);
+    this.element = { name, style, startLineCount: this.lineCount, anchor: undefined, link, list, table };
+
+    if (style.isBlock && !style.isHidden) this.addBlockBoundary(style, parent.style, 0);
+    const id = attributes.id ?? (name === 'a' ? attributes.name : undefined);
+    if (id !== undefined) this.element.anchor = this.draft.addAnchor(this.resolver.getAnchorKey(id));
+    if (!style.isHidden) this.applyElement(name, attributes);
+  }
+
+  closeElement(): void {
+    const { name, style, anchor, table, startLineCount } = this.element;
+    this.element = this.ancestors.pop() ?? this.element;
+    if (style.isHidden) return;
+    if (style.isBlock) this.addBlockBoundary(style, this.element.style, this.lineCount - startLineCount);
+    if (name === 'table') table?.endTable();
+    if (name === 'li') this.pendingListMarker = undefined;
+    if (anchor && style.isBlock) anchor.endOffset = this.builder.offset;
+    if (anchor && style.isNote) anchor.isNote = true;
+  }
+
+  appendText(text: string): void {
+    const { name, style } = this.element;
+    if (name === 'style') this.stylesheets.add(parseStylesheet(text));
+    if (style.isHidden) return;
+    if (!style.declarations.isPreformatted) {
+      this.appendLineText(text);
+      return;
+    }
+    text.split('\n').forEach((line, index) => {
+      if (index > 0) this.addLineBreak();
+      this.appendLineText(line);
+    });
+  }
+
+  private appendLineText(text: string): void {
+    const { style, link } = this.element;
+    if (this.builder.lineLength === 0) {
+      if (text.trim() === '') return;
+      this.lineCount++;
+    }
+    this.builder.appendText(text, this.takeBlockFormat(), style.inlineStyle, link);
+  }
+
+  /** Only the first block of a list item has the marker. */
+  private takeBlockFormat(): BlockFormat {
+    const { style, list } = this.element;
+    if (!list || style.format.type === 'heading' || style.format.type === 'verse') return style.format;
+    const format: BlockFormat = { ...style.format, type: 'listItem', level: list.level };
+    if (this.pendingListMarker !== undefined) format.marker = this.pendingListMarker;
+    this.pendingListMarker = undefined;
+    return format;
+  }
+
+  /** In verse, an element that holds one line is a line, and one that holds several is a stanza. */
+  private addBlockBoundary(style: ElementStyle, parentStyle: ElementStyle, containedLineCount: number): void {
+    const isVerseLine = style.format.type === 'verse' && !style.isStanza && containedLineCount <= 1;
+    if (isVerseLine || parentStyle.format.type === 'heading') this.builder.endLine();
+    else this.builder.endBlock();
+  }
+
+  private addLineBreak(): void {
+    if (this.builder.lineLength > MAX_LINE_LENGTH) this.builder.endBlock();
+    else this.builder.endLine();
+  }
+
+  private applyElement(name: string, attributes: Attributes): void {
+    switch (name) {
+      case 'br':
+        return this.addLineBreak();
+      case 'a':
+        return this.startLink(attributes);
+      case 'hr':
+        return this.builder.addSeparator();
+      case 'img':
+      case 'image':
+      case 'svg:image':
+        return this.addImage(attributes);
+      case 'ol':
+      case 'ul':
+        return this.startList(name === 'ol' ? Number.parseInt(attributes.start ?? '', 10) || 1 : undefined);
+      case 'li':
+        return this.startListItem(attributes);
+      case 'table':
+        this.element.table = new TableCollector(this.builder);
+        return;
+      case 'tr':
+        return this.element.table?.startRow();
+      case 'td':
+      case 'th':
+        return this.element.table?.startCell();
+      case 'link':
+        return this.addLinkedStylesheet(attributes);
+      case 'mbp:pagebreak':
+        return this.draft.addPageBreak();
+    }
+  }
+
+  private startLink(attributes: Attributes): void {
+    const url = attributes.href?.trim() ?? '';
+    const isExternal = EXTERNAL_URL.test(url);
+    const target = isExternal ? url : this.resolver.resolveLink(attributes);
+    if (target === undefined) return;
+    const internalType = this.element.style.isNoteReference ? 'note' : 'internal';
+    const type = isExternal ? 'external' : internalType;
+    this.element.link = { target, type, offset: this.builder.offset, label: '', runs: [] };
+    this.draft.links.push(this.element.link);
+  }
+
+  private addImage(attributes: Attributes): void {
+    const description = normalizeLabel(attributes.alt ?? '');
+    if (DROP_CAP_DESCRIPTION.test(description)) return this.appendLineText(description);
+    if (this.element.link?.type === 'note') return this.appendLineText('*');
+    const imageKey = this.resolver.resolveImage(attributes);
+    if (imageKey !== undefined) this.draft.addImage(imageKey, description);
+  }
+
+  private startList(firstNumber: number | undefined): void {
+    this.element.list = { level: (this.element.list?.level ?? 0) + 1, nextNumber: firstNumber };
+  }
+
+  private startListItem(attributes: Attributes): void {
+    const { list, style } = this.element;
+    let marker = BULLET;
+    if (list?.nextNumber !== undefined) {
+      const itemNumber = Number.parseInt(attributes.value ?? '', 10) || list.nextNumber;
+      list.nextNumber = itemNumber + 1;
+      marker = `${itemNumber}.`;
+    }
+    this.pendingListMarker = style.declarations.hasListMarker === false ? undefined : marker;
+  }
+
+  private addLinkedStylesheet({ rel, href }: Attributes): void {
+    const stylesheet = href && !hasToken(rel, 'alternate') && this.resolver.resolveStylesheet?.(href);
+    if (stylesheet) this.stylesheets.add(stylesheet);
+  }
+}

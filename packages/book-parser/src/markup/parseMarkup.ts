@@ -1,0 +1,72 @@
+import { Parser, type ParserOptions } from 'htmlparser2';
+import { decodeChunks } from '../encoding/decodeChunks';
+import { detectMarkupEncoding } from '../encoding/detectEncoding';
+import { checkLimit } from '../limits';
+import type { ParseTask } from '../parseTask';
+
+export type Attributes = Readonly<Record<string, string | undefined>>;
+export type MarkupSyntax = 'html' | 'xml';
+
+/** Receives balanced elements with lower-case names, and the whole text between two tags in one call. */
+export interface MarkupHandler {
+  openElement(name: string, attributes: Attributes): void;
+  closeElement(): void;
+  appendText(text: string): void;
+}
+
+const PARSER_OPTIONS: Record<MarkupSyntax, ParserOptions> = {
+  html: { recognizeSelfClosing: true, recognizeCDATA: true },
+  xml: { xmlMode: true, lowerCaseTags: true, lowerCaseAttributeNames: true },
+};
+
+export function removeNamespacePrefix(name: string): string {
+  return name.slice(name.indexOf(':') + 1);
+}
+
+/** Creates a lenient streaming parser that enforces the depth limit. */
+export function createMarkupParser(handler: MarkupHandler, syntax: MarkupSyntax): Parser {
+  let depth = 0;
+  let pendingText = '';
+  const flushText = (): void => {
+    if (pendingText === '') return;
+    handler.appendText(pendingText);
+    pendingText = '';
+  };
+  return new Parser(
+    {
+      onopentag(name, attributes) {
+        flushText();
+        checkLimit('markupDepth', ++depth);
+        handler.openElement(name, attributes);
+      },
+      onclosetag() {
+        flushText();
+        // Input that ends inside a start tag closes an element that was never reported as open.
+        if (depth === 0) return;
+        depth--;
+        handler.closeElement();
+      },
+      ontext(text) {
+        pendingText += text;
+      },
+      onend: flushText,
+    },
+    PARSER_OPTIONS[syntax],
+  );
+}
+
+export async function parseMarkup(
+  bytes: Uint8Array,
+  syntax: MarkupSyntax,
+  handler: MarkupHandler,
+  task: ParseTask,
+  onProgress?: (fraction: number) => void,
+): Promise<void> {
+  const parser = createMarkupParser(handler, syntax);
+  for (const { text, fraction } of decodeChunks(bytes, detectMarkupEncoding(bytes))) {
+    parser.write(text);
+    onProgress?.(fraction);
+    await task.yieldIfDue();
+  }
+  parser.end();
+}

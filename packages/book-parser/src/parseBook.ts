@@ -1,0 +1,30 @@
+import type { BookContent, BookFormat } from './bookContent';
+import { type BookFile, checkBookFile, getBookFormat } from './bookFile';
+import { BookParseError } from './bookParseError';
+import { assembleBook } from './content/assembleBook';
+import type { BookDraft } from './content/bookDraft';
+import { parseEpub } from './epub/parseEpub';
+import { type ParseOptions, ParseTask } from './parseTask';
+
+const PARSERS: Partial<Record<BookFormat, (bytes: Uint8Array, task: ParseTask) => Promise<BookDraft>>> = {
+  epub: parseEpub,
+};
+
+/** Parses one .epub, .fb2, .mobi or .txt file. Rejects with a `BookParseError`. */
+export async function parseBook(
+  { fileName, bytes }: BookFile,
+  options: ParseOptions = {},
+): Promise<BookContent> {
+  checkBookFile(fileName, bytes.length);
+  const format = getBookFormat(fileName);
+  const parseFormat = format && PARSERS[format];
+  if (!format || !parseFormat) {
+    throw new BookParseError('unsupported_format', `fileName must name one book, received "${fileName}"`);
+  }
+  const task = new ParseTask(options);
+  task.checkCancellation();
+  const book = await assembleBook(await parseFormat(bytes, task), format, fileName, task);
+  task.checkCancellation();
+  options.onProgress?.(1);
+  return book;
+}

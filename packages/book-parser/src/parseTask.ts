@@ -1,0 +1,47 @@
+import { BookParseError } from './bookParseError';
+
+export interface ParseOptions {
+  signal?: AbortSignal;
+  /** Receives non-decreasing fractions from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
+/** React Native fires timers once a frame, so each yield costs up to 16 ms. */
+const TIME_SLICE_MS = 50;
+
+/** Cooperative scheduling, cancellation and progress reporting for one file. */
+export class ParseTask {
+  private readonly options: ParseOptions;
+  private sliceEndTime = Date.now() + TIME_SLICE_MS;
+  private fraction = 0;
+
+  constructor(options: ParseOptions = {}) {
+    this.options = options;
+  }
+
+  /** Lets a tight loop skip the cost of an `await` until the time slice has ended. */
+  get isYieldDue(): boolean {
+    return Date.now() >= this.sliceEndTime;
+  }
+
+  /** The fraction is reported at the next yield. */
+  setProgress(fraction: number): void {
+    this.fraction = Math.max(this.fraction, fraction);
+  }
+
+  async yieldIfDue(): Promise<void> {
+    if (this.isYieldDue) await this.yieldThread();
+  }
+
+  async yieldThread(): Promise<void> {
+    this.options.onProgress?.(this.fraction);
+    // setImmediate is a microtask in React Native, so it would not let touch events through.
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    this.checkCancellation();
+    this.sliceEndTime = Date.now() + TIME_SLICE_MS;
+  }
+
+  checkCancellation(): void {
+    if (this.options.signal?.aborted) throw new BookParseError('cancelled', 'signal was aborted');
+  }
+}
