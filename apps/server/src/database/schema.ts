@@ -1,0 +1,76 @@
+import type { CollectionType, Settings } from '@glosa/domain';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  index,
+  integer,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+// Users' text is stored as `json`: `text` and `jsonb` cannot hold U+0000 or a lone surrogate.
+
+export const users = pgTable('users', {
+  id: uuid('id').primaryKey(),
+  email: text('email').notNull().unique(),
+  passwordHash: text('password_hash').notNull(),
+  settings: json('settings').$type<Settings>().notNull(),
+  /** The highest revision among this user's records. */
+  revision: bigint('revision', { mode: 'number' }).notNull().default(0),
+  createdAt: timestamp('created_at', { withTimezone: true }).notNull().defaultNow(),
+});
+export type UserRow = typeof users.$inferSelect;
+
+const ownerColumn = {
+  userId: uuid('user_id')
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' }),
+};
+const expiryColumn = { expiresAt: timestamp('expires_at', { withTimezone: true }).notNull() };
+
+export const sessions = pgTable(
+  'sessions',
+  { tokenHash: text('token_hash').primaryKey(), ...ownerColumn, ...expiryColumn },
+  (table) => [index('sessions_user_id_index').on(table.userId)],
+);
+
+export const passwordResets = pgTable(
+  'password_resets',
+  { ...ownerColumn, codeHash: text('code_hash').notNull(), ...expiryColumn },
+  (table) => [primaryKey({ columns: [table.userId] })],
+);
+
+export const attemptCounters = pgTable(
+  'attempt_counters',
+  {
+    /** The digest of an e-mail address or a client address. */
+    subjectHash: text('subject_hash').notNull(),
+    action: text('action').notNull(),
+    attemptCount: integer('attempt_count').notNull(),
+    ...expiryColumn,
+  },
+  (table) => [primaryKey({ columns: [table.subjectHash, table.action] })],
+);
+
+export const records = pgTable(
+  'records',
+  {
+    ...ownerColumn,
+    type: text('type').$type<CollectionType>().notNull(),
+    id: text('id').notNull(),
+    revision: bigint('revision', { mode: 'number' }).notNull(),
+    data: json('data').notNull(),
+    /** The size of `data`, so that a response can be bounded before `data` is read. */
+    byteCount: integer('byte_count')
+      .notNull()
+      .generatedAlwaysAs(sql`octet_length(data::text)`),
+  },
+  (table) => [
+    primaryKey({ columns: [table.id, table.userId, table.type] }),
+    index('records_revision_index').on(table.userId, table.type, table.revision),
+  ],
+);

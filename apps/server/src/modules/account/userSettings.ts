@@ -1,0 +1,34 @@
+import {
+  createDefaultSettings,
+  mergePushedRecord,
+  settingsSchema,
+  updateSettings,
+  type Settings,
+  type SettingsFields,
+  type User,
+} from '@glosa/domain';
+import { ApiError } from '../../common/apiError';
+import { formatIssues } from '../../common/formatIssues';
+import type { UserRow } from '../../database/schema';
+
+/** Applies the optional sign-up fields to the default settings. */
+export function createInitialSettings(
+  userId: string,
+  fields: Partial<SettingsFields>,
+  now: number,
+): Settings {
+  const result = settingsSchema.safeParse(updateSettings(createDefaultSettings(userId), fields, now));
+  if (!result.success) throw new ApiError('invalid_request', formatIssues(result.error.issues));
+  return result.data;
+}
+
+export function mergePushedSettings(stored: Settings, pushed: Settings, now: number): Settings {
+  if (pushed.id !== stored.id) {
+    throw new ApiError('invalid_request', `id must be the signed-in user's id, received ${pushed.id}`);
+  }
+  return mergePushedRecord('settings', stored, pushed, now);
+}
+
+export function serializeUser(row: Pick<UserRow, 'settings' | 'email' | 'createdAt'>): User {
+  return { ...row.settings, email: row.email, createdAt: row.createdAt.getTime() };
+}
