@@ -2,11 +2,13 @@ import { Module, type DynamicModule } from '@nestjs/common';
 import { ConfigModule } from './config/config.module';
 import type { ServerConfig } from './config/serverConfig';
 import { DatabaseModule } from './database/database.module';
+import { AccountModule } from './modules/account/account.module';
 import { AuthModule } from './modules/auth/auth.module';
 import { HealthModule } from './modules/health/health.module';
+import { SyncModule } from './modules/sync/sync.module';
 
 @Module({
-  imports: [DatabaseModule, AuthModule, HealthModule],
+  imports: [DatabaseModule, AuthModule, AccountModule, SyncModule, HealthModule],
 })
 export class AppModule {
   static forRoot(config: ServerConfig): DynamicModule {

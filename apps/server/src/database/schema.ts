@@ -1,4 +1,4 @@
-import type { CollectionType, Settings } from '@glosa/domain';
+import type { CollectionType, RecordsByType, Settings } from '@glosa/domain';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -63,13 +63,14 @@ export const records = pgTable(
     type: text('type').$type<CollectionType>().notNull(),
     id: text('id').notNull(),
     revision: bigint('revision', { mode: 'number' }).notNull(),
-    data: json('data').notNull(),
+    data: json('data').$type<RecordsByType[CollectionType]>().notNull(),
     /** The size of `data`, so that a response can be bounded before `data` is read. */
     byteCount: integer('byte_count')
       .notNull()
       .generatedAlwaysAs(sql`octet_length(data::text)`),
   },
   (table) => [
+    // `id` comes first, so that the planner never mistakes this index for the next one in a pull.
     primaryKey({ columns: [table.id, table.userId, table.type] }),
     index('records_revision_index').on(table.userId, table.type, table.revision),
   ],

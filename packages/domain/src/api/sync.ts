@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { RecordType } from '../records/recordTypes';
+import { RECORD_TYPES, type RecordType } from '../records/recordTypes';
 
 export const MAX_PUSH_RECORD_COUNT = 500;
 export const MAX_PUSH_BODY_BYTES = 4 * 1024 * 1024;
@@ -7,6 +7,7 @@ export const PULL_PAGE_SIZE = 1000;
 
 /** Settings are a single record, which `GET` and `PUT /account` carry. */
 export type CollectionType = Exclude<RecordType, 'settings'>;
+export const COLLECTION_TYPES: CollectionType[] = RECORD_TYPES.filter((type) => type !== 'settings');
 
 export const COLLECTION_PATHS: Record<CollectionType, string> = {
   shelf: '/shelves',
