@@ -12,6 +12,7 @@ export const LIMITS = {
   archiveEntryCount: 20_000,
   markupDepth: 512,
   blockCount: 1_000_000,
+  textLineCount: 2_500_000,
 };
 
 export function checkLimit(name: keyof typeof LIMITS, value: number): void {

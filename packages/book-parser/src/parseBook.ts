@@ -5,9 +5,11 @@ import { assembleBook } from './content/assembleBook';
 import type { BookDraft } from './content/bookDraft';
 import { parseEpub } from './epub/parseEpub';
 import { type ParseOptions, ParseTask } from './parseTask';
+import { parseTxt } from './txt/parseTxt';
 
 const PARSERS: Partial<Record<BookFormat, (bytes: Uint8Array, task: ParseTask) => Promise<BookDraft>>> = {
   epub: parseEpub,
+  txt: parseTxt,
 };
 
 /** Parses one .epub, .fb2, .mobi or .txt file. Rejects with a `BookParseError`. */

@@ -7,7 +7,8 @@ export interface ParseOptions {
 }
 
 /** React Native fires timers once a frame, so each yield costs up to 16 ms. */
-const TIME_SLICE_MS = 50;
+const TIME_SLICE_MS = 40;
+const ITEM_COUNT_PER_CLOCK_READ = 8;
 
 /** Cooperative scheduling, cancellation and progress reporting for one file. */
 export class ParseTask {
@@ -27,6 +28,18 @@ export class ParseTask {
   /** The fraction is reported at the next yield. */
   setProgress(fraction: number): void {
     this.fraction = Math.max(this.fraction, fraction);
+  }
+
+  /** Calls `visitItem` for each item, and yields between calls. */
+  async visitItems<Item>(
+    items: readonly Item[],
+    visitItem: (item: Item, index: number) => void,
+  ): Promise<void> {
+    let index = 0;
+    for (const item of items) {
+      visitItem(item, index++);
+      if (index % ITEM_COUNT_PER_CLOCK_READ === 0 && this.isYieldDue) await this.yieldThread();
+    }
   }
 
   async yieldIfDue(): Promise<void> {

@@ -22,6 +22,12 @@ const SCENE_BREAK = /^(?:(?:[*•·~=_–—-]\s*){3,}|⁂)$/;
 const MAX_SCENE_BREAK_LENGTH = 200;
 const STARTS_RIGHT_TO_LEFT = /^[^\p{L}]{0,20}[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/u;
 
+/** Returns the end of the longest block from `startIndex` that ends with a sentence, or else with a word. */
+export function findSplitIndex(text: string, startIndex: number): number {
+  const slice = text.slice(startIndex, startIndex + MAX_BLOCK_LENGTH);
+  return startIndex + (slice.lastIndexOf('. ') + 1 || slice.lastIndexOf(' ') + 1 || slice.length);
+}
+
 /** Turns a stream of styled text and breaks into blocks with book offsets. */
 export class BlockBuilder {
   readonly blocks: Block[] = [];
@@ -47,11 +53,10 @@ export class BlockBuilder {
     const text = normalizeText(rawText);
     let startIndex = 0;
     while (text.length - startIndex > MAX_BLOCK_LENGTH) {
-      const slice = text.slice(startIndex, startIndex + MAX_BLOCK_LENGTH);
-      const length = slice.lastIndexOf('. ') + 1 || slice.lastIndexOf(' ') + 1 || slice.length;
-      this.appendFragment(slice.slice(0, length), format, style, link);
+      const splitIndex = findSplitIndex(text, startIndex);
+      this.appendFragment(text.slice(startIndex, splitIndex), format, style, link);
       this.endBlock();
-      startIndex += length;
+      startIndex = splitIndex;
     }
     this.appendFragment(text.slice(startIndex), format, style, link);
   }

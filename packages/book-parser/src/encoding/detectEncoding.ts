@@ -6,9 +6,12 @@ export const UTF_8 = 'utf-8';
 
 /** chardet takes about 25 ms per KB on Hermes. */
 const SAMPLE_BYTE_COUNT = 8 * 1024;
-const DECLARATION_BYTE_COUNT = 512;
+const PREFIX_BYTE_COUNT = 512;
 const ENCODING_DECLARATION = /<(?:\?xml[^>]*encoding|meta[^>]*charset)\s*=\s*["']?([\w-]+)/i;
-const MAX_ASCII_BYTE = 0x7f;
+/** In UTF-16 text of any alphabet, the spaces alone put a zero byte in more code units than this. */
+const MIN_ZERO_BYTE_RATIO = 0.05;
+/** Text with at least this many valid sequences per invalid one is damaged UTF-8, not a legacy encoding. */
+const MIN_VALID_SEQUENCE_RATIO = 4;
 
 /** Decoders by chardet's name. Windows-1252 is a superset of ISO-8859-1's printable characters. */
 const LEGACY_ENCODINGS = new Map([
@@ -21,36 +24,40 @@ const LEGACY_ENCODINGS = new Map([
 ]);
 const DEFAULT_LEGACY_ENCODING = 'windows-1250';
 
-function readByteOrderMark(bytes: Uint8Array): string | undefined {
-  const prefix = readAscii(bytes, 0, 3);
-  if (prefix === '\xEF\xBB\xBF') return UTF_8;
-  if (prefix.startsWith('\xFF\xFE')) return 'utf-16le';
-  return prefix.startsWith('\xFE\xFF') ? 'utf-16be' : undefined;
+/** Recognizes UTF-16 by its byte order mark, or else by the position of its zero bytes. */
+export function detectUtf16(bytes: Uint8Array): string | undefined {
+  const byteOrderMark = readAscii(bytes, 0, 2);
+  if (byteOrderMark === '\xFF\xFE') return 'utf-16le';
+  if (byteOrderMark === '\xFE\xFF') return 'utf-16be';
+  const prefix = bytes.subarray(0, PREFIX_BYTE_COUNT);
+  if (!prefix.includes(0)) return undefined;
+  const oddZeroExcess = prefix.reduce(
+    (sum, byte, index) => (byte === 0 ? sum + (index % 2 ? 1 : -1) : sum),
+    0,
+  );
+  if (Math.abs(oddZeroExcess) <= (prefix.length / 2) * MIN_ZERO_BYTE_RATIO + 1) return undefined;
+  return oddZeroExcess > 0 ? 'utf-16le' : 'utf-16be';
 }
 
-export function isValidUtf8(bytes: Uint8Array): boolean {
-  try {
-    new TextDecoder(UTF_8, { fatal: true }).decode(bytes, { stream: true });
-    return true;
-  } catch {
-    // A fatal decoder reports invalid input by throwing.
-    return false;
-  }
-}
-
-function detectLegacyEncoding(bytes: Uint8Array): string {
-  const startIndex = bytes.findIndex((byte) => byte > MAX_ASCII_BYTE);
-  const matches = analyse(bytes.subarray(startIndex, startIndex + SAMPLE_BYTE_COUNT));
-  return matches.flatMap(({ name }) => LEGACY_ENCODINGS.get(name) ?? [])[0] ?? DEFAULT_LEGACY_ENCODING;
-}
-
-export function detectTextEncoding(bytes: Uint8Array): string {
-  return readByteOrderMark(bytes) ?? (isValidUtf8(bytes) ? UTF_8 : detectLegacyEncoding(bytes));
-}
-
-export function detectMarkupEncoding(bytes: Uint8Array): string {
-  const declared = ENCODING_DECLARATION.exec(readAscii(bytes, 0, DECLARATION_BYTE_COUNT))?.[1]?.toLowerCase();
+export function readDeclaredEncoding(markupBytes: Uint8Array): string | undefined {
+  const name = ENCODING_DECLARATION.exec(readAscii(markupBytes, 0, PREFIX_BYTE_COUNT))?.[1]?.toLowerCase();
   // A declaration that is readable as ASCII cannot be in UTF-16.
-  const isUsable = declared !== undefined && !declared.startsWith('utf-16') && iconv.encodingExists(declared);
-  return isUsable ? (readByteOrderMark(bytes) ?? declared) : detectTextEncoding(bytes);
+  return name && !name.startsWith('utf-16') && iconv.encodingExists(name) ? name : undefined;
+}
+
+function isUtf8(sample: Uint8Array): boolean {
+  const text = new TextDecoder().decode(sample, { stream: true });
+  const invalidCount = text.match(/\uFFFD/g)?.length ?? 0;
+  const validCount = text.match(/[\u0080-\uFFFC]/g)?.length ?? 0;
+  return validCount > invalidCount * MIN_VALID_SEQUENCE_RATIO;
+}
+
+/** `bytes` must start at the first non-ASCII byte of the text. */
+export function detectEncoding(bytes: Uint8Array, declaredEncoding: string | undefined): string {
+  const sample = bytes.subarray(0, SAMPLE_BYTE_COUNT);
+  if (isUtf8(sample)) return UTF_8;
+  if (declaredEncoding !== undefined && declaredEncoding !== UTF_8) return declaredEncoding;
+  return (
+    analyse(sample).flatMap(({ name }) => LEGACY_ENCODINGS.get(name) ?? [])[0] ?? DEFAULT_LEGACY_ENCODING
+  );
 }

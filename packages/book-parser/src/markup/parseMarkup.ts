@@ -1,6 +1,6 @@
 import { Parser, type ParserOptions } from 'htmlparser2';
 import { decodeChunks } from '../encoding/decodeChunks';
-import { detectMarkupEncoding } from '../encoding/detectEncoding';
+import { readDeclaredEncoding } from '../encoding/detectEncoding';
 import { checkLimit } from '../limits';
 import type { ParseTask } from '../parseTask';
 
@@ -63,7 +63,10 @@ export async function parseMarkup(
   onProgress?: (fraction: number) => void,
 ): Promise<void> {
   const parser = createMarkupParser(handler, syntax);
-  for (const { text, fraction } of decodeChunks(bytes, detectMarkupEncoding(bytes))) {
+  const declaredEncoding = readDeclaredEncoding(bytes);
+  // Checking the declaration of each chapter would decode most of an EPUB twice.
+  const options = syntax === 'html' ? { trustedEncoding: declaredEncoding } : { declaredEncoding };
+  for (const { text, fraction } of decodeChunks(bytes, options)) {
     parser.write(text);
     onProgress?.(fraction);
     await task.yieldIfDue();

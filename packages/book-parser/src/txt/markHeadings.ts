@@ -1,0 +1,115 @@
+import type { ParseTask } from '../parseTask';
+import { HEADING_RANK, type HeadingLabel, parseHeadingLabel } from './headingLabels';
+import { getMatchRatio, isUpperCase, startsInLowerCase } from './lineFeatures';
+import type { TextLayout } from './measureLayout';
+import type { Paragraph } from './splitParagraphs';
+
+const MAX_HEADING_LINE_COUNT = 3;
+const MAX_TITLE_LENGTH = 70;
+/** Less text than this after an unlabelled title means that it is a line of a title page. */
+const MIN_BODY_LENGTH = 120;
+/** With this many labelled headings, the file's other short lines are headings only in upper case. */
+const MIN_LABELLED_HEADING_COUNT = 3;
+const MAX_TITLE_LOWER_CASE_RATIO = 0.5;
+
+function joinLines({ lines }: Paragraph): string {
+  return lines.map((line) => line.text).join(' ');
+}
+
+function getBlankCount(paragraph: Paragraph | undefined): number {
+  return paragraph?.lines[0]?.precedingBlankCount ?? 0;
+}
+
+function isTitleText(text: string): boolean {
+  if (isUpperCase(text))
+    return text.length <= 2 * MAX_TITLE_LENGTH && /^["“'‘«_]?[\p{L}\d].*[^,;:]$/u.test(text);
+  if (text.length > MAX_TITLE_LENGTH || !/^_?[\p{Lu}\d]/u.test(text) || !/\p{L}{2}/u.test(text)) return false;
+  if (/[\p{L}\d]_?$/u.test(text)) return true;
+  const words = text.split(' ');
+  return (
+    /[.?]$/.test(text) &&
+    words.length > 1 &&
+    getMatchRatio(words, startsInLowerCase) < MAX_TITLE_LOWER_CASE_RATIO
+  );
+}
+
+function isTitle(paragraph: Paragraph): boolean {
+  if (paragraph.type === 'heading' || paragraph.lines.length > 2) return false;
+  const text = joinLines(paragraph);
+  return (paragraph.lines.length === 1 || isUpperCase(text)) && isTitleText(text);
+}
+
+function getLabel(paragraph: Paragraph | undefined): HeadingLabel | undefined {
+  if (!paragraph || paragraph.lines.length > MAX_HEADING_LINE_COUNT) return undefined;
+  const label = parseHeadingLabel(paragraph.lines[0]?.text ?? '');
+  if (!label || paragraph.lines.slice(1).some((line) => parseHeadingLabel(line.text))) return undefined;
+  const isNumberedSentence =
+    label.type === 'numeral' && label.hasTitle && !isTitleText(joinLines(paragraph).replace(/^\S+\s+/, ''));
+  return isNumberedSentence ? undefined : label;
+}
+
+/** Moves the lines of `title` into the heading, which leaves `title` empty. */
+function convertToHeading(paragraph: Paragraph, title?: Paragraph): void {
+  const texts = [paragraph, ...(title ? [title] : [])].map(joinLines);
+  paragraph.type = 'heading';
+  paragraph.level = 1;
+  paragraph.lines = texts.map((text) => ({ text, indent: 0, precedingBlankCount: 0 }));
+  if (title) title.lines = [];
+}
+
+/** Marks "Chapter 2", "Preface" or "II." at `index`, with a title that follows it. Returns its label. */
+function markLabelledHeading(paragraphs: readonly Paragraph[], index: number): HeadingLabel | undefined {
+  const paragraph = paragraphs[index];
+  const label = getLabel(paragraph);
+  if (!paragraph || !label) return undefined;
+  const isListItem =
+    label.type === 'numeral' && label.hasTitle && index > 0 && getBlankCount(paragraph) === 0;
+  if (isListItem) return undefined;
+
+  const next = paragraphs[index + 1];
+  const acceptsTitle = label.type !== 'name' && !label.hasTitle;
+  const title = acceptsTitle && next && isTitle(next) && !getLabel(next) ? next : undefined;
+  const nextLabel = getLabel(paragraphs[index + (title ? 2 : 1)]);
+  // Two equal headings with no text between them are lines of a printed table of contents.
+  if (label.type !== 'name' && nextLabel && nextLabel.type !== 'name' && nextLabel.rank <= label.rank)
+    return undefined;
+  convertToHeading(paragraph, title);
+  return label;
+}
+
+function isFollowedByBody(paragraphs: readonly Paragraph[], index: number, layout: TextLayout): boolean {
+  let length = 0;
+  for (let nextIndex = index + 1; length < MIN_BODY_LENGTH; nextIndex++) {
+    const next = paragraphs[nextIndex];
+    if (!next || next.type === 'heading') return false;
+    if (getBlankCount(next) > layout.paragraphSpacing && isTitle(next)) return false;
+    length += joinLines(next).length;
+  }
+  return true;
+}
+
+/** Finds the headings, and changes `paragraphs` in place. */
+export async function markHeadings(
+  paragraphs: readonly Paragraph[],
+  layout: TextLayout,
+  task: ParseTask,
+): Promise<void> {
+  const ranksByHeading = new Map<Paragraph, number>();
+  await task.visitItems(paragraphs, (paragraph, index) => {
+    const label = markLabelledHeading(paragraphs, index);
+    // A preface or an epilogue keeps level 1, beside the outermost divisions.
+    if (label && label.type !== 'name') ranksByHeading.set(paragraph, label.rank);
+  });
+
+  const requiresUpperCase = ranksByHeading.size >= MIN_LABELLED_HEADING_COUNT;
+  await task.visitItems(paragraphs, (paragraph, index) => {
+    if (getBlankCount(paragraph) <= layout.paragraphSpacing || !isTitle(paragraph)) return;
+    if (requiresUpperCase && !isUpperCase(joinLines(paragraph))) return;
+    if (!isFollowedByBody(paragraphs, index, layout)) return;
+    convertToHeading(paragraph);
+    ranksByHeading.set(paragraph, HEADING_RANK.chapter);
+  });
+
+  const ranks = [...new Set(ranksByHeading.values())].sort((first, second) => first - second);
+  ranksByHeading.forEach((rank, heading) => (heading.level = ranks.indexOf(rank) + 1));
+}

@@ -1,0 +1,116 @@
+import type { ParseTask } from '../parseTask';
+import { parseHeadingLabel } from './headingLabels';
+import { endsSentence, getMatchRatio, startsInLowerCase } from './lineFeatures';
+import type { TextLayout } from './measureLayout';
+import type { Line } from './readLines';
+
+export interface Paragraph {
+  type: 'paragraph' | 'verse' | 'quote' | 'heading';
+  lines: Line[];
+  /** The rank of a heading. */
+  level?: number;
+}
+
+const MAX_VERSE_LINE_LENGTH = 100;
+const MAX_WRAPPED_LINE_LENGTH = 260;
+/** Bounds the work of one step in a file without blank lines. */
+const MAX_GROUP_LINE_COUNT = 400;
+const MIN_STANZA_LINE_COUNT = 4;
+const MAX_VERSE_LOWER_CASE_RATIO = 0.15;
+const MAX_VERSE_SENTENCE_RATIO = 0.75;
+const DIALOGUE_DASH = /^(?:[—–]|--?\s)/;
+
+function isFullLine({ text }: Line, layout: TextLayout): boolean {
+  return text.length >= layout.minWrappedLength && text.length <= MAX_WRAPPED_LINE_LENGTH;
+}
+
+function isIndented(lines: readonly Line[], layout: TextLayout): boolean {
+  return lines.length > 1 && lines.every((line) => line.indent > layout.baseIndent);
+}
+
+function isVerse(lines: readonly Line[], layout: TextLayout): boolean {
+  if (lines.length < 2 || lines.some((line) => line.text.length > MAX_VERSE_LINE_LENGTH)) return false;
+  const brokenLines = lines.slice(0, -1);
+  const isSetOff = isIndented(lines, layout);
+  // One sentence to a line is dialogue, or a run of short paragraphs.
+  if (!isSetOff && getMatchRatio(brokenLines, (line) => endsSentence(line.text)) > MAX_VERSE_SENTENCE_RATIO)
+    return false;
+  if (getMatchRatio(brokenLines, (line) => isFullLine(line, layout)) < 1 / 3) return true;
+  const isCapitalized =
+    getMatchRatio(lines.slice(1), (line) => startsInLowerCase(line.text)) < MAX_VERSE_LOWER_CASE_RATIO;
+  // In prose, the first letters of two or three lines can all be capitals by chance.
+  return isCapitalized && (isSetOff || !layout.isHardWrapped || lines.length >= MIN_STANZA_LINE_COUNT);
+}
+
+function isContinuation(
+  line: Line,
+  previousLine: Line,
+  continuationIndent: number,
+  layout: TextLayout,
+): boolean {
+  const isPreviousFull = isFullLine(previousLine, layout);
+  if (startsInLowerCase(line.text))
+    return isPreviousFull || (layout.isHardWrapped && previousLine.text.length < layout.minWrappedLength);
+  if (!isPreviousFull || line.indent > continuationIndent + 1) return false;
+  if (!endsSentence(previousLine.text))
+    return layout.isHardWrapped || previousLine.text.length <= MAX_VERSE_LINE_LENGTH;
+  return layout.isHardWrapped && !DIALOGUE_DASH.test(line.text);
+}
+
+function splitProse(lines: readonly Line[], layout: TextLayout): Paragraph[] {
+  const continuationLine = lines.find((line, index) => index > 0 && startsInLowerCase(line.text));
+  const continuationIndent = continuationLine?.indent ?? layout.baseIndent;
+  const type = continuationLine && isIndented(lines, layout) ? 'quote' : 'paragraph';
+  const paragraphs: Paragraph[] = [];
+  let paragraphLines: Line[] = [];
+  let previousLine: Line | undefined;
+  for (const line of lines) {
+    if (!previousLine || !isContinuation(line, previousLine, continuationIndent, layout)) {
+      paragraphLines = [];
+      paragraphs.push({ type, lines: paragraphLines });
+    }
+    paragraphLines.push(line);
+    previousLine = line;
+  }
+  return paragraphs;
+}
+
+function splitBody(lines: Line[], layout: TextLayout): Paragraph[] {
+  return isVerse(lines, layout) ? [{ type: 'verse', lines }] : splitProse(lines, layout);
+}
+
+/** Separates a chapter label from a title or a text that follows it without a blank line. */
+function splitGroup(lines: Line[], layout: TextLayout): Paragraph[] {
+  const firstLine = lines[0];
+  const label =
+    firstLine && lines.length > 1 && !isFullLine(firstLine, layout) && parseHeadingLabel(firstLine.text);
+  if (!label || (label.type === 'numeral' && label.hasTitle)) return splitBody(lines, layout);
+  const isContentsList =
+    parseHeadingLabel(lines[1]?.text ?? '')?.rank === label.rank && label.type !== 'name';
+  if (isContentsList) return splitBody(lines, layout);
+  return [{ type: 'paragraph', lines: [firstLine] }, ...splitBody(lines.slice(1), layout)];
+}
+
+/** Splits at blank lines into groups, and each group into paragraphs of prose or one stanza. */
+export async function splitParagraphs(
+  lines: readonly Line[],
+  layout: TextLayout,
+  task: ParseTask,
+): Promise<Paragraph[]> {
+  const paragraphs: Paragraph[] = [];
+  let group: Line[] = [];
+  const endGroup = (): void => {
+    paragraphs.push(...splitGroup(group, layout));
+    group = [];
+  };
+  await task.visitItems(lines, (line) => {
+    if (line.precedingBlankCount > layout.lineSpacing) endGroup();
+    if (group.push(line) < MAX_GROUP_LINE_COUNT) return;
+    endGroup();
+    // The last paragraph may continue, so it starts the next group.
+    if ((paragraphs.at(-1)?.lines.length ?? 0) < MAX_GROUP_LINE_COUNT / 2)
+      group = paragraphs.pop()?.lines ?? [];
+  });
+  endGroup();
+  return paragraphs;
+}
