@@ -1,19 +1,18 @@
-import { COLLECTION_PATHS, MAX_PUSH_BODY_BYTES } from '@glosa/domain';
+import { COLLECTION_PATHS } from '@glosa/domain';
 import { ConsoleLogger, StandardSchemaValidationPipe } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import compression from 'compression';
-import { json } from 'express';
 import helmet from 'helmet';
 import { AppModule } from './app.module';
 import { ApiError } from './common/apiError';
 import { ApiErrorFilter } from './common/apiError.filter';
+import { createBodyParser } from './common/createBodyParser';
 import { formatIssues } from './common/formatIssues';
 import { logRequest } from './common/logRequest';
 import type { ServerConfig } from './config/serverConfig';
 
-const MAX_BODY_BYTES = 16 * 1024;
 /** Longer than the 60 seconds for which proxies commonly reuse an idle connection. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
@@ -23,8 +22,8 @@ function registerMiddleware(app: NestExpressApplication, config: ServerConfig): 
   // Catalog covers are embedded by other origins.
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
   app.enableCors({ origin: config.CORS_ORIGINS, exposedHeaders: ['Retry-After'] });
-  app.use(Object.values(COLLECTION_PATHS), compression(), json({ limit: MAX_PUSH_BODY_BYTES }));
-  app.use(json({ limit: MAX_BODY_BYTES }));
+  app.use(Object.values(COLLECTION_PATHS), compression());
+  app.use(createBodyParser());
 }
 
 function serveOpenApiDocument(app: NestExpressApplication): void {

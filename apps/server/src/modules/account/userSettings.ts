@@ -8,7 +8,7 @@ import {
   type User,
 } from '@glosa/domain';
 import { ApiError } from '../../common/apiError';
-import { formatIssues } from '../../common/formatIssues';
+import { parseRequest } from '../../common/parseRequest';
 import type { UserRow } from '../../database/schema';
 
 /** Applies the optional sign-up fields to the default settings. */
@@ -17,9 +17,7 @@ export function createInitialSettings(
   fields: Partial<SettingsFields>,
   now: number,
 ): Settings {
-  const result = settingsSchema.safeParse(updateSettings(createDefaultSettings(userId), fields, now));
-  if (!result.success) throw new ApiError('invalid_request', formatIssues(result.error.issues));
-  return result.data;
+  return parseRequest(settingsSchema, updateSettings(createDefaultSettings(userId), fields, now));
 }
 
 export function mergePushedSettings(stored: Settings, pushed: Settings, now: number): Settings {

@@ -1,7 +1,13 @@
-import { Injectable } from '@nestjs/common';
-import { compare, genSaltSync, hash } from 'bcryptjs';
+import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { genSaltSync } from 'bcryptjs';
+import { join } from 'node:path';
+import { Piscina } from 'piscina';
+import { z } from 'zod';
+import { WORKERS_DIRECTORY } from '../../paths';
 import { calculateSha256 } from './calculateSha256';
 
+const MAX_WORKER_COUNT = 2;
+const WORKER_IDLE_TIMEOUT_MS = 5000;
 const BCRYPT_COST = 10;
 const BCRYPT_HASH_LENGTH = 60;
 /** Matches no secret, and takes as long to compare as a stored hash. */
@@ -15,15 +21,30 @@ function prehashSecret(secret: string): string {
   return calculateSha256(`glosa:${secret.normalize('NFC')}`);
 }
 
-/** Hashes passwords and reset codes. */
+/** Hashes passwords and reset codes in worker threads, because bcryptjs would block every other request. */
 @Injectable()
-export class SecretHasherService {
-  hashSecret(secret: string): Promise<string> {
-    return hash(prehashSecret(secret), BCRYPT_COST);
+export class SecretHasherService implements OnApplicationShutdown {
+  private readonly workerPool = new Piscina({
+    filename: join(WORKERS_DIRECTORY, 'bcryptWorker.js'),
+    minThreads: 0,
+    maxThreads: MAX_WORKER_COUNT,
+    idleTimeout: WORKER_IDLE_TIMEOUT_MS,
+    // A worker needs none of the parent's module loaders.
+    execArgv: [],
+  });
+
+  async hashSecret(secret: string): Promise<string> {
+    const task = { input: prehashSecret(secret), cost: BCRYPT_COST };
+    return z.string().parse(await this.workerPool.run(task, { name: 'createHash' }));
   }
 
   /** Takes the same time when `storedHash` is undefined, so that timing reveals no account. */
-  verifySecret(secret: string, storedHash: string | undefined): Promise<boolean> {
-    return compare(prehashSecret(secret), storedHash ?? DUMMY_HASH);
+  async verifySecret(secret: string, storedHash: string | undefined): Promise<boolean> {
+    const task = { input: prehashSecret(secret), hash: storedHash ?? DUMMY_HASH };
+    return z.boolean().parse(await this.workerPool.run(task, { name: 'compareHash' }));
+  }
+
+  async onApplicationShutdown(): Promise<void> {
+    await this.workerPool.destroy();
   }
 }
