@@ -13,6 +13,9 @@ export const LIMITS = {
   markupDepth: 512,
   blockCount: 1_000_000,
   textLineCount: 2_500_000,
+  /** Before and after decompression. The usual size is 4 KB. */
+  mobiTextRecordByteCount: 64 * 1024,
+  mobiIndexEntryCount: 100_000,
 };
 
 export function checkLimit(name: keyof typeof LIMITS, value: number): void {

@@ -4,11 +4,15 @@ import { BookParseError } from './bookParseError';
 import { assembleBook } from './content/assembleBook';
 import type { BookDraft } from './content/bookDraft';
 import { parseEpub } from './epub/parseEpub';
+import { parseFb2 } from './fb2/parseFb2';
+import { parseMobi } from './mobi/parseMobi';
 import { type ParseOptions, ParseTask } from './parseTask';
 import { parseTxt } from './txt/parseTxt';
 
-const PARSERS: Partial<Record<BookFormat, (bytes: Uint8Array, task: ParseTask) => Promise<BookDraft>>> = {
+const PARSERS: Record<BookFormat, (bytes: Uint8Array, task: ParseTask) => Promise<BookDraft>> = {
   epub: parseEpub,
+  fb2: parseFb2,
+  mobi: parseMobi,
   txt: parseTxt,
 };
 
@@ -19,13 +23,12 @@ export async function parseBook(
 ): Promise<BookContent> {
   checkBookFile(fileName, bytes.length);
   const format = getBookFormat(fileName);
-  const parseFormat = format && PARSERS[format];
-  if (!format || !parseFormat) {
+  if (!format) {
     throw new BookParseError('unsupported_format', `fileName must name one book, received "${fileName}"`);
   }
   const task = new ParseTask(options);
   task.checkCancellation();
-  const book = await assembleBook(await parseFormat(bytes, task), format, fileName, task);
+  const book = await assembleBook(await PARSERS[format](bytes, task), format, fileName, task);
   task.checkCancellation();
   options.onProgress?.(1);
   return book;

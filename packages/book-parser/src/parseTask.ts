@@ -25,9 +25,10 @@ export class ParseTask {
     return Date.now() >= this.sliceEndTime;
   }
 
-  /** The fraction is reported at the next yield. */
-  setProgress(fraction: number): void {
-    this.fraction = Math.max(this.fraction, fraction);
+  /** `fraction` is the progress of a step that spans `startFraction` to `endFraction` of the whole. */
+  setProgress(fraction: number, startFraction = 0, endFraction = 1): void {
+    const totalFraction = startFraction + Math.min(fraction, 1) * (endFraction - startFraction);
+    this.fraction = Math.max(this.fraction, totalFraction);
   }
 
   /** Calls `visitItem` for each item, and yields between calls. */

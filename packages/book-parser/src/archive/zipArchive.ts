@@ -1,14 +1,23 @@
 import JSZip from 'jszip';
 import { BookParseError } from '../bookParseError';
-import { concatenateBytes } from '../bytes';
+import { concatenateBytes, readAscii } from '../bytes';
 import { checkLimit } from '../limits';
 import type { ParseTask } from '../parseTask';
+import { decodeEntryName } from './decodeEntryName';
 
 declare module 'jszip' {
   interface JSZipObject {
     /** Documented, but missing from jszip's type declarations. */
     internalStream(type: 'uint8array'): JSZip.JSZipStreamHelper<Uint8Array>;
   }
+}
+
+// The end of central directory record: https://pkware.cachefly.net/webdocs/casestudies/APPNOTE.TXT, 4.3.16
+const END_RECORD = { signature: 'PK\x05\x06', length: 22, entryCountOffset: 10 };
+
+/** An archive shares its counter with the archives nested in it. */
+interface InflationCounter {
+  byteCount: number;
 }
 
 /** Links in real EPUBs differ from the entry names in letter case and Unicode normalization. */
@@ -22,10 +31,11 @@ export class ZipArchive {
   private readonly entries = new Map<string, JSZip.JSZipObject>();
   private readonly pathsByKey = new Map<string, string>();
   private readonly task: ParseTask;
-  private inflatedByteCount = 0;
+  private readonly counter: InflationCounter;
 
-  constructor(zip: JSZip, task: ParseTask) {
+  constructor(zip: JSZip, task: ParseTask, counter: InflationCounter) {
     this.task = task;
+    this.counter = counter;
     for (const entry of Object.values(zip.files)) {
       if (entry.dir) continue;
       // Some Windows archivers separate directories with backslashes.
@@ -48,6 +58,10 @@ export class ZipArchive {
     return concatenateBytes(await this.inflateEntry(entry));
   }
 
+  async openNestedArchive(path: string): Promise<ZipArchive> {
+    return openZipArchive(await this.readBytes(path), this.task, this.counter);
+  }
+
   /** Streams, because jszip's `async` inflates a whole entry before it checks the size. */
   private inflateEntry(entry: JSZip.JSZipObject): Promise<Uint8Array[]> {
     const stream = entry.internalStream('uint8array');
@@ -57,9 +71,9 @@ export class ZipArchive {
 
     const receiveChunk = async (chunk: Uint8Array): Promise<void> => {
       byteCount += chunk.length;
-      this.inflatedByteCount += chunk.length;
+      this.counter.byteCount += chunk.length;
       checkLimit('inflatedEntryByteCount', byteCount);
-      checkLimit('inflatedArchiveByteCount', this.inflatedByteCount);
+      checkLimit('inflatedArchiveByteCount', this.counter.byteCount);
       chunks.push(chunk);
       if (isPaused || !this.task.isYieldDue) return;
       isPaused = true;
@@ -85,10 +99,28 @@ export class ZipArchive {
   }
 }
 
-export async function openZipArchive(bytes: Uint8Array, task: ParseTask): Promise<ZipArchive> {
-  const zip = await JSZip.loadAsync(bytes).catch((cause: unknown) => {
+/** Returns 0 unless the end record is the last thing in the file. */
+function readDeclaredEntryCount(bytes: Uint8Array): number {
+  const record = bytes.subarray(-END_RECORD.length);
+  if (readAscii(record, 0, END_RECORD.signature.length) !== END_RECORD.signature) return 0;
+  const [lowByte = 0, highByte = 0] = record.subarray(END_RECORD.entryCountOffset);
+  return (highByte << 8) | lowByte;
+}
+
+export async function openZipArchive(
+  bytes: Uint8Array,
+  task: ParseTask,
+  counter: InflationCounter = { byteCount: 0 },
+): Promise<ZipArchive> {
+  task.checkCancellation();
+  // jszip reads every entry's header in one step, so the declared count is checked first.
+  checkLimit('archiveEntryCount', readDeclaredEntryCount(bytes));
+  const zip = await JSZip.loadAsync(bytes, {
+    decodeFileName: (nameBytes) => decodeEntryName(Uint8Array.from<string | number>(nameBytes, Number)),
+  }).catch((cause: unknown) => {
     throw new BookParseError('corrupt_book', 'bytes are not a readable ZIP archive', { cause });
   });
   checkLimit('archiveEntryCount', Object.keys(zip.files).length);
-  return new ZipArchive(zip, task);
+  await task.yieldIfDue();
+  return new ZipArchive(zip, task, counter);
 }

@@ -24,7 +24,7 @@ export async function assembleBook(
   await resolveLinks(draft, task);
   const metadata = resolveMetadata(draft.metadata, blocks, fileName);
   await task.yieldIfDue();
-  const toc = resolveToc(draft.toc, blocks);
+  const toc = await resolveToc(draft.toc, blocks, task);
   await task.yieldIfDue();
   const breakOffsets = draft.pageBreakOffsets.concat(toc.map((entry) => entry.offset));
   const sections = splitSections(blocks, breakOffsets, charCount);

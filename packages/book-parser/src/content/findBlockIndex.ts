@@ -11,3 +11,8 @@ export function findBlockIndex(blocks: readonly Block[], offset: number): number
   }
   return lowIndex;
 }
+
+/** Like `findBlockIndex`, but an anchor after a block's last character belongs to the next block. */
+export function findAnchorBlockIndex(blocks: readonly Block[], anchorOffset: number): number {
+  return findBlockIndex(blocks, anchorOffset + 1);
+}

@@ -46,7 +46,7 @@ export function readDeclaredEncoding(markupBytes: Uint8Array): string | undefine
 }
 
 function isUtf8(sample: Uint8Array): boolean {
-  const text = new TextDecoder().decode(sample, { stream: true });
+  const text = new TextDecoder(UTF_8, { ignoreBOM: true }).decode(sample, { stream: true });
   const invalidCount = text.match(/\uFFFD/g)?.length ?? 0;
   const validCount = text.match(/[\u0080-\uFFFC]/g)?.length ?? 0;
   return validCount > invalidCount * MIN_VALID_SEQUENCE_RATIO;

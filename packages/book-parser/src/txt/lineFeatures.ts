@@ -1,3 +1,4 @@
+const OPENING_PUNCTUATION = '"“„«»(_';
 const CLOSING_PUNCTUATION_LENGTH = 4;
 const SENTENCE_END = /[.!?…:]["'”’»«“)\]_]*$/;
 
@@ -6,7 +7,8 @@ function isLowerCase(character: string): boolean {
 }
 
 export function startsInLowerCase(text: string): boolean {
-  return isLowerCase(text.charAt(0));
+  const firstCharacter = text.charAt(0);
+  return isLowerCase(OPENING_PUNCTUATION.includes(firstCharacter) ? text.charAt(1) : firstCharacter);
 }
 
 export function endsSentence(text: string): boolean {

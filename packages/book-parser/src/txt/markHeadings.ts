@@ -1,6 +1,6 @@
 import type { ParseTask } from '../parseTask';
 import { HEADING_RANK, type HeadingLabel, parseHeadingLabel } from './headingLabels';
-import { getMatchRatio, isUpperCase, startsInLowerCase } from './lineFeatures';
+import { endsSentence, getMatchRatio, isUpperCase, startsInLowerCase } from './lineFeatures';
 import type { TextLayout } from './measureLayout';
 import type { Paragraph } from './splitParagraphs';
 
@@ -26,11 +26,7 @@ function isTitleText(text: string): boolean {
   if (text.length > MAX_TITLE_LENGTH || !/^_?[\p{Lu}\d]/u.test(text) || !/\p{L}{2}/u.test(text)) return false;
   if (/[\p{L}\d]_?$/u.test(text)) return true;
   const words = text.split(' ');
-  return (
-    /[.?]$/.test(text) &&
-    words.length > 1 &&
-    getMatchRatio(words, startsInLowerCase) < MAX_TITLE_LOWER_CASE_RATIO
-  );
+  return /[.?]$/.test(text) && getMatchRatio(words, startsInLowerCase) < MAX_TITLE_LOWER_CASE_RATIO;
 }
 
 function isTitle(paragraph: Paragraph): boolean {
@@ -43,9 +39,11 @@ function getLabel(paragraph: Paragraph | undefined): HeadingLabel | undefined {
   if (!paragraph || paragraph.lines.length > MAX_HEADING_LINE_COUNT) return undefined;
   const label = parseHeadingLabel(paragraph.lines[0]?.text ?? '');
   if (!label || paragraph.lines.slice(1).some((line) => parseHeadingLabel(line.text))) return undefined;
-  const isNumberedSentence =
-    label.type === 'numeral' && label.hasTitle && !isTitleText(joinLines(paragraph).replace(/^\S+\s+/, ''));
-  return isNumberedSentence ? undefined : label;
+  if (label.type !== 'numeral' || !label.hasTitle) return label;
+  // "2. Title" is more often a list item than a heading, unless it is in upper case or set off.
+  const text = joinLines(paragraph);
+  const isListItem = !isUpperCase(text) && getBlankCount(paragraph) < (/^\d/.test(text) ? 2 : 1);
+  return isListItem || !isTitleText(text.replace(/^\S+\s+/, '')) ? undefined : label;
 }
 
 /** Moves the lines of `title` into the heading, which leaves `title` empty. */
@@ -62,10 +60,6 @@ function markLabelledHeading(paragraphs: readonly Paragraph[], index: number): H
   const paragraph = paragraphs[index];
   const label = getLabel(paragraph);
   if (!paragraph || !label) return undefined;
-  const isListItem =
-    label.type === 'numeral' && label.hasTitle && index > 0 && getBlankCount(paragraph) === 0;
-  if (isListItem) return undefined;
-
   const next = paragraphs[index + 1];
   const acceptsTitle = label.type !== 'name' && !label.hasTitle;
   const title = acceptsTitle && next && isTitle(next) && !getLabel(next) ? next : undefined;
@@ -75,6 +69,16 @@ function markLabelledHeading(paragraphs: readonly Paragraph[], index: number): H
     return undefined;
   convertToHeading(paragraph, title);
   return label;
+}
+
+/** A lone line without final punctuation before a stanza. */
+function isPoemTitle(paragraph: Paragraph, next: Paragraph | undefined): boolean {
+  return (
+    next?.type === 'verse' &&
+    paragraph.lines.length === 1 &&
+    isTitle(paragraph) &&
+    !endsSentence(joinLines(paragraph))
+  );
 }
 
 function isFollowedByBody(paragraphs: readonly Paragraph[], index: number, layout: TextLayout): boolean {
@@ -103,8 +107,11 @@ export async function markHeadings(
 
   const requiresUpperCase = ranksByHeading.size >= MIN_LABELLED_HEADING_COUNT;
   await task.visitItems(paragraphs, (paragraph, index) => {
-    if (getBlankCount(paragraph) <= layout.paragraphSpacing || !isTitle(paragraph)) return;
-    if (requiresUpperCase && !isUpperCase(joinLines(paragraph))) return;
+    const isSetOffTitle =
+      getBlankCount(paragraph) > layout.paragraphSpacing &&
+      isTitle(paragraph) &&
+      (!requiresUpperCase || isUpperCase(joinLines(paragraph)));
+    if (!isSetOffTitle && !(layout.isMostlyVerse && isPoemTitle(paragraph, paragraphs[index + 1]))) return;
     if (!isFollowedByBody(paragraphs, index, layout)) return;
     convertToHeading(paragraph);
     ranksByHeading.set(paragraph, HEADING_RANK.chapter);

@@ -1,9 +1,10 @@
-import { endsWithHyphen, getMatchRatio, isMidClauseBreak } from './lineFeatures';
+import { endsSentence, endsWithHyphen, getMatchRatio, isMidClauseBreak } from './lineFeatures';
 import type { Line } from './readLines';
 
 /** The typing conventions of a whole file. */
 export interface TextLayout {
   isHardWrapped: boolean;
+  isMostlyVerse: boolean;
   /** A shorter line was ended by the author, not by wrapping. */
   minWrappedLength: number;
   /** The wrapping splits words, so a hyphen at the end of a line is not part of the word. */
@@ -31,6 +32,8 @@ const MIN_WRAPPED_LENGTH_RATIO = 0.78;
 const MIN_MID_CLAUSE_RATIO = 0.1;
 const MIN_DOUBLE_SPACING_RATIO = 0.9;
 const MIN_HYPHENATION_RATIO = 0.1;
+/** Unwrapped prose has a sentence end or a blank line at nearly every line break. */
+const MIN_VERSE_ENJAMBMENT_RATIO = 0.35;
 
 function getPercentile(values: number[], fraction: number): number {
   return values.sort((first, second) => first - second)[Math.floor((values.length - 1) * fraction)] ?? 0;
@@ -79,8 +82,13 @@ export function measureLayout(lines: readonly Line[]): TextLayout {
     .map(({ nextLine }) => nextLine.precedingBlankCount)
     .filter((count) => count > lineSpacing);
   const hyphenCount = wraps.filter(({ line }) => endsWithHyphen(line.text)).length;
+  const enjambmentRatio = getMatchRatio(
+    lineBreaks,
+    ({ line, nextLine }) => nextLine.precedingBlankCount === 0 && !endsSentence(line.text),
+  );
   return {
     isHardWrapped,
+    isMostlyVerse: !isHardWrapped && enjambmentRatio >= MIN_VERSE_ENJAMBMENT_RATIO,
     minWrappedLength: (isHardWrapped ? lineLength : DEFAULT_LINE_LENGTH) * MIN_WRAPPED_LENGTH_RATIO,
     isHyphenated: hyphenCount > 1 && hyphenCount > wraps.length * MIN_HYPHENATION_RATIO,
     lineSpacing,

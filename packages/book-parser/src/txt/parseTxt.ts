@@ -43,7 +43,7 @@ function writeBlock(builder: BlockBuilder, text: string, format: BlockFormat): v
 }
 
 export async function parseTxt(bytes: Uint8Array, task: ParseTask): Promise<BookDraft> {
-  const lines = await readLines(bytes, task, (fraction) => task.setProgress(fraction * READ_END_FRACTION));
+  const lines = await readLines(bytes, task, (fraction) => task.setProgress(fraction, 0, READ_END_FRACTION));
   const layout = measureLayout(lines);
   const paragraphs = await splitParagraphs(lines, layout, task);
   await markHeadings(paragraphs, layout, task);
@@ -52,7 +52,7 @@ export async function parseTxt(bytes: Uint8Array, task: ParseTask): Promise<Book
   await task.visitItems(paragraphs, (paragraph, index) => {
     const { type, level } = paragraph;
     writeBlock(draft.builder, getText(paragraph, layout), level === undefined ? { type } : { type, level });
-    task.setProgress(WRITE_START_FRACTION + (1 - WRITE_START_FRACTION) * (index / paragraphs.length));
+    task.setProgress(index / paragraphs.length, WRITE_START_FRACTION);
   });
   return draft;
 }

@@ -17,11 +17,14 @@ const MAX_WRAPPED_LINE_LENGTH = 260;
 const MAX_GROUP_LINE_COUNT = 400;
 const MIN_STANZA_LINE_COUNT = 4;
 const MAX_VERSE_LOWER_CASE_RATIO = 0.15;
-const MAX_VERSE_SENTENCE_RATIO = 0.75;
+const MAX_VERSE_SENTENCE_RATIO = 0.7;
+const MAX_VERSE_FULL_LINE_RATIO = 1 / 3;
+/** Typists wrap unevenly, so inside a sentence a line of this fraction of the minimum counts as full. */
+const RAGGED_WRAP_TOLERANCE = 0.8;
 const DIALOGUE_DASH = /^(?:[—–]|--?\s)/;
 
-function isFullLine({ text }: Line, layout: TextLayout): boolean {
-  return text.length >= layout.minWrappedLength && text.length <= MAX_WRAPPED_LINE_LENGTH;
+function isFullLine({ text }: Line, layout: TextLayout, tolerance = 1): boolean {
+  return text.length >= layout.minWrappedLength * tolerance && text.length <= MAX_WRAPPED_LINE_LENGTH;
 }
 
 function isIndented(lines: readonly Line[], layout: TextLayout): boolean {
@@ -31,15 +34,23 @@ function isIndented(lines: readonly Line[], layout: TextLayout): boolean {
 function isVerse(lines: readonly Line[], layout: TextLayout): boolean {
   if (lines.length < 2 || lines.some((line) => line.text.length > MAX_VERSE_LINE_LENGTH)) return false;
   const brokenLines = lines.slice(0, -1);
-  const isSetOff = isIndented(lines, layout);
-  // One sentence to a line is dialogue, or a run of short paragraphs.
-  if (!isSetOff && getMatchRatio(brokenLines, (line) => endsSentence(line.text)) > MAX_VERSE_SENTENCE_RATIO)
-    return false;
-  if (getMatchRatio(brokenLines, (line) => isFullLine(line, layout)) < 1 / 3) return true;
   const isCapitalized =
     getMatchRatio(lines.slice(1), (line) => startsInLowerCase(line.text)) < MAX_VERSE_LOWER_CASE_RATIO;
-  // In prose, the first letters of two or three lines can all be capitals by chance.
-  return isCapitalized && (isSetOff || !layout.isHardWrapped || lines.length >= MIN_STANZA_LINE_COUNT);
+  const hasShortLines = (tolerance: number): boolean =>
+    getMatchRatio(brokenLines, (line) => isFullLine(line, layout, tolerance)) < MAX_VERSE_FULL_LINE_RATIO;
+  if (layout.isMostlyVerse || (layout.isHardWrapped && isIndented(lines, layout)))
+    return isCapitalized || hasShortLines(1);
+
+  // Two or three lines of prose can be short, or start with capitals, by chance.
+  const isStanzaShaped =
+    lines.length >= MIN_STANZA_LINE_COUNT
+      ? isCapitalized || hasShortLines(RAGGED_WRAP_TOLERANCE)
+      : isCapitalized && hasShortLines(RAGGED_WRAP_TOLERANCE);
+  // One sentence to a line is dialogue, or a run of short paragraphs.
+  return (
+    isStanzaShaped &&
+    getMatchRatio(brokenLines, (line) => endsSentence(line.text)) <= MAX_VERSE_SENTENCE_RATIO
+  );
 }
 
 function isContinuation(
@@ -48,13 +59,16 @@ function isContinuation(
   continuationIndent: number,
   layout: TextLayout,
 ): boolean {
-  const isPreviousFull = isFullLine(previousLine, layout);
-  if (startsInLowerCase(line.text))
-    return isPreviousFull || (layout.isHardWrapped && previousLine.text.length < layout.minWrappedLength);
-  if (!isPreviousFull || line.indent > continuationIndent + 1) return false;
-  if (!endsSentence(previousLine.text))
-    return layout.isHardWrapped || previousLine.text.length <= MAX_VERSE_LINE_LENGTH;
-  return layout.isHardWrapped && !DIALOGUE_DASH.test(line.text);
+  if (startsInLowerCase(line.text)) return previousLine.text.length <= MAX_WRAPPED_LINE_LENGTH;
+  // A first-line indent and a hanging indent both mark a new paragraph.
+  if (Math.abs(line.indent - continuationIndent) > 1) return false;
+  if (endsSentence(previousLine.text)) {
+    return layout.isHardWrapped && isFullLine(previousLine, layout) && !DIALOGUE_DASH.test(line.text);
+  }
+  return (
+    isFullLine(previousLine, layout, RAGGED_WRAP_TOLERANCE) &&
+    (layout.isHardWrapped || previousLine.text.length <= MAX_VERSE_LINE_LENGTH)
+  );
 }
 
 function splitProse(lines: readonly Line[], layout: TextLayout): Paragraph[] {
