@@ -1,0 +1,29 @@
+import { expect, it } from 'vitest';
+import { layOutCoverText } from './coverText';
+import { createCoverSvg } from './createCoverSvg';
+
+function getLines(title: string, author = ''): string[] {
+  return layOutCoverText(title, author).map((line) => line.text);
+}
+
+it('wraps the title and capitalizes the author', () => {
+  expect(getLines('Pride and Prejudice', 'Jane Austen')).toEqual(['Pride and', 'Prejudice', 'JANE AUSTEN']);
+});
+
+it('reduces the font size until a long word fits', () => {
+  expect(layOutCoverText('Metamorphosis', '')).toMatchObject([{ text: 'Metamorphosis', fontSize: 21 }]);
+});
+
+it('cuts a title that does not fit at the smallest size', () => {
+  expect(getLines('word '.repeat(100)).at(-1)).toBe('word word word word…');
+});
+
+it('keeps markup in a title as text', () => {
+  expect(createCoverSvg({ title: ']]><b>&', author: '' })).toContain(
+    '<![CDATA[]]]]><![CDATA[><b>&]]></text>',
+  );
+});
+
+it('uses the requested palette', () => {
+  expect(createCoverSvg({ title: 'Emma', author: '', palette: 'rose' })).toContain('stop-color="#B04D6A"');
+});

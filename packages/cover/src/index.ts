@@ -1,0 +1,4 @@
+export { COVER_HEIGHT, COVER_WIDTH, type CoverTextLine } from './coverText';
+export { createCoverSvg, type CoverOptions } from './createCoverSvg';
+export { MOTIF_NAMES, type MotifName } from './motifs';
+export { PALETTE_NAMES, PALETTES, type PaletteName } from './palettes';
