@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import type { AppDependencies } from '../services/dependencies';
+import { logError } from '../services/logError';
+import { createId, hashBytes } from './cryptography';
+import { documentPicker } from './documentPicker';
+import { fileStorage } from './fileStorage';
+import { subscribeToReconnect } from './network';
+import { createRecordStorage } from './recordStorage';
+import { createSpeech } from './speech';
+
+export function createPhoneDependencies(): AppDependencies {
+  const apiUrl: unknown = process.env.EXPO_PUBLIC_API_URL;
+  if (typeof apiUrl !== 'string')
+    throw new Error('EXPO_PUBLIC_API_URL must be set to the address of the API');
+  return {
+    apiUrl,
+    fetch: (url, init) => fetch(url, init),
+    fileStorage,
+    recordStorage: createRecordStorage(),
+    keyValueStorage: AsyncStorage,
+    secureStorage: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
+    documentPicker,
+    speech: createSpeech(),
+    getCurrentTime: () => Date.now(),
+    createId,
+    hashBytes,
+    subscribeToReconnect,
+    playHaptic: () => void impactAsync(ImpactFeedbackStyle.Light).catch(logError),
+  };
+}

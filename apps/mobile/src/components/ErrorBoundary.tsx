@@ -1,0 +1,23 @@
+import { Component, type PropsWithChildren, type ReactNode } from 'react';
+
+interface ErrorBoundaryProps extends PropsWithChildren {
+  renderFallback: (resetError: () => void) => ReactNode;
+}
+
+interface ErrorBoundaryState {
+  hasError: boolean;
+}
+
+/** React logs the caught error itself. Resetting mounts the children again. */
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
+  override state: ErrorBoundaryState = { hasError: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return this.props.renderFallback(() => this.setState({ hasError: false }));
+  }
+}

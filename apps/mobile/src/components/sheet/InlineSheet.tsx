@@ -1,0 +1,44 @@
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
+import Modal from 'react-native-modal';
+import { SheetSurface } from './SheetSurface';
+import { useSheetAnimation } from './useSheetAnimation';
+
+interface InlineSheetProps extends PropsWithChildren {
+  isVisible: boolean;
+  onClose: () => void;
+  onHeightChange: (height: number) => void;
+}
+
+/** A bottom sheet that leaves the screen behind it usable. Its parent must fill the screen. */
+export function InlineSheet({ isVisible, onClose, onHeightChange, children }: InlineSheetProps): ReactNode {
+  const animationProps = useSheetAnimation();
+
+  // The newest back handler runs first, so subscribing on open precedes the navigator's.
+  useEffect(() => {
+    if (!isVisible || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isVisible, onClose]);
+
+  return (
+    <Modal
+      {...animationProps}
+      isVisible={isVisible}
+      coverScreen={false}
+      hasBackdrop={false}
+      style={styles.modal}
+    >
+      <SheetSurface
+        draggableContent={children}
+        onClose={onClose}
+        onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+      />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ modal: { margin: 0, justifyContent: 'flex-end' } });

@@ -1,0 +1,82 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Modal from 'react-native-modal';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { SheetController } from '../../hooks/useSheet';
+import { SCREEN_PADDING, SPACING } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { SheetSurface } from './SheetSurface';
+import { useSheetAnimation } from './useSheetAnimation';
+
+const BACKDROP_OPACITY = 0.45;
+
+interface SheetProps extends PropsWithChildren {
+  controller: SheetController;
+  title?: string;
+  /** Gives the sheet the full height and leaves padding and scrolling to its children, such as a FlatList. */
+  isFullHeight?: boolean;
+}
+
+/** A modal bottom sheet. Its children are mounted only while it is open. */
+export function Sheet({ controller, title, isFullHeight, children }: SheetProps): ReactNode {
+  const { isVisible, closeSheet, handleHidden } = controller;
+  const animationProps = useSheetAnimation();
+  const { top } = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  // The touch that opens a sheet can also hit its backdrop, so the backdrop waits for the opening animation.
+  const [isBackdropEnabled, setIsBackdropEnabled] = useState(false);
+
+  const heading = title !== undefined && (
+    <AppText role="heading" variant="subtitle" style={styles.title}>
+      {title}
+    </AppText>
+  );
+  return (
+    <Modal
+      {...animationProps}
+      isVisible={isVisible}
+      statusBarTranslucent
+      deviceWidth={frame.width}
+      deviceHeight={frame.height}
+      backdropOpacity={BACKDROP_OPACITY}
+      onBackButtonPress={closeSheet}
+      onModalShow={() => setIsBackdropEnabled(true)}
+      onModalWillHide={() => setIsBackdropEnabled(false)}
+      onModalHide={handleHidden}
+      style={styles.modal}
+    >
+      {/* On Android a modal is a window of its own, outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: top + SPACING.xl }]}>
+          <Pressable
+            aria-hidden
+            disabled={!isBackdropEnabled}
+            onPress={closeSheet}
+            style={StyleSheet.absoluteFill}
+          />
+          <SheetSurface draggableContent={heading} onClose={closeSheet} isFullHeight={isFullHeight}>
+            {isFullHeight ? (
+              children
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            )}
+          </SheetSurface>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  container: { flex: 1, justifyContent: 'flex-end' },
+  title: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.md },
+  content: { gap: SPACING.md, paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.lg },
+});

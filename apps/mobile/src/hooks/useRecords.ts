@@ -1,0 +1,53 @@
+import { createDefaultSettings, type RecordsByType, type RecordType, type Settings } from '@glosa/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+import type { LocalBook } from '../services/books/bookFiles';
+import type { Unsubscribe } from '../services/dependencies';
+import type { RecordTable } from '../services/records/recordTable';
+import { useSession } from './contexts';
+import { useThrowToBoundary } from './useThrowToBoundary';
+
+export interface RecordList<StoredRecord> {
+  /** Includes tombstones: filter by `deletedAt`. */
+  records: StoredRecord[];
+  isLoaded: boolean;
+}
+
+function skipSubscription(): Unsubscribe {
+  return () => undefined;
+}
+
+function useLoadedTable<Type extends RecordType>(type: Type): RecordTable<RecordsByType[Type]> {
+  const table = useSession().tables[type];
+  const throwToBoundary = useThrowToBoundary();
+  useEffect(() => void table.loadRecords().catch(throwToBoundary), [table, throwToBoundary]);
+  return table;
+}
+
+/** The record can be a tombstone. */
+export function useRecord<Type extends RecordType>(
+  type: Type,
+  id: string | null,
+): RecordsByType[Type] | undefined {
+  return useStore(useLoadedTable(type).store, (state) =>
+    id === null ? undefined : state.recordsById.get(id),
+  );
+}
+
+/** Follows changes only while the screen is focused, so that a page turn does not render the screens below it. */
+export function useRecordList<Type extends RecordType>(type: Type): RecordList<RecordsByType[Type]> {
+  const { store } = useLoadedTable(type);
+  const state = useSyncExternalStore(useIsFocused() ? store.subscribe : skipSubscription, store.getState);
+  return useMemo(() => ({ records: [...state.recordsById.values()], isLoaded: state.isLoaded }), [state]);
+}
+
+/** Undefined when the book's file is not on this device. */
+export function useLocalBook(bookId: string): LocalBook | undefined {
+  return useStore(useSession().localBooks.store, (state) => state.recordsById.get(bookId));
+}
+
+export function useSettings(): Settings {
+  const { user } = useSession();
+  return useRecord('settings', user.id) ?? createDefaultSettings(user.id);
+}

@@ -1,0 +1,5 @@
+import type { Messages } from '../messages';
+
+export const bookshelf: Messages['bookshelf'] = {
+  import: 'Importuj',
+};

@@ -1,0 +1,34 @@
+import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { SessionContext, useAppStores } from '../hooks/contexts';
+import type { Theme } from '../theme/themes';
+import { useTheme } from '../theme/useTheme';
+import { SignedInStack } from './SignedInStack';
+import { SignedOutStack } from './SignedOutStack';
+
+function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
+  const { accent, background, text, border, danger } = colors;
+  return {
+    dark: isDark,
+    fonts: DefaultTheme.fonts,
+    colors: { primary: accent, background, card: background, text, border, notification: danger },
+  };
+}
+
+export function AppNavigation(): ReactNode {
+  const session = useStore(useAppStores().auth, (state) => state.session);
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  return (
+    <NavigationContainer key={session?.user.id} theme={navigationTheme}>
+      {session ? (
+        <SessionContext value={session}>
+          <SignedInStack />
+        </SessionContext>
+      ) : (
+        <SignedOutStack />
+      )}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,28 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Bookshelf: undefined;
+  Catalog: undefined;
+  Dictionary: undefined;
+  Profile: undefined;
+};
+
+export type SignedInRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** With `previewLocator`, the Reader opens at that page and leaves the reading position as it is. */
+  Reader: { bookId: string; previewLocator?: string };
+};
+
+export type SignedOutRoutes = {
+  Welcome: undefined;
+};
+
+export type SignedInScreenProps<Name extends keyof SignedInRoutes> = NativeStackScreenProps<
+  SignedInRoutes,
+  Name
+>;
+
+export function useSignedInNavigation(): NativeStackNavigationProp<SignedInRoutes> {
+  return useNavigation<NativeStackNavigationProp<SignedInRoutes>>();
+}

@@ -1,0 +1,95 @@
+import { apiErrorBodySchema } from '@glosa/domain';
+import type { z } from 'zod';
+import type { AppDependencies } from '../dependencies';
+import { ApiError, isApiError, type RequestErrorCode } from './ApiError';
+
+const DEFAULT_TIMEOUT_MS = 15_000;
+
+/** Statuses that keep their meaning when a proxy sends them without the API's error body. */
+const ERROR_CODES_BY_STATUS: Partial<Record<number, RequestErrorCode>> = {
+  401: 'unauthorized',
+  413: 'payload_too_large',
+  429: 'rate_limited',
+};
+
+export interface ApiRequest {
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  path: string;
+  body?: unknown;
+  /** Covers the whole exchange, reading the body included. */
+  timeoutMs?: number;
+  signal?: AbortSignal;
+}
+
+/** Every request rejects with an `ApiError` on failure. */
+export interface ApiClient {
+  resolveUrl: (path: string) => string;
+  sendRequest: <Result>(
+    request: ApiRequest,
+    readResponse: (response: Response) => Promise<Result>,
+  ) => Promise<Result>;
+  /** An empty response body is validated as `undefined`. */
+  requestJson: <Body>(request: ApiRequest, responseSchema: z.ZodType<Body>) => Promise<Body>;
+}
+
+interface SessionCredentials {
+  getToken: () => string;
+  /** Aborts every request when the session ends. */
+  signal: AbortSignal;
+  onUnauthorized: () => void;
+}
+
+async function readJson(response: Response): Promise<unknown> {
+  return response.headers.get('content-type')?.includes('json') ? response.json() : undefined;
+}
+
+async function readApiError(response: Response, description: string): Promise<ApiError> {
+  const errorBody = apiErrorBodySchema.safeParse(await readJson(response));
+  if (errorBody.success) return new ApiError(errorBody.data.code, errorBody.data.message);
+  const code = ERROR_CODES_BY_STATUS[response.status] ?? 'invalid_response';
+  return new ApiError(code, `${description} returned status ${response.status}`);
+}
+
+export function createApiClient(
+  { apiUrl, fetch }: Pick<AppDependencies, 'apiUrl' | 'fetch'>,
+  credentials?: SessionCredentials,
+): ApiClient {
+  const resolveUrl: ApiClient['resolveUrl'] = (path) => apiUrl.replace(/\/$/, '') + path;
+
+  const sendRequest: ApiClient['sendRequest'] = async (request, readResponse) => {
+    const { method, path, body, timeoutMs = DEFAULT_TIMEOUT_MS } = request;
+    const cancelSignals = [request.signal, credentials?.signal].filter((signal) => signal !== undefined);
+    const timeoutController = new AbortController();
+    const timeoutId = setTimeout(() => timeoutController.abort(), timeoutMs);
+    try {
+      const response = await fetch(resolveUrl(path), {
+        method,
+        headers: {
+          ...(body !== undefined && { 'Content-Type': 'application/json' }),
+          ...(credentials && { Authorization: `Bearer ${credentials.getToken()}` }),
+        },
+        body: JSON.stringify(body),
+        signal: AbortSignal.any([...cancelSignals, timeoutController.signal]),
+      });
+      if (!response.ok) throw await readApiError(response, `${method} ${path}`);
+      return await readResponse(response);
+    } catch (error) {
+      if (isApiError(error, 'unauthorized')) credentials?.onUnauthorized();
+      if (error instanceof ApiError) throw error;
+      const code = cancelSignals.some((signal) => signal.aborted) ? 'cancelled' : 'unreachable';
+      throw new ApiError(code, `${method} ${path} did not complete`, { cause: error });
+    } finally {
+      clearTimeout(timeoutId);
+    }
+  };
+
+  const requestJson: ApiClient['requestJson'] = (request, responseSchema) =>
+    sendRequest(request, async (response) => {
+      const responseBody = responseSchema.safeParse(await readJson(response));
+      if (responseBody.success) return responseBody.data;
+      const message = `${request.method} ${request.path} returned an unexpected body`;
+      throw new ApiError('invalid_response', message, { cause: responseBody.error });
+    });
+
+  return { resolveUrl, sendRequest, requestJson };
+}

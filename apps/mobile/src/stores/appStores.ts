@@ -1,0 +1,24 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { AppDependencies } from '../services/dependencies';
+import { createAuthStore, type AuthState } from './authStore';
+import { createPreferencesStore, type PreferencesStore } from './preferencesStore';
+import { createToastStore, type ToastState } from './toastStore';
+
+/** The stores that outlive a user's session. */
+export interface AppStores {
+  auth: StoreApi<AuthState>;
+  preferences: PreferencesStore;
+  toast: StoreApi<ToastState>;
+}
+
+export function createAppStores(dependencies: AppDependencies): AppStores {
+  return {
+    auth: createAuthStore(dependencies),
+    preferences: createPreferencesStore(dependencies.keyValueStorage),
+    toast: createToastStore(),
+  };
+}
+
+export async function restoreAppStores({ auth, preferences }: AppStores): Promise<void> {
+  await Promise.all([Promise.resolve(preferences.persist.rehydrate()), auth.getState().restoreSession()]);
+}
