@@ -2,7 +2,7 @@ import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '**/test/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '**/test/**', 'e2e/**'];
 
 const DEV_IMPORTS = {
   group: ['@glosa/dev', '@glosa/dev/*', '@glosa/preview', '**/dev/**'],

@@ -1,0 +1,19 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns `CHROMIUM_PATH`, or else the first Chromium on `PATH`. */
+export function findChromium(): string {
+  const directories = process.env.PATH?.split(delimiter) ?? [];
+  const candidatePaths = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidatePaths.find((path) => existsSync(path));
+  if (executablePath === undefined) {
+    throw new Error(
+      `PATH has none of ${EXECUTABLE_NAMES.join(', ')}. Install Chromium, or set CHROMIUM_PATH.`,
+    );
+  }
+  return executablePath;
+}
