@@ -5,3 +5,4 @@ import { fileURLToPath } from 'node:url';
 export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 export const WORKERS_DIRECTORY = fileURLToPath(new URL('../workers', import.meta.url));
 export const GENERATED_DIRECTORY = fileURLToPath(new URL('../../../.generated', import.meta.url));
+export const LEXICON_PATH = fileURLToPath(new URL('../../../.generated/lexicon.sqlite', import.meta.url));

@@ -13,6 +13,10 @@ export interface LanguagePair {
   target: Language;
 }
 
+export const LANGUAGE_PAIRS: LanguagePair[] = LANGUAGES.flatMap((source) =>
+  LANGUAGES.filter((target) => target !== source).map((target) => ({ source, target })),
+);
+
 export function isLanguage(code: string | null): code is Language {
   return LANGUAGES.some((language) => language === code);
 }
