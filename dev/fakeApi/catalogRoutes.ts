@@ -1,4 +1,4 @@
-import { createImage } from '@glosa/book-parser/test';
+import { createCoverSvg } from '@glosa/cover';
 import {
   CATALOG_PAGE_SIZE,
   catalogEntrySchema,
@@ -10,6 +10,7 @@ import { ApiError } from '@glosa/server/common/apiError';
 import { parseRequest } from '@glosa/server/common/parseRequest';
 import { foldSearchText } from '@glosa/text';
 import { Router } from 'express';
+import sharp from 'sharp';
 import {
   createCatalogEntry,
   createCatalogEpub,
@@ -51,9 +52,9 @@ export function createCatalogRouter(): Router {
     response.type('epub').send(Buffer.from(epub));
   });
 
-  router.get('/:id/cover', (request, response) => {
-    getBook(request.params.id);
-    response.type('png').send(Buffer.from(createImage()));
+  router.get('/:id/cover', async (request, response) => {
+    const svg = createCoverSvg(getBook(request.params.id));
+    response.type('png').send(await sharp(Buffer.from(svg)).png().toBuffer());
   });
 
   return router;

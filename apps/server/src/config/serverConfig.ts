@@ -3,6 +3,8 @@ import { formatIssues } from '../common/formatIssues';
 
 const MAX_PORT = 65_535;
 
+export const databaseUrlSchema = z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' });
+
 const commaSeparatedListSchema = z.string().transform((list) =>
   list
     .split(',')
@@ -11,7 +13,7 @@ const commaSeparatedListSchema = z.string().transform((list) =>
 );
 
 const serverConfigSchema = z.object({
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
+  DATABASE_URL: databaseUrlSchema,
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string({ error: 'must be an e-mail address' }).includes('@'),
   HOST: z.string().min(1).default('0.0.0.0'),
@@ -29,7 +31,8 @@ export type ServerConfig = z.infer<typeof serverConfigSchema>;
 export const SERVER_CONFIG = Symbol('SERVER_CONFIG');
 
 export function parseServerConfig(environment: NodeJS.ProcessEnv): ServerConfig {
-  const result = serverConfigSchema.safeParse(environment);
+  const nonEmptyVariables = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = serverConfigSchema.safeParse(Object.fromEntries(nonEmptyVariables));
   if (!result.success) throw new Error(`Invalid environment variables. ${formatIssues(result.error.issues)}`);
   return result.data;
 }

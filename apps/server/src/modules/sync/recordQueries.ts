@@ -6,8 +6,8 @@ import { records } from '../../database/schema';
 import type { CollectionRecord } from './pushBatch';
 
 const MAX_PULL_PAGE_BYTES = 4 * 1024 * 1024;
-/** Bounds the memory of a small push that names many large stored records. */
-const MAX_STORED_BATCH_BYTES = 32 * 1024 * 1024;
+/** The most data that one request reads from a collection, which bounds its memory. */
+export const MAX_LOADED_BYTES = 32 * 1024 * 1024;
 
 /** One user's records of one type. Every query is confined to one. */
 export interface Collection {
@@ -32,21 +32,30 @@ export async function listRecords(
   return rows.map((row) => row.data);
 }
 
+export async function countStoredBytes(
+  executor: QueryExecutor,
+  collection: Collection,
+  ...conditions: SQL[]
+): Promise<number> {
+  const [total] = await executor
+    .select({ byteCount: sum(records.byteCount) })
+    .from(records)
+    .where(matchCollection(collection, ...conditions));
+  return Number(total?.byteCount ?? 0);
+}
+
 export async function findRecordsByIds(
   executor: QueryExecutor,
   collection: Collection,
   ids: string[],
 ): Promise<CollectionRecord[]> {
   const hasListedId = sql`${records.id} = ANY(${sql.param(ids)})`;
-  const [total] = await executor
-    .select({ byteCount: sum(records.byteCount).mapWith(Number) })
-    .from(records)
-    .where(matchCollection(collection, hasListedId));
-  if (!total?.byteCount) return [];
-  if (total.byteCount > MAX_STORED_BATCH_BYTES) {
+  const byteCount = await countStoredBytes(executor, collection, hasListedId);
+  if (byteCount === 0) return [];
+  if (byteCount > MAX_LOADED_BYTES) {
     throw new ApiError(
       'payload_too_large',
-      `items must refer to at most ${MAX_STORED_BATCH_BYTES} stored bytes, received ${total.byteCount}`,
+      `items must refer to at most ${MAX_LOADED_BYTES} stored bytes, received ${byteCount}`,
     );
   }
   return listRecords(executor, collection, hasListedId);

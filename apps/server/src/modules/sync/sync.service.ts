@@ -6,8 +6,10 @@ import { users } from '../../database/schema';
 import { getUser, lockUser } from '../account/userQueries';
 import { mergeBatch, validateItem } from './pushBatch';
 import {
+  countStoredBytes,
   findRecordsByIds,
   listRecords,
+  MAX_LOADED_BYTES,
   readChangePage,
   upsertRecords,
   type Collection,
@@ -42,11 +44,18 @@ export class SyncService {
     });
   }
 
-  private async getTotals(userId: string): Promise<Stats> {
+  private async getTotals(userId: string): Promise<Stats | undefined> {
     const { orm } = this.database;
+    const books: Collection = { userId, type: 'book' };
+    const readingDays: Collection = { userId, type: 'readingDay' };
+    for (const collection of [books, readingDays]) {
+      if ((await countStoredBytes(orm, collection)) > MAX_LOADED_BYTES) return undefined;
+    }
     const { settings } = await getUser(orm, userId);
-    const books = await listRecords(orm, { userId, type: 'book' });
-    const readingDays = await listRecords(orm, { userId, type: 'readingDay' });
-    return calculateTotals(books, readingDays, settings.timezone);
+    return calculateTotals(
+      await listRecords(orm, books),
+      await listRecords(orm, readingDays),
+      settings.timezone,
+    );
   }
 }

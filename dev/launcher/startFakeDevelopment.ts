@@ -1,0 +1,16 @@
+import { seedDemoAccount } from '../demo/seedDemoAccount';
+import { startFakeApi } from '../fakeApi/startFakeApi';
+import { printMessage } from '../fakeSmtp/mailbox';
+import { ALL_INTERFACES_ADDRESS } from '../network';
+import { createAppCommands, printStartupSummary } from './appCommands';
+import { resolvePorts } from './ports';
+import { runLauncher } from './runLauncher';
+import { startCommands } from './startCommands';
+
+await runLauncher(async () => {
+  const ports = await resolvePorts(process.env);
+  const api = await startFakeApi({ onMessage: printMessage, host: ALL_INTERFACES_ADDRESS, port: ports.PORT });
+  await seedDemoAccount(api.url);
+  printStartupSummary(ports);
+  await startCommands(createAppCommands(ports)).exit;
+});
