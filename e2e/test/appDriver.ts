@@ -1,8 +1,8 @@
 import type { ApiClient, TestAccount } from '@glosa/dev/test/apiClient';
 import type { Page } from '@playwright/test';
-import type { Localization } from '../../apps/mobile/src/locales/localization';
-import type { MessageKey } from '../../apps/mobile/src/locales/messages';
-import { getDeviceKey } from '../../apps/mobile/src/services/storageKeys';
+import type { Localization } from '@glosa/mobile/src/locales/localization';
+import type { MessageKey } from '@glosa/mobile/src/locales/messages';
+import { getDeviceKey } from '@glosa/mobile/src/services/storageKeys';
 
 const DRAG_STEP_COUNT = 8;
 

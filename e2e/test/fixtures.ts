@@ -3,7 +3,7 @@ import { createApiClient } from '@glosa/dev/test/apiClient';
 import { uiLanguageSchema } from '@glosa/domain';
 import { test as baseTest, expect, type Page } from '@playwright/test';
 import { join } from 'node:path';
-import { createLocalization } from '../../apps/mobile/src/locales/localization';
+import { createLocalization } from '@glosa/mobile/src/locales/localization';
 import { AppDriver } from './appDriver';
 import { installFakeSpeech } from './fakeSpeech';
 
