@@ -1,7 +1,8 @@
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { SessionContext, useAppStores } from '../hooks/contexts';
+import { SessionProvider } from '../components/SessionProvider';
+import { useAppStores } from '../hooks/contexts';
 import type { Theme } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
 import { SignedInStack } from './SignedInStack';
@@ -23,9 +24,9 @@ export function AppNavigation(): ReactNode {
   return (
     <NavigationContainer key={session?.user.id} theme={navigationTheme}>
       {session ? (
-        <SessionContext value={session}>
+        <SessionProvider session={session}>
           <SignedInStack />
-        </SessionContext>
+        </SessionProvider>
       ) : (
         <SignedOutStack />
       )}

@@ -1,5 +1,5 @@
 import type { RecordType } from '@glosa/domain';
-import type { KeyValueStorage } from '../dependencies';
+import type { KeyValueStorage, Unsubscribe } from '../dependencies';
 import { getUserKeyPrefix } from '../storageKeys';
 
 /** The records with changes that the server has not confirmed. */
@@ -7,7 +7,10 @@ export interface SyncQueue {
   addEntry: (type: RecordType, id: string) => Promise<void>;
   hasEntry: (type: RecordType, id: string) => boolean;
   listIds: (type: RecordType) => string[];
+  countEntries: () => number;
   removeEntries: (type: RecordType, ids: string[]) => Promise<void>;
+  /** Calls `listener` on every `addEntry`, also when the entry exists. */
+  subscribeToAdditions: (listener: () => void) => Unsubscribe;
 }
 
 /** Each entry is a storage key of its own, so that adding one costs the same at any queue length. */
@@ -15,6 +18,7 @@ export async function loadSyncQueue(storage: KeyValueStorage, userId: string): P
   const keyPrefix = `${getUserKeyPrefix(userId)}queue.`;
   const storedKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
   const writesByKey = new Map(storedKeys.map((key) => [key, Promise.resolve()]));
+  const listeners = new Set<() => void>();
 
   function getKey(type: RecordType, id: string): string {
     return `${keyPrefix}${type}:${id}`;
@@ -34,6 +38,7 @@ export async function loadSyncQueue(storage: KeyValueStorage, userId: string): P
       const key = getKey(type, id);
       const write = writesByKey.get(key) ?? writeKey(key);
       writesByKey.set(key, write);
+      for (const listener of listeners) listener();
       return write;
     },
 
@@ -46,10 +51,17 @@ export async function loadSyncQueue(storage: KeyValueStorage, userId: string): P
         .map((key) => key.slice(typePrefix.length));
     },
 
+    countEntries: () => writesByKey.size,
+
     async removeEntries(type, ids) {
       const keys = ids.map((id) => getKey(type, id));
       for (const key of keys) writesByKey.delete(key);
       if (keys.length > 0) await storage.multiRemove(keys);
+    },
+
+    subscribeToAdditions(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
     },
   };
 }

@@ -1,0 +1,30 @@
+import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { SessionContext, SyncEngineContext } from '../hooks/contexts';
+import type { UserSession } from '../services/session/userSession';
+import { createSyncEngine } from '../services/sync/syncEngine';
+
+/** Provides `session` to the screens and keeps its records in sync. */
+export function SessionProvider({
+  session,
+  children,
+}: PropsWithChildren<{ session: UserSession }>): ReactNode {
+  const syncEngine = useMemo(() => createSyncEngine(session), [session]);
+
+  useEffect(() => syncEngine.startAutomaticSync(), [syncEngine]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status === 'active') void syncEngine.requestSync();
+      // Timers stop in the background, so a delayed push would wait until the next start.
+      if (status === 'background') void syncEngine.requestSync('push');
+    });
+    return () => subscription.remove();
+  }, [syncEngine]);
+
+  return (
+    <SessionContext value={session}>
+      <SyncEngineContext value={syncEngine}>{children}</SyncEngineContext>
+    </SessionContext>
+  );
+}

@@ -1,0 +1,120 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { ApiError } from '../api/ApiError';
+import type { Unsubscribe } from '../dependencies';
+import { logError } from '../logError';
+import type { UserSession } from '../session/userSession';
+import { pullChanges } from './pullChanges';
+import { pushChanges, type RejectedRecords } from './pushChanges';
+
+/** The changes made within this time of the first one, such as a run of page turns, share one push. */
+const PUSH_DELAY_MS = 2000;
+const FIRST_RETRY_DELAY_MS = 2000;
+const MAX_RETRY_DELAY_MS = 5 * 60_000;
+
+/** A `push` only uploads the queue. A `full` sync also downloads the other devices' changes. */
+type SyncScope = 'push' | 'full';
+
+export interface SyncState {
+  isSyncing: boolean;
+  /** Why the last run failed, or null if it succeeded. */
+  failure: { error: unknown } | null;
+  /** The number of records with changes that the server has not confirmed, rejected ones included. */
+  pendingCount: number;
+  rejectedCount: number;
+}
+
+/** Runs one sync at a time. The promises never reject: a failure is reported in `store`. */
+export interface SyncEngine {
+  store: StoreApi<SyncState>;
+  /** Resolves after a run that started no earlier than this call. */
+  requestSync: (scope?: SyncScope) => Promise<void>;
+  /** Syncs now, after changes, on reconnect and after failures, until the returned function is called. */
+  startAutomaticSync: () => Unsubscribe;
+}
+
+export function createSyncEngine(session: UserSession): SyncEngine {
+  const { syncQueue, dependencies, signal } = session;
+  const store = createStore<SyncState>(() => ({
+    isSyncing: false,
+    failure: null,
+    pendingCount: syncQueue.countEntries(),
+    rejectedCount: 0,
+  }));
+  let rejectedRecords: RejectedRecords = new WeakSet();
+  let isFullSyncDue = false;
+  let lastRun = Promise.resolve();
+  let isRunQueued = false;
+  let failureCount = 0;
+  let isAutomatic = false;
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+  function scheduleSync(delayMs: number): void {
+    if (isAutomatic) timeoutId ??= setTimeout(() => void requestSync('push'), delayMs);
+  }
+
+  function cancelScheduledSync(): void {
+    clearTimeout(timeoutId);
+    timeoutId = undefined;
+  }
+
+  function scheduleRetry(): void {
+    cancelScheduledSync();
+    scheduleSync(Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS));
+    failureCount += 1;
+  }
+
+  async function exchangeChanges(isFullSync: boolean): Promise<void> {
+    if (isFullSync) rejectedRecords = new WeakSet();
+    store.setState({ rejectedCount: await pushChanges(session, rejectedRecords) });
+    if (isFullSync) await pullChanges(session);
+  }
+
+  async function runSync(): Promise<void> {
+    const isFullSync = isFullSyncDue;
+    isFullSyncDue = false;
+    isRunQueued = false;
+    cancelScheduledSync();
+    if (signal.aborted) return;
+
+    store.setState({ isSyncing: true });
+    let failure: SyncState['failure'] = null;
+    try {
+      await exchangeChanges(isFullSync);
+      failureCount = 0;
+    } catch (error) {
+      if (!(error instanceof ApiError)) logError(error);
+      failure = { error };
+      // Other devices can change records during the outage, so the retry also pulls.
+      isFullSyncDue = true;
+      scheduleRetry();
+    }
+    store.setState({ isSyncing: false, failure, pendingCount: syncQueue.countEntries() });
+  }
+
+  function requestSync(scope: SyncScope = 'full'): Promise<void> {
+    if (scope === 'full') isFullSyncDue = true;
+    if (!isRunQueued) lastRun = lastRun.then(runSync);
+    isRunQueued = true;
+    return lastRun;
+  }
+
+  function handleLocalChange(): void {
+    store.setState({ pendingCount: syncQueue.countEntries() });
+    scheduleSync(PUSH_DELAY_MS);
+  }
+
+  function startAutomaticSync(): Unsubscribe {
+    isAutomatic = true;
+    const unsubscribeFromQueue = syncQueue.subscribeToAdditions(handleLocalChange);
+    const unsubscribeFromReconnect = dependencies.subscribeToReconnect(() => void requestSync());
+    void requestSync();
+    return () => {
+      isAutomatic = false;
+      cancelScheduledSync();
+      unsubscribeFromQueue();
+      unsubscribeFromReconnect();
+    };
+  }
+
+  return { store, requestSync, startAutomaticSync };
+}
