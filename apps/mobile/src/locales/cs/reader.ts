@@ -1,3 +1,95 @@
 import type { Messages } from '../messages';
 
-export const reader: Messages['reader'] = {};
+export const reader: Messages['reader'] = {
+  pageOfCount: 'Strana %{page} z %{pageCount}',
+  previousPage: 'Předchozí strana',
+  nextPage: 'Další strana',
+  more: 'Více',
+  backTo: 'Zpět na %{percent}',
+  markFinished: 'Označit jako přečtenou',
+  markedFinished: 'Kniha je označena jako přečtená',
+  backToBookshelf: 'Zpět do knihovny',
+  image: 'Ilustrace',
+  appearance: {
+    title: 'Vzhled',
+    light: 'Světlý',
+    sepia: 'Sépie',
+    dark: 'Tmavý',
+    fontSize: 'Velikost písma',
+    points: '%{size} b.',
+    lineSpacing: 'Řádkování',
+    left: 'Vlevo',
+    justified: 'Do bloku',
+    underlineSavedWords: 'Podtrhávat uložená slova',
+  },
+  contents: {
+    title: 'Obsah',
+    emptyTitle: 'Kniha nemá obsah',
+    emptyMessage: 'V této knize se můžete pohybovat posuvníkem.',
+  },
+  position: {
+    title: 'Přejít na místo',
+    slider: 'Místo v knize',
+    previousChapter: 'Předchozí kapitola',
+    nextChapter: 'Další kapitola',
+    otherDevice: 'Na jiném zařízení jste na %{percent}',
+    jump: 'Přejít',
+  },
+  bookmarks: {
+    title: 'Záložky',
+    add: 'Přidat záložku',
+    remove: 'Odebrat záložku',
+    emptyTitle: 'Zatím žádné záložky',
+    emptyMessage: 'Přidejte záložku, ať se na stranu můžete snadno vrátit.',
+  },
+  search: {
+    title: 'Hledat v knize',
+    promptTitle: 'Najděte slovo nebo frázi',
+    promptMessage: 'Zadejte alespoň dvě písmena.',
+    searching: 'Hledání…',
+    resultCount: {
+      one: '%{count} výsledek',
+      few: '%{count} výsledky',
+      many: '%{count} výsledku',
+      other: '%{count} výsledků',
+    },
+    firstResults: 'Prvních %{limit} výsledků',
+    noMatchTitle: 'Nic nenalezeno',
+    noMatchMessage: 'Zkontrolujte pravopis nebo zkuste kratší frázi.',
+  },
+  note: {
+    title: 'Poznámka',
+    open: 'Přejít na poznámku',
+  },
+  link: {
+    title: 'Otevřít tento odkaz?',
+    open: 'Otevřít odkaz',
+    failed: 'Odkaz se nepodařilo otevřít',
+  },
+  table: {
+    title: 'Tabulka',
+    open: 'Zobrazit tabulku',
+  },
+  readAloud: {
+    start: 'Číst nahlas',
+    pause: 'Pozastavit',
+    resume: 'Pokračovat',
+    previous: 'Předchozí věta',
+    next: 'Další věta',
+    rate: '%{rate}×',
+    speed: 'Rychlost: %{rate}×',
+    stop: 'Ukončit čtení nahlas',
+    unsupported: 'Čtení nahlas není pro jazyk této knihy dostupné',
+  },
+  finished: {
+    title: 'Konec',
+    message: 'Dočetli jste knihu „%{title}“.',
+  },
+  errors: {
+    unreadableTitle: 'Tuto knihu se nepodařilo otevřít',
+    unreadableMessage:
+      'Její soubory v tomto zařízení nelze přečíst. Vaše místo v knize i slova zůstávají uložena.',
+    missingFileTitle: 'Tato kniha v tomto zařízení není',
+    missingFileMessage: 'Přidejte ji znovu do knihovny a pokračujte tam, kde jste skončili.',
+  },
+};

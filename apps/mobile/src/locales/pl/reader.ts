@@ -1,3 +1,95 @@
 import type { Messages } from '../messages';
 
-export const reader: Messages['reader'] = {};
+export const reader: Messages['reader'] = {
+  pageOfCount: 'Strona %{page} z %{pageCount}',
+  previousPage: 'Poprzednia strona',
+  nextPage: 'Następna strona',
+  more: 'Więcej',
+  backTo: 'Wróć do %{percent}',
+  markFinished: 'Oznacz jako przeczytaną',
+  markedFinished: 'Oznaczono jako przeczytaną',
+  backToBookshelf: 'Wróć na półkę',
+  image: 'Ilustracja',
+  appearance: {
+    title: 'Wygląd',
+    light: 'Jasny',
+    sepia: 'Sepia',
+    dark: 'Ciemny',
+    fontSize: 'Rozmiar czcionki',
+    points: '%{size} pkt',
+    lineSpacing: 'Interlinia',
+    left: 'Do lewej',
+    justified: 'Wyjustowany',
+    underlineSavedWords: 'Podkreślaj zapisane słowa',
+  },
+  contents: {
+    title: 'Spis treści',
+    emptyTitle: 'Brak spisu treści',
+    emptyMessage: 'Po tej książce możesz poruszać się suwakiem.',
+  },
+  position: {
+    title: 'Przejdź do miejsca',
+    slider: 'Miejsce w książce',
+    previousChapter: 'Poprzedni rozdział',
+    nextChapter: 'Następny rozdział',
+    otherDevice: 'Na innym urządzeniu jesteś na %{percent}',
+    jump: 'Przejdź',
+  },
+  bookmarks: {
+    title: 'Zakładki',
+    add: 'Dodaj zakładkę',
+    remove: 'Usuń zakładkę',
+    emptyTitle: 'Nie masz jeszcze zakładek',
+    emptyMessage: 'Dodaj zakładkę, aby łatwo wrócić do strony.',
+  },
+  search: {
+    title: 'Szukaj w książce',
+    promptTitle: 'Znajdź słowo lub frazę',
+    promptMessage: 'Wpisz co najmniej dwie litery.',
+    searching: 'Wyszukiwanie…',
+    resultCount: {
+      one: '%{count} wynik',
+      few: '%{count} wyniki',
+      many: '%{count} wyników',
+      other: '%{count} wyniku',
+    },
+    firstResults: 'Pierwsze %{limit} wyników',
+    noMatchTitle: 'Nic nie znaleziono',
+    noMatchMessage: 'Sprawdź pisownię lub wpisz krótszą frazę.',
+  },
+  note: {
+    title: 'Przypis',
+    open: 'Przejdź do przypisu',
+  },
+  link: {
+    title: 'Otworzyć ten link?',
+    open: 'Otwórz link',
+    failed: 'Nie udało się otworzyć linku',
+  },
+  table: {
+    title: 'Tabela',
+    open: 'Pokaż tabelę',
+  },
+  readAloud: {
+    start: 'Czytaj na głos',
+    pause: 'Wstrzymaj',
+    resume: 'Wznów',
+    previous: 'Poprzednie zdanie',
+    next: 'Następne zdanie',
+    rate: '%{rate}×',
+    speed: 'Tempo: %{rate}×',
+    stop: 'Zakończ czytanie na głos',
+    unsupported: 'Czytanie na głos nie jest dostępne w języku tej książki',
+  },
+  finished: {
+    title: 'Koniec',
+    message: 'Książka „%{title}” przeczytana.',
+  },
+  errors: {
+    unreadableTitle: 'Nie udało się otworzyć tej książki',
+    unreadableMessage:
+      'Nie można odczytać jej plików na tym urządzeniu. Twoje miejsce w książce i słowa są bezpieczne.',
+    missingFileTitle: 'Tej książki nie ma na tym urządzeniu',
+    missingFileMessage: 'Dodaj ją ponownie na półkę, aby czytać dalej od tego samego miejsca.',
+  },
+};

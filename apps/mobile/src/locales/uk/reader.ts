@@ -1,3 +1,95 @@
 import type { Messages } from '../messages';
 
-export const reader: Messages['reader'] = {};
+export const reader: Messages['reader'] = {
+  pageOfCount: 'Стор. %{page} з %{pageCount}',
+  previousPage: 'Попередня сторінка',
+  nextPage: 'Наступна сторінка',
+  more: 'Більше',
+  backTo: 'Назад до %{percent}',
+  markFinished: 'Позначити прочитаною',
+  markedFinished: 'Книжку позначено прочитаною',
+  backToBookshelf: 'Повернутися до полиці',
+  image: 'Ілюстрація',
+  appearance: {
+    title: 'Вигляд',
+    light: 'Світла',
+    sepia: 'Сепія',
+    dark: 'Темна',
+    fontSize: 'Розмір шрифту',
+    points: '%{size} пт',
+    lineSpacing: 'Міжрядковий інтервал',
+    left: 'Ліворуч',
+    justified: 'За шириною',
+    underlineSavedWords: 'Підкреслювати збережені слова',
+  },
+  contents: {
+    title: 'Зміст',
+    emptyTitle: 'У книжці немає змісту',
+    emptyMessage: 'Пересувайтеся цією книжкою за допомогою повзунка.',
+  },
+  position: {
+    title: 'Перейти до місця',
+    slider: 'Місце в книжці',
+    previousChapter: 'Попередній розділ',
+    nextChapter: 'Наступний розділ',
+    otherDevice: 'На іншому пристрої ви зупинилися на %{percent}',
+    jump: 'Перейти',
+  },
+  bookmarks: {
+    title: 'Закладки',
+    add: 'Додати закладку',
+    remove: 'Видалити закладку',
+    emptyTitle: 'Закладок ще немає',
+    emptyMessage: 'Додайте закладку, щоб легко повернутися до сторінки.',
+  },
+  search: {
+    title: 'Пошук у книжці',
+    promptTitle: 'Знайдіть слово чи фразу',
+    promptMessage: 'Введіть щонайменше дві літери.',
+    searching: 'Триває пошук…',
+    resultCount: {
+      one: '%{count} результат',
+      few: '%{count} результати',
+      many: '%{count} результатів',
+      other: '%{count} результату',
+    },
+    firstResults: 'Перші %{limit} результатів',
+    noMatchTitle: 'Нічого не знайдено',
+    noMatchMessage: 'Перевірте написання або спробуйте коротшу фразу.',
+  },
+  note: {
+    title: 'Примітка',
+    open: 'Перейти до примітки',
+  },
+  link: {
+    title: 'Відкрити це посилання?',
+    open: 'Відкрити посилання',
+    failed: 'Не вдалося відкрити посилання',
+  },
+  table: {
+    title: 'Таблиця',
+    open: 'Показати таблицю',
+  },
+  readAloud: {
+    start: 'Читати вголос',
+    pause: 'Пауза',
+    resume: 'Продовжити',
+    previous: 'Попереднє речення',
+    next: 'Наступне речення',
+    rate: '%{rate}×',
+    speed: 'Швидкість: %{rate}×',
+    stop: 'Припинити читання вголос',
+    unsupported: 'Читання вголос недоступне для мови цієї книжки',
+  },
+  finished: {
+    title: 'Кінець',
+    message: 'Ви прочитали книжку «%{title}».',
+  },
+  errors: {
+    unreadableTitle: 'Не вдалося відкрити цю книжку',
+    unreadableMessage:
+      'Не вдалося прочитати її файли на цьому пристрої. Ваше місце в книжці та слова збережено.',
+    missingFileTitle: 'Цієї книжки немає на цьому пристрої',
+    missingFileMessage: 'Додайте її знову на полицю, щоб читати далі з того самого місця.',
+  },
+};
