@@ -9,7 +9,7 @@ export interface BookFile {
 
 const BOOK_FORMATS: readonly BookFormat[] = ['epub', 'fb2', 'mobi', 'txt'];
 
-function hasExtension(fileName: string, extension: string): boolean {
+export function hasExtension(fileName: string, extension: string): boolean {
   return fileName.toLowerCase().endsWith(`.${extension}`);
 }
 

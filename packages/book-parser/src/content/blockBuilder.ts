@@ -18,6 +18,7 @@ export interface PendingLink {
 /** A longer block is split at a space, because a section cannot be shorter than one block. */
 export const MAX_BLOCK_LENGTH = 20_000;
 
+const MIN_VERSE_LINE_BREAK_COUNT = 2;
 const SCENE_BREAK = /^(?:(?:[*•·~=_–—-]\s*){3,}|⁂)$/;
 const MAX_SCENE_BREAK_LENGTH = 200;
 const STARTS_RIGHT_TO_LEFT = /^[^\p{L}]{0,20}[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/u;
@@ -38,6 +39,7 @@ export class BlockBuilder {
   /** Whitespace that is written only if more text follows in the block. */
   private pendingSeparator: '' | ' ' | '\n' = '';
   private lineStartIndex = 0;
+  private lineBreakCount = 0;
 
   /** The book offset of the next character. */
   get offset(): number {
@@ -67,16 +69,20 @@ export class BlockBuilder {
 
   endBlock(): void {
     if (this.text === '') return;
-    const { text, runs } = this;
+    const { text, runs, lineBreakCount } = this;
     this.text = '';
     this.runs = [];
     this.pendingSeparator = '';
     this.lineStartIndex = 0;
+    this.lineBreakCount = 0;
     if (text.length <= MAX_SCENE_BREAK_LENGTH && SCENE_BREAK.test(text)) {
       this.addSeparator();
       return;
     }
     const block: TextBlock = { ...this.format, offset: this.blockOffset, text };
+    if (block.type === 'paragraph' && !block.align && lineBreakCount >= MIN_VERSE_LINE_BREAK_COUNT) {
+      block.type = 'verse';
+    }
     if (runs.length > 0) block.runs = runs;
     if (STARTS_RIGHT_TO_LEFT.test(text)) block.isRightToLeft = true;
     this.addBlock(block);
@@ -118,7 +124,10 @@ export class BlockBuilder {
     const isBlockFull = this.text.length >= MAX_BLOCK_LENGTH && this.pendingSeparator !== '';
     if (isBlockFull || format.type !== this.format.type) this.endBlock();
     if (this.text === '') this.format = format;
-    if (this.pendingSeparator === '\n') this.lineStartIndex = this.text.length + 1;
+    if (this.pendingSeparator === '\n') {
+      this.lineStartIndex = this.text.length + 1;
+      this.lineBreakCount++;
+    }
     this.text += this.pendingSeparator + content;
     this.pendingSeparator = hasTrailingSpace ? ' ' : '';
     if (style || link) this.addRun(content, style, link);

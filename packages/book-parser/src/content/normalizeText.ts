@@ -8,7 +8,6 @@ const REPLACEMENTS: Readonly<Record<string, string>> = {
 };
 
 /** A match without an entry in `REPLACEMENTS` is removed: controls, soft hyphens and zero-width marks. */
-// eslint-disable-next-line no-control-regex
 const REPLACED_CHARACTER =
   /[\uFE0E\0-\x08\x0B\x0E-\x1F\x7F-\x9F\u00AD\u200B\u2011\u202F\u2060\u21A9\u2E3A\u2E3B\uFEFF\uFFFC]/g;
 const COLLAPSIBLE_WHITESPACE = /[ \t\n\f\r\u2028\u2029]{2,}|[\t\n\f\r\u2028\u2029]/g;

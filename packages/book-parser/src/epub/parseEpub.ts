@@ -1,8 +1,10 @@
 import { openZipArchive, type ZipArchive } from '../archive/zipArchive';
+import { hasExtension } from '../bookFile';
 import { BookDraft } from '../content/bookDraft';
 import { HtmlConverter, type ReferenceResolver } from '../html/htmlConverter';
 import { parseStylesheet, type Stylesheet } from '../html/stylesheet';
-import { parseMarkup } from '../markup/parseMarkup';
+import { findElement, parseTree } from '../markup/elementTree';
+import { type Attributes, parseMarkup } from '../markup/parseMarkup';
 import type { ParseTask } from '../parseTask';
 import { checkEpubEncryption } from './checkEpubEncryption';
 import { listCoverPaths } from './listCoverPaths';
@@ -12,14 +14,28 @@ import { readPackage } from './readPackage';
 import { getAnchorKey, resolveHref } from './resolveHref';
 
 const RASTER_MEDIA_TYPE = /^image\/(?!svg)/;
+const MARKUP_MEDIA_TYPE = /html|xml|^text\/|^$/i;
 
 async function readStylesheets(archive: ZipArchive, task: ParseTask): Promise<Map<string, Stylesheet>> {
   const stylesheets = new Map<string, Stylesheet>();
-  for (const path of archive.paths.filter((entryPath) => entryPath.toLowerCase().endsWith('.css'))) {
+  for (const path of archive.paths.filter((entryPath) => hasExtension(entryPath, 'css'))) {
     stylesheets.set(path, parseStylesheet(new TextDecoder().decode(await archive.readBytes(path))));
     await task.yieldIfDue();
   }
   return stylesheets;
+}
+
+function resolveImagePath(archive: ZipArchive, basePath: string, attributes: Attributes): string | undefined {
+  return resolveHref(archive, basePath, attributes.src ?? attributes['xlink:href'] ?? attributes.href)?.path;
+}
+
+/** Outside the archive, an SVG cannot load the raster image that it wraps, so that image replaces it. */
+async function readImage(archive: ZipArchive, path: string, task: ParseTask): Promise<Uint8Array> {
+  const bytes = await archive.readBytes(path);
+  if (!hasExtension(path, 'svg')) return bytes;
+  const wrappedImage = findElement(await parseTree(bytes, 'xml', task), 'image');
+  const wrappedPath = wrappedImage && resolveImagePath(archive, path, wrappedImage.attributes);
+  return wrappedPath ? archive.readBytes(wrappedPath) : bytes;
 }
 
 function createResolver(
@@ -33,8 +49,7 @@ function createResolver(
       const target = resolveHref(archive, path, href);
       return target && getAnchorKey(target.path, target.fragment);
     },
-    resolveImage: (attributes) =>
-      resolveHref(archive, path, attributes.src ?? attributes['xlink:href'] ?? attributes.href)?.path,
+    resolveImage: (attributes) => resolveImagePath(archive, path, attributes),
     resolveStylesheet: (href) => stylesheets.get(resolveHref(archive, path, href)?.path ?? ''),
   };
 }
@@ -54,6 +69,7 @@ export async function parseEpub(bytes: Uint8Array, task: ParseTask): Promise<Boo
       draft.addImage(path, '');
       continue;
     }
+    if (!MARKUP_MEDIA_TYPE.test(mediaType)) continue;
     const converter = new HtmlConverter(draft, createResolver(archive, path, stylesheets));
     await parseMarkup(await archive.readBytes(path), 'html', converter, task, (fraction) =>
       task.setProgress((index + fraction) / spine.length),
@@ -62,6 +78,6 @@ export async function parseEpub(bytes: Uint8Array, task: ParseTask): Promise<Boo
   draft.metadata = readEpubMetadata(root);
   draft.toc = await readEpubToc(archive, items, draft, task);
   draft.coverImageKeys = listCoverPaths(archive, epubPackage, draft);
-  draft.readImage = (path) => archive.readBytes(path);
+  draft.readImage = (path) => readImage(archive, path, task);
   return draft;
 }

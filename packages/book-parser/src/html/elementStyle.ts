@@ -9,6 +9,8 @@ export interface ElementStyle extends SelectorTarget {
   format: BlockFormat;
   inlineStyle: InlineStyle | undefined;
   isBlock: boolean;
+  /** An inline element that CSS puts on a line of its own. */
+  isLine: boolean;
   isHidden: boolean;
   isStanza: boolean;
   isNote: boolean;
@@ -22,7 +24,7 @@ const DEFAULT_RULES: [string, Declarations][] = [
     { display: 'block' },
   ],
   ['figcaption figure footer h1 h2 h3 h4 h5 h6 header hgroup li main nav ol p pre', { display: 'block' }],
-  ['section summary table td th tr ul', { display: 'block' }],
+  ['mbp:pagebreak section summary table td th tr ul', { display: 'block' }],
   [
     'annotation annotation-xml desc epub:case metadata rp rt script style template title',
     { display: 'none' },
@@ -46,9 +48,12 @@ for (const [names, declarations] of DEFAULT_RULES) {
 const STANZA = /stanza|strophe|linegroup|\blg\b/i;
 const VERSE = /poem|poetry|(?<![a-z])(?:verse|song|hymn|lyrics)(?![a-z])/i;
 const QUOTE = /epigraph|blockquot|(?<![a-z])extract(?![a-z])/i;
-const PAGE_OR_LINE_NUMBER = /pagenum|pageno|pagebreak|linenum|\blnum\b/i;
+const PAGE_OR_LINE_NUMBER = /pagenum|pageno\b|pagebreak|linenum|\s(?:lnum|pb)$/i;
 const NOTE = /(?:foot|end|rear)note\b|(?:^|\s)note(?:\s|$)/;
 const NOTE_REFERENCE = /noteref|fnanchor|footnote-?(?:link|ref)/i;
+
+/** Bounds the cost of selector matching. */
+const MAX_TOKEN_COUNT = 16;
 
 export function createRootStyle(): ElementStyle {
   return {
@@ -58,6 +63,7 @@ export function createRootStyle(): ElementStyle {
     format: { type: 'paragraph' },
     inlineStyle: undefined,
     isBlock: true,
+    isLine: false,
     isHidden: false,
     isStanza: false,
     isNote: false,
@@ -88,7 +94,7 @@ function getBlockFormat(name: string, semantics: string, parentFormat: BlockForm
 }
 
 function splitTokens(attributeValue = ''): string[] {
-  return attributeValue.match(/\S+/g) ?? [];
+  return attributeValue.match(/\S+/g)?.slice(0, MAX_TOKEN_COUNT) ?? [];
 }
 
 function computeStyle(
@@ -127,7 +133,7 @@ function computeStyle(
   const isNote = NOTE.test(role);
   // Books hide notes that they expect the reading system to show in a pop-up.
   const isHiddenByBook = (declarations.display === 'none' || attributes.hidden !== undefined) && !isNote;
-  const isMarginNumber = name === 'span' && PAGE_OR_LINE_NUMBER.test(semantics);
+  const isMarginNumber = (name === 'span' || name === 'a') && PAGE_OR_LINE_NUMBER.test(semantics);
   return {
     tokens,
     parent,
@@ -135,6 +141,7 @@ function computeStyle(
     format,
     inlineStyle: getInlineStyle(declarations, format),
     isBlock,
+    isLine: isBlock && !isBlockByDefault,
     isHidden: parent.isHidden || defaults?.display === 'none' || isHiddenByBook || isMarginNumber,
     isStanza: STANZA.test(semantics),
     isNote,

@@ -39,6 +39,8 @@ const EXTERNAL_URL = /^(?:https?:\/\/|mailto:)/i;
 const DROP_CAP_DESCRIPTION = /^["“‘«]?\p{Lu}$/u;
 /** A `<br>` after a longer line separates paragraphs, not lines. */
 const MAX_LINE_LENGTH = 200;
+/** Bounds the cost of styling an element. Later stylesheets of a document are ignored. */
+const MAX_STYLESHEET_COUNT = 16;
 const BULLET = '•';
 
 /** Converts the events of one HTML document into blocks, anchors, links and images of a `BookDraft`. */
@@ -50,6 +52,7 @@ export class HtmlConverter implements MarkupHandler {
   private readonly ancestors: OpenElement[] = [];
   private element: OpenElement = { name: '', style: createRootStyle(), startLineCount: 0 };
   private lineCount = 0;
+  private lineCountAtLastBreak = -1;
   private pendingListMarker: string | undefined;
 
   constructor(draft: BookDraft, resolver: ReferenceResolver) {
@@ -84,7 +87,7 @@ export class HtmlConverter implements MarkupHandler {
 
   appendText(text: string): void {
     const { name, style } = this.element;
-    if (name === 'style') this.stylesheets.add(parseStylesheet(text));
+    if (name === 'style') this.addStylesheet(parseStylesheet(text));
     if (style.isHidden) return;
     if (!style.declarations.isPreformatted) {
       this.appendLineText(text);
@@ -118,13 +121,17 @@ export class HtmlConverter implements MarkupHandler {
   /** In verse, an element that holds one line is a line, and one that holds several is a stanza. */
   private addBlockBoundary(style: ElementStyle, parentStyle: ElementStyle, containedLineCount: number): void {
     const isVerseLine = style.format.type === 'verse' && !style.isStanza && containedLineCount <= 1;
-    if (isVerseLine || parentStyle.format.type === 'heading') this.builder.endLine();
+    if (isVerseLine || style.isLine || parentStyle.format.type === 'heading') this.builder.endLine();
     else this.builder.endBlock();
   }
 
+  /** Two line breaks in a row leave a blank line, which separates paragraphs or stanzas. */
   private addLineBreak(): void {
-    if (this.builder.lineLength > MAX_LINE_LENGTH) this.builder.endBlock();
+    const isBlankLine =
+      this.lineCountAtLastBreak === this.lineCount && this.element.style.format.type !== 'heading';
+    if (isBlankLine || this.builder.lineLength > MAX_LINE_LENGTH) this.builder.endBlock();
     else this.builder.endLine();
+    this.lineCountAtLastBreak = this.lineCount;
   }
 
   private applyElement(name: string, attributes: Attributes): void {
@@ -194,7 +201,10 @@ export class HtmlConverter implements MarkupHandler {
   }
 
   private addLinkedStylesheet({ rel, href }: Attributes): void {
-    const stylesheet = href && !hasToken(rel, 'alternate') && this.resolver.resolveStylesheet?.(href);
-    if (stylesheet) this.stylesheets.add(stylesheet);
+    if (href && !hasToken(rel, 'alternate')) this.addStylesheet(this.resolver.resolveStylesheet?.(href));
+  }
+
+  private addStylesheet(stylesheet: Stylesheet | undefined): void {
+    if (stylesheet && this.stylesheets.size < MAX_STYLESHEET_COUNT) this.stylesheets.add(stylesheet);
   }
 }

@@ -7,7 +7,7 @@ import type { ParseTask } from '../parseTask';
 export type Attributes = Readonly<Record<string, string | undefined>>;
 export type MarkupSyntax = 'html' | 'xml';
 
-/** Receives balanced elements with lower-case names, and the whole text between two tags in one call. */
+/** Receives balanced elements with lower-case names, and text that is not split at entities. */
 export interface MarkupHandler {
   openElement(name: string, attributes: Attributes): void;
   closeElement(): void;
@@ -18,6 +18,9 @@ const PARSER_OPTIONS: Record<MarkupSyntax, ParserOptions> = {
   html: { recognizeSelfClosing: true, recognizeCDATA: true },
   xml: { xmlMode: true, lowerCaseTags: true, lowerCaseAttributeNames: true },
 };
+
+/** Longer text is passed on in pieces, so that no step is long. */
+const MAX_PENDING_TEXT_LENGTH = 64 * 1024;
 
 export function removeNamespacePrefix(name: string): string {
   return name.slice(name.indexOf(':') + 1);
@@ -48,6 +51,7 @@ export function createMarkupParser(handler: MarkupHandler, syntax: MarkupSyntax)
       },
       ontext(text) {
         pendingText += text;
+        if (pendingText.length > MAX_PENDING_TEXT_LENGTH) flushText();
       },
       onend: flushText,
     },

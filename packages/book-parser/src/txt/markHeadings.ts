@@ -1,6 +1,6 @@
 import type { ParseTask } from '../parseTask';
 import { HEADING_RANK, type HeadingLabel, parseHeadingLabel } from './headingLabels';
-import { endsSentence, getMatchRatio, isUpperCase, startsInLowerCase } from './lineFeatures';
+import { getMatchRatio, isUpperCase, startsInLowerCase } from './lineFeatures';
 import type { TextLayout } from './measureLayout';
 import type { Paragraph } from './splitParagraphs';
 
@@ -71,13 +71,13 @@ function markLabelledHeading(paragraphs: readonly Paragraph[], index: number): H
   return label;
 }
 
-/** A lone line without final punctuation before a stanza. */
+/** A lone line before a stanza, with no sentence punctuation apart from initials. */
 function isPoemTitle(paragraph: Paragraph, next: Paragraph | undefined): boolean {
   return (
     next?.type === 'verse' &&
     paragraph.lines.length === 1 &&
     isTitle(paragraph) &&
-    !endsSentence(joinLines(paragraph))
+    !/[.:!?]/.test(joinLines(paragraph).replace(/\p{Lu}\./gu, ''))
   );
 }
 

@@ -14,7 +14,6 @@ export interface Line {
 
 /** CR CR LF is what a text-mode transfer makes of CR LF. */
 const LINE_ENDING = /\r{0,2}\n|[\r\f\u0085\u2028\u2029]/;
-// eslint-disable-next-line no-control-regex
 const CONTROL_CHARACTER = /[\0-\x08\x0E-\x19]/g;
 const MAX_CONTROL_CHARACTER_RATIO = 0.03;
 const TAB_WIDTH = 4;
