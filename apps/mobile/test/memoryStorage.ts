@@ -49,6 +49,7 @@ export function createMemoryFileStorage(): FileStorage {
 
   return {
     readBytes,
+    hasFile: async (path) => files.has(path),
     readText: async (path) => Buffer.from(await readBytes(path)).toString(),
     writeFile: async (path, content) =>
       void files.set(path, typeof content === 'string' ? Buffer.from(content) : content),

@@ -26,6 +26,7 @@ export async function createFileStorage(): Promise<FileStorage> {
   return {
     readText: async (path) => await getBlob(path).text(),
     readBytes: async (path) => new Uint8Array(await getBlob(path).arrayBuffer()),
+    hasFile: (path) => Promise.resolve(blobsByPath.has(path)),
 
     async writeFile(path, content) {
       // A browser detects the format of a raster image, but needs the type of an SVG one.

@@ -9,6 +9,7 @@ function runAsPromise<Result>(operation: () => Result): Promise<Result> {
 export const fileStorage: FileStorage = {
   readText: (path) => new File(Paths.document, path).text(),
   readBytes: (path) => new File(Paths.document, path).bytes(),
+  hasFile: (path) => runAsPromise(() => new File(Paths.document, path).exists),
   getUri: (path) => new File(Paths.document, path).uri,
 
   writeFile: (path, content) =>

@@ -6,6 +6,7 @@ export type Unsubscribe = () => void;
 export interface FileStorage {
   readText: (path: string) => Promise<string>;
   readBytes: (path: string) => Promise<Uint8Array>;
+  hasFile: (path: string) => Promise<boolean>;
   /** Creates missing parent directories. */
   writeFile: (path: string, content: string | Uint8Array) => Promise<void>;
   /** Returns the names of the direct children, or none when the directory is missing. */

@@ -16,7 +16,7 @@ export interface ApiRequest {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';
   path: string;
   body?: unknown;
-  /** Covers the whole exchange, reading the body included. */
+  /** Covers the whole exchange, reading the body included, unless `readResponse` calls `restartTimeout`. */
   timeoutMs?: number;
   signal?: AbortSignal;
 }
@@ -26,7 +26,7 @@ export interface ApiClient {
   resolveUrl: (path: string) => string;
   sendRequest: <Result>(
     request: ApiRequest,
-    readResponse: (response: Response) => Promise<Result>,
+    readResponse: (response: Response, restartTimeout: () => void) => Promise<Result>,
   ) => Promise<Result>;
   /** An empty response body is validated as `undefined`. */
   requestJson: <Body>(request: ApiRequest, responseSchema: z.ZodType<Body>) => Promise<Body>;
@@ -60,7 +60,12 @@ export function createApiClient(
     const { method, path, body, timeoutMs = DEFAULT_TIMEOUT_MS } = request;
     const cancelSignals = [request.signal, credentials?.signal].filter((signal) => signal !== undefined);
     const timeoutController = new AbortController();
-    const timeoutId = setTimeout(() => timeoutController.abort(), timeoutMs);
+    let timeoutId: ReturnType<typeof setTimeout> | undefined;
+    function restartTimeout(): void {
+      clearTimeout(timeoutId);
+      timeoutId = setTimeout(() => timeoutController.abort(), timeoutMs);
+    }
+    restartTimeout();
     try {
       const response = await fetch(resolveUrl(path), {
         method,
@@ -72,7 +77,7 @@ export function createApiClient(
         signal: AbortSignal.any([...cancelSignals, timeoutController.signal]),
       });
       if (!response.ok) throw await readApiError(response, `${method} ${path}`);
-      return await readResponse(response);
+      return await readResponse(response, restartTimeout);
     } catch (error) {
       if (isApiError(error, 'unauthorized')) credentials?.onUnauthorized();
       if (error instanceof ApiError) throw error;

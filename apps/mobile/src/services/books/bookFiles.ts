@@ -1,77 +1,95 @@
-import type { BookContent, Section, TocEntry } from '@glosa/book-parser';
+import type { Block, Section } from '@glosa/book-parser';
+import { z } from 'zod';
+import { logError } from '../logError';
 import type { UserSession } from '../session/userSession';
-import { getUserDirectory } from '../storageKeys';
+import {
+  bookDirectoryMutex,
+  bookManifestSchema,
+  deleteBookDirectory,
+  getBooksDirectory,
+  getImagePath,
+  getSectionPath,
+  MANIFEST_PATH,
+  resolveBookPath,
+  type BookManifest,
+} from './bookDirectory';
+import { BookFileError } from './BookFileError';
+import { rebuildBookContent } from './rebuildBookContent';
 
-/** Written after all of a book's files, so its presence means that they are complete. `id` is the book's id. */
-export interface LocalBook {
-  id: string;
-  localFilePath: string;
-  coverPath: string | null;
+export type { BookManifest, LocalBook } from './bookDirectory';
+
+/** Checks only the outer shape: validating every block would delay each page turn into a new section. */
+const sectionSchema = z.object({ offset: z.number(), blocks: z.custom<Block[]>(Array.isArray) });
+
+async function readBookJson(session: UserSession, bookId: string, relativePath: string): Promise<unknown> {
+  const { fileStorage } = session.dependencies;
+  return JSON.parse(await fileStorage.readText(resolveBookPath(session, bookId, relativePath)));
 }
 
-/** What the Reader needs of the whole book. Sections are read one at a time. */
-export interface BookManifest {
-  charCount: number;
-  toc: TocEntry[];
-  sectionOffsets: number[];
-}
-
-function getBookDirectory({ user }: UserSession, bookId: string): string {
-  return `${getUserDirectory(user.id)}/books/${bookId}`;
-}
-
-async function readBookJson<Content>(
+async function readOrRebuildContent<Content>(
   session: UserSession,
   bookId: string,
-  relativePath: string,
+  readContent: () => Promise<Content>,
 ): Promise<Content> {
-  const path = `${getBookDirectory(session, bookId)}/${relativePath}`;
-  return JSON.parse(await session.dependencies.fileStorage.readText(path)) as Content;
+  if (!session.localBooks.getRecord(bookId)) {
+    throw new BookFileError('file_missing', `book ${bookId} has no files on this device`);
+  }
+
+  async function rebuildAndRead(error: unknown): Promise<Content> {
+    logError(error);
+    await rebuildBookContent(session, bookId);
+    return readContent();
+  }
+
+  // The read is repeated under the mutex, because a concurrent read can have rebuilt the content meanwhile.
+  return readContent().catch(() =>
+    bookDirectoryMutex.runExclusive(() => readContent().catch(rebuildAndRead)),
+  );
 }
 
+/** Rebuilds a missing or corrupt manifest. Rejects with `file_missing` when the original is not on this device. */
 export function readBookManifest(session: UserSession, bookId: string): Promise<BookManifest> {
-  return readBookJson(session, bookId, 'manifest.json');
+  return readOrRebuildContent(session, bookId, async () =>
+    bookManifestSchema.parse(await readBookJson(session, bookId, MANIFEST_PATH)),
+  );
 }
 
+/** Rebuilds a section that is missing, corrupt or without its first image. Rejects like `readBookManifest`. */
 export function readBookSection(
   session: UserSession,
   bookId: string,
   sectionIndex: number,
 ): Promise<Section> {
-  return readBookJson(session, bookId, `sections/${sectionIndex}.json`);
+  return readOrRebuildContent(session, bookId, async () => {
+    const section = sectionSchema.parse(await readBookJson(session, bookId, getSectionPath(sectionIndex)));
+    const image = section.blocks.find((block) => block.type === 'image');
+    const imagePath = image && resolveBookPath(session, bookId, getImagePath(image.imageName));
+    if (imagePath && !(await session.dependencies.fileStorage.hasFile(imagePath))) {
+      throw new BookFileError('file_missing', `image ${imagePath} does not exist`);
+    }
+    return section;
+  });
 }
 
 export function getBookImageUri(session: UserSession, bookId: string, imageName: string): string {
-  return session.dependencies.fileStorage.getUri(`${getBookDirectory(session, bookId)}/images/${imageName}`);
+  return session.dependencies.fileStorage.getUri(resolveBookPath(session, bookId, getImagePath(imageName)));
 }
 
-export async function writeBookFiles(
-  session: UserSession,
-  bookId: string,
-  originalBytes: Uint8Array,
-  { format, cover, toc, sections, images, charCount }: BookContent,
-): Promise<void> {
-  const { writeFile } = session.dependencies.fileStorage;
-  const directory = getBookDirectory(session, bookId);
-  const manifest: BookManifest = {
-    charCount,
-    toc,
-    sectionOffsets: sections.map((section) => section.offset),
-  };
-  const localFilePath = `${directory}/original.${format}`;
-  const coverPath = cover && `${directory}/cover-${cover.name}`;
-
-  await writeFile(localFilePath, originalBytes);
-  await writeFile(`${directory}/manifest.json`, JSON.stringify(manifest));
-  for (const [index, section] of sections.entries()) {
-    await writeFile(`${directory}/sections/${index}.json`, JSON.stringify(section));
-  }
-  for (const image of images) await writeFile(`${directory}/images/${image.name}`, image.bytes);
-  if (cover && coverPath) await writeFile(coverPath, cover.bytes);
-  await session.localBooks.putRecords([{ id: bookId, localFilePath, coverPath }]);
+export function deleteBookFiles(session: UserSession, bookId: string): Promise<void> {
+  return bookDirectoryMutex.runExclusive(() => deleteBookDirectory(session, bookId));
 }
 
-export async function deleteBookFiles(session: UserSession, bookId: string): Promise<void> {
-  if (session.localBooks.getRecord(bookId)) await session.localBooks.removeRecord(bookId);
-  await session.dependencies.fileStorage.deleteDirectory(getBookDirectory(session, bookId));
+/** Deletes what a process that was killed during an import or a deletion has left. */
+export function deleteOrphanedBookFiles(session: UserSession): Promise<void> {
+  const { dependencies, localBooks, tables, signal } = session;
+  return bookDirectoryMutex.runExclusive(async () => {
+    const directoryNames = new Set(await dependencies.fileStorage.listDirectory(getBooksDirectory(session)));
+    const bookIds = new Set([...directoryNames, ...localBooks.listRecords().map(({ id }) => id)]);
+    for (const bookId of bookIds) {
+      const hasFiles = directoryNames.has(bookId) && localBooks.getRecord(bookId) !== undefined;
+      const isShelved = tables.book.getRecord(bookId)?.deletedAt === null;
+      // The tables of a disposed session can be stale.
+      if (!(hasFiles && isShelved) && !signal.aborted) await deleteBookDirectory(session, bookId);
+    }
+  });
 }

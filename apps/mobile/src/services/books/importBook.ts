@@ -1,8 +1,13 @@
-import { parseBook, type BookFile, type ParseOptions } from '@glosa/book-parser';
-import { createBook, updateBook, type Book } from '@glosa/domain';
+import { parseBook, type BookContent, type BookFile, type ParseOptions } from '@glosa/book-parser';
+import { createBook, updateBook, type Book, type BookDetails } from '@glosa/domain';
+import { logError } from '../logError';
 import { updateRecord } from '../records/updateRecord';
 import type { UserSession } from '../session/userSession';
-import { deleteBookFiles, writeBookFiles } from './bookFiles';
+import { bookDirectoryMutex, deleteBookDirectory, writeBookDirectory } from './bookDirectory';
+import { scaleProgress } from './scaleProgress';
+
+/** The progress at which parsing ends and writing starts. */
+const PARSE_END_FRACTION = 0.8;
 
 export interface ImportOptions extends ParseOptions {
   catalogId?: string;
@@ -14,45 +19,65 @@ export interface ImportResult {
   isDuplicate: boolean;
 }
 
-function findBookByHash(session: UserSession, fileHash: string): Book | undefined {
-  return session.tables.book
-    .listRecords()
-    .find((book) => book.fileHash === fileHash && book.deletedAt === null);
+type BookIdentity = Pick<BookDetails, 'catalogId' | 'fileHash'>;
+
+function findShelvedBook(session: UserSession, { catalogId, fileHash }: BookIdentity): Book | undefined {
+  const books = session.tables.book.listRecords().filter((book) => book.deletedAt === null);
+  const catalogBook = catalogId === null ? undefined : books.find((book) => book.catalogId === catalogId);
+  return catalogBook ?? books.find((book) => book.fileHash === fileHash);
+}
+
+function findDuplicate(session: UserSession, identity: BookIdentity): ImportResult | null {
+  const book = findShelvedBook(session, identity);
+  return book && session.localBooks.getRecord(book.id) ? { book, isDuplicate: true } : null;
 }
 
 /** A book that was deleted, or added on another device, keeps its position, shelf and `finishedAt`. */
-function restoreKnownBook(session: UserSession, newBook: Book): Book {
-  const knownBook = session.tables.book.getRecord(newBook.id);
-  return knownBook ? updateBook(knownBook, { deletedAt: null }, newBook.addedAt) : newBook;
+function restoreBook(knownBook: Book, newBook: Book): Book {
+  const { title, author, language, fileHash, addedAt } = newBook;
+  const metadata = knownBook.deletedAt === null ? {} : { title, author, language, addedAt };
+  return updateBook(knownBook, { ...metadata, fileHash, deletedAt: null }, addedAt);
 }
 
-/** Adds one book file to the shelf. When it rejects, it leaves no record and no files. */
+async function storeBook(
+  session: UserSession,
+  identity: BookIdentity,
+  files: { originalBytes: Uint8Array; content: BookContent },
+  options: ParseOptions,
+): Promise<ImportResult> {
+  const details = { ...files.content.metadata, format: files.content.format, ...identity };
+  const newBook = createBook(session.user.id, details, session.dependencies.getCurrentTime());
+  const bookId = findShelvedBook(session, identity)?.id ?? newBook.id;
+  try {
+    await writeBookDirectory(session, bookId, files, options);
+    const knownBook = session.tables.book.getRecord(bookId);
+    const book = knownBook ? restoreBook(knownBook, newBook) : newBook;
+    await updateRecord(session, 'book', book);
+    return { book, isDuplicate: false };
+  } catch (error) {
+    // If the rollback fails too, `deleteOrphanedBookFiles` completes it at the next start.
+    await deleteBookDirectory(session, bookId).catch(logError);
+    throw error;
+  }
+}
+
+/** Adds one book file to the shelf. A sign-out cancels it. When it rejects, it leaves no record and no files. */
 export async function importBook(
   session: UserSession,
   file: BookFile,
   options: ImportOptions = {},
 ): Promise<ImportResult> {
-  const { hashBytes, getCurrentTime } = session.dependencies;
-  const fileHash = await hashBytes(file.bytes);
-  const shelvedBook = findBookByHash(session, fileHash);
-  if (shelvedBook && session.localBooks.getRecord(shelvedBook.id))
-    return { book: shelvedBook, isDuplicate: true };
+  const fileHash = await session.dependencies.hashBytes(file.bytes);
+  const identity = { catalogId: options.catalogId ?? null, fileHash };
+  const duplicate = findDuplicate(session, identity);
+  if (duplicate) return duplicate;
 
-  const content = await parseBook(file, options);
-  const details = {
-    ...content.metadata,
-    format: content.format,
-    catalogId: options.catalogId ?? null,
-    fileHash,
-  };
-  const newBook = shelvedBook ?? createBook(session.user.id, details, getCurrentTime());
-  try {
-    await writeBookFiles(session, newBook.id, file.bytes, content);
-    const book = restoreKnownBook(session, newBook);
-    await updateRecord(session, 'book', book);
-    return { book, isDuplicate: false };
-  } catch (error) {
-    await deleteBookFiles(session, newBook.id);
-    throw error;
-  }
+  const signal = options.signal ? AbortSignal.any([options.signal, session.signal]) : session.signal;
+  const parseOptions = { signal, onProgress: scaleProgress(options.onProgress, 0, PARSE_END_FRACTION) };
+  const writeOptions = { signal, onProgress: scaleProgress(options.onProgress, PARSE_END_FRACTION, 1) };
+  const files = { originalBytes: file.bytes, content: await parseBook(file, parseOptions) };
+  // A concurrent import of the same file can have finished during the parse.
+  return bookDirectoryMutex.runExclusive(
+    () => findDuplicate(session, identity) ?? storeBook(session, identity, files, writeOptions),
+  );
 }

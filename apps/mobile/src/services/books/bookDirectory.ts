@@ -1,0 +1,127 @@
+import { BookParseError, type BookContent, type ParseOptions } from '@glosa/book-parser';
+import { Mutex } from 'async-mutex';
+import { z } from 'zod';
+import type { UserSession } from '../session/userSession';
+import { getUserDirectory } from '../storageKeys';
+import { yieldThread } from '../yieldThread';
+import { BookFileError } from './BookFileError';
+
+/** A phone's file writes are synchronous, so a sequence of them yields after this long. */
+const TIME_SLICE_MS = 30;
+
+export const MANIFEST_PATH = 'manifest.json';
+
+export const bookManifestSchema = z.object({
+  charCount: z.number(),
+  toc: z.array(z.object({ title: z.string(), offset: z.number(), depth: z.number() })),
+  sectionOffsets: z.array(z.number()).min(1),
+});
+/** What the Reader needs of the whole book. Sections are read one at a time. */
+export type BookManifest = z.infer<typeof bookManifestSchema>;
+
+/** Written after all of a book's files, so its presence means that they are complete. `id` is the book's id. */
+export interface LocalBook {
+  id: string;
+  localFilePath: string;
+  coverPath: string | null;
+}
+
+export interface PendingFile {
+  /** Relative to the book's directory. */
+  relativePath: string;
+  /** Deferred, so that serializing a section counts toward the time slice of its write. */
+  getContent: () => string | Uint8Array;
+}
+
+/**
+ * Held during every change to a book directory. It is shared by all sessions, because the rollback of an import
+ * that a sign-out cancelled can still be running when the same user signs in again.
+ */
+export const bookDirectoryMutex = new Mutex();
+
+export function getBooksDirectory({ user }: UserSession): string {
+  return `${getUserDirectory(user.id)}/books`;
+}
+
+export function resolveBookPath(session: UserSession, bookId: string, relativePath: string): string {
+  return `${getBooksDirectory(session)}/${bookId}/${relativePath}`;
+}
+
+export function getSectionPath(sectionIndex: number): string {
+  return `sections/${sectionIndex}.json`;
+}
+
+export function getImagePath(imageName: string): string {
+  return `images/${imageName}`;
+}
+
+function getCoverPath(imageName: string): string {
+  return `cover-${imageName}`;
+}
+
+/** Lists the files that can be rebuilt from the original. */
+export function listContentFiles({ cover, toc, sections, images, charCount }: BookContent): PendingFile[] {
+  const manifest: BookManifest = { charCount, toc, sectionOffsets: sections.map(({ offset }) => offset) };
+  return [
+    ...(cover ? [{ relativePath: getCoverPath(cover.name), getContent: () => cover.bytes }] : []),
+    ...images.map(({ name, bytes }) => ({ relativePath: getImagePath(name), getContent: () => bytes })),
+    ...sections.map((section, index) => ({
+      relativePath: getSectionPath(index),
+      getContent: () => JSON.stringify(section),
+    })),
+    { relativePath: MANIFEST_PATH, getContent: () => JSON.stringify(manifest) },
+  ];
+}
+
+function checkCancellation(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new BookParseError('cancelled', 'signal was aborted during a write');
+}
+
+/** The caller must hold `bookDirectoryMutex`. */
+export async function writePendingFiles(
+  session: UserSession,
+  bookId: string,
+  files: PendingFile[],
+  { signal, onProgress }: ParseOptions,
+): Promise<void> {
+  let sliceEndTime = Date.now() + TIME_SLICE_MS;
+  for (const [index, { relativePath, getContent }] of files.entries()) {
+    if (Date.now() >= sliceEndTime) {
+      onProgress?.(index / files.length);
+      await yieldThread();
+      sliceEndTime = Date.now() + TIME_SLICE_MS;
+    }
+    checkCancellation(signal);
+    const path = resolveBookPath(session, bookId, relativePath);
+    try {
+      await session.dependencies.fileStorage.writeFile(path, getContent());
+    } catch (error) {
+      throw new BookFileError('write_failed', `writing ${path} failed`, { cause: error });
+    }
+  }
+  checkCancellation(signal);
+}
+
+/** Writes the original, the parsed content and the `LocalBook`. The caller must hold `bookDirectoryMutex`. */
+export async function writeBookDirectory(
+  session: UserSession,
+  bookId: string,
+  { originalBytes, content }: { originalBytes: Uint8Array; content: BookContent },
+  options: ParseOptions,
+): Promise<void> {
+  const original: PendingFile = {
+    relativePath: `original.${content.format}`,
+    getContent: () => originalBytes,
+  };
+  await writePendingFiles(session, bookId, [original, ...listContentFiles(content)], options);
+  const localFilePath = resolveBookPath(session, bookId, original.relativePath);
+  const coverPath = content.cover && resolveBookPath(session, bookId, getCoverPath(content.cover.name));
+  await session.localBooks.putRecords([{ id: bookId, localFilePath, coverPath }]);
+}
+
+/** The caller must hold `bookDirectoryMutex`. */
+export async function deleteBookDirectory(session: UserSession, bookId: string): Promise<void> {
+  // The files go first: on a full disk, deleting a database row needs the space that they free.
+  await session.dependencies.fileStorage.deleteDirectory(`${getBooksDirectory(session)}/${bookId}`);
+  if (session.localBooks.getRecord(bookId)) await session.localBooks.removeRecord(bookId);
+}

@@ -1,0 +1,14 @@
+import { updateBook } from '@glosa/domain';
+import { updateRecord } from '../records/updateRecord';
+import type { UserSession } from '../session/userSession';
+import { bookDirectoryMutex, deleteBookDirectory } from './bookDirectory';
+
+/** Replaces a book with a tombstone, which syncs, and deletes its files. Its saved words stay. */
+export function deleteBook(session: UserSession, bookId: string): Promise<void> {
+  return bookDirectoryMutex.runExclusive(async () => {
+    const book = session.tables.book.getRecord(bookId);
+    const now = session.dependencies.getCurrentTime();
+    if (book) await updateRecord(session, 'book', updateBook(book, { deletedAt: now }, now));
+    await deleteBookDirectory(session, bookId);
+  });
+}
