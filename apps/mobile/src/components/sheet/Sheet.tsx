@@ -16,10 +16,12 @@ interface SheetProps extends PropsWithChildren {
   title?: string;
   /** Gives the sheet the full height and leaves padding and scrolling to its children, such as a FlatList. */
   isFullHeight?: boolean;
+  /** Leaves the screen undimmed, for a sheet whose controls change it. */
+  isBackdropClear?: boolean;
 }
 
 /** A modal bottom sheet. Its children are mounted only while it is open. */
-export function Sheet({ controller, title, isFullHeight, children }: SheetProps): ReactNode {
+export function Sheet({ controller, title, isFullHeight, isBackdropClear, children }: SheetProps): ReactNode {
   const { isVisible, closeSheet, handleHidden } = controller;
   const animationProps = useSheetAnimation();
   const { top } = useSafeAreaInsets();
@@ -39,7 +41,7 @@ export function Sheet({ controller, title, isFullHeight, children }: SheetProps)
       statusBarTranslucent
       deviceWidth={frame.width}
       deviceHeight={frame.height}
-      backdropOpacity={BACKDROP_OPACITY}
+      backdropOpacity={isBackdropClear ? 0 : BACKDROP_OPACITY}
       onBackButtonPress={closeSheet}
       onModalShow={() => setIsBackdropEnabled(true)}
       onModalWillHide={() => setIsBackdropEnabled(false)}
