@@ -7,12 +7,16 @@ import {
 } from '@glosa/domain';
 import { isDeepStrictEqual } from 'node:util';
 import { formatIssues } from '../../common/formatIssues';
-
-export const MAX_RECORD_BYTES = 1024 * 1024;
+import { BatchTooLargeError, MAX_LOADED_BYTES, MAX_RECORD_BYTES } from './sizeLimits';
 
 export type CollectionRecord = RecordsByType[CollectionType];
-export type ValidatedItem =
-  { status: 'valid'; record: CollectionRecord } | { status: 'rejected'; message: string };
+
+interface ValidItem {
+  status: 'valid';
+  record: CollectionRecord;
+  byteCount: number;
+}
+export type ValidatedItem = ValidItem | { status: 'rejected'; message: string };
 
 export interface MergedBatch {
   results: PushResult[];
@@ -31,7 +35,18 @@ export function validateItem(type: CollectionType, item: unknown): ValidatedItem
       message: `record must be at most ${MAX_RECORD_BYTES} bytes, received ${byteCount}`,
     };
   }
-  return { status: 'valid', record: result.data };
+  return { status: 'valid', record: result.data, byteCount };
+}
+
+function mergeItem(
+  type: CollectionType,
+  storedRecord: CollectionRecord | undefined,
+  item: ValidItem,
+  now: number,
+): ValidatedItem {
+  const record = mergePushedRecord(type, storedRecord, item.record, now);
+  // The union of two valid records can exceed a limit, and then no device could parse it.
+  return storedRecord ? validateItem(type, record) : { ...item, record };
 }
 
 export function mergeBatch(
@@ -42,14 +57,16 @@ export function mergeBatch(
 ): MergedBatch {
   const storedRecordsById = new Map(storedRecords.map((record) => [record.id, record]));
   const changedRecordsById = new Map<string, CollectionRecord>();
+  let mergedByteCount = 0;
 
   const results = items.map((item): PushResult => {
     if (item.status === 'rejected') return item;
     const { id } = item.record;
     const currentRecord = changedRecordsById.get(id) ?? storedRecordsById.get(id);
-    // The union of two valid records can exceed a limit, and no device could parse it.
-    const merged = validateItem(type, mergePushedRecord(type, currentRecord, item.record, now));
+    const merged = mergeItem(type, currentRecord, item, now);
     if (merged.status === 'rejected') return merged;
+    mergedByteCount += merged.byteCount;
+    if (mergedByteCount > MAX_LOADED_BYTES) throw new BatchTooLargeError();
     if (!isDeepStrictEqual(merged.record, currentRecord)) changedRecordsById.set(id, merged.record);
     return { status: 'merged', record: merged.record };
   });

@@ -1,13 +1,9 @@
 import { PULL_PAGE_SIZE, type CollectionType, type PullResponse } from '@glosa/domain';
 import { and, eq, gt, lte, sql, sum, type SQL } from 'drizzle-orm';
-import { ApiError } from '../../common/apiError';
 import type { QueryExecutor } from '../../database/database.service';
 import { records } from '../../database/schema';
 import type { CollectionRecord } from './pushBatch';
-
-const MAX_PULL_PAGE_BYTES = 4 * 1024 * 1024;
-/** The most data that one request reads from a collection, which bounds its memory. */
-export const MAX_LOADED_BYTES = 32 * 1024 * 1024;
+import { BatchTooLargeError, MAX_LOADED_BYTES, MAX_PULL_PAGE_BYTES } from './sizeLimits';
 
 /** One user's records of one type. Every query is confined to one. */
 export interface Collection {
@@ -32,15 +28,11 @@ export async function listRecords(
   return rows.map((row) => row.data);
 }
 
-export async function countStoredBytes(
-  executor: QueryExecutor,
-  collection: Collection,
-  ...conditions: SQL[]
-): Promise<number> {
+export async function countStoredBytes(executor: QueryExecutor, collection: Collection): Promise<number> {
   const [total] = await executor
     .select({ byteCount: sum(records.byteCount) })
     .from(records)
-    .where(matchCollection(collection, ...conditions));
+    .where(matchCollection(collection));
   return Number(total?.byteCount ?? 0);
 }
 
@@ -49,16 +41,19 @@ export async function findRecordsByIds(
   collection: Collection,
   ids: string[],
 ): Promise<CollectionRecord[]> {
-  const hasListedId = sql`${records.id} = ANY(${sql.param(ids)})`;
-  const byteCount = await countStoredBytes(executor, collection, hasListedId);
-  if (byteCount === 0) return [];
-  if (byteCount > MAX_LOADED_BYTES) {
-    throw new ApiError(
-      'payload_too_large',
-      `items must refer to at most ${MAX_LOADED_BYTES} stored bytes, received ${byteCount}`,
-    );
-  }
-  return listRecords(executor, collection, hasListedId);
+  // `LATERAL` with `IS TRUE` forces one primary key look-up for each id. Given a plain condition, the
+  // planner scans the whole collection of any user who is missing from its statistics.
+  const { rows } = await executor.execute<{ data: CollectionRecord | null }>(sql`
+    SELECT CASE WHEN sum(byte_count) OVER () <= ${MAX_LOADED_BYTES} THEN data END AS data
+    FROM unnest(${sql.param(ids)}::text[]) AS pushed (id), LATERAL (
+      SELECT data, byte_count FROM ${records}
+      WHERE ${records.id} = pushed.id AND ${matchCollection(collection)} IS TRUE
+      LIMIT 1
+    ) AS stored`);
+  return rows.map(({ data }) => {
+    if (data === null) throw new BatchTooLargeError();
+    return data;
+  });
 }
 
 export async function readChangePage(
@@ -94,18 +89,12 @@ export async function upsertRecords(
   changedRecords: CollectionRecord[],
   lastRevision: number,
 ): Promise<void> {
-  await transaction
-    .insert(records)
-    .values(
-      changedRecords.map((data, index) => ({
-        ...collection,
-        id: data.id,
-        revision: lastRevision + index + 1,
-        data,
-      })),
-    )
-    .onConflictDoUpdate({
-      target: [records.id, records.userId, records.type],
-      set: { revision: sql`excluded.revision`, data: sql`excluded.data` },
-    });
+  // Two array parameters cost far less to build and parse than five parameters for each row.
+  const ids = sql.param(changedRecords.map((record) => record.id));
+  const documents = sql.param(changedRecords.map((record) => JSON.stringify(record)));
+  await transaction.execute(sql`
+    INSERT INTO ${records} (user_id, type, id, revision, data)
+    SELECT ${collection.userId}, ${collection.type}, id, ${lastRevision} + ordinality, data
+    FROM unnest(${ids}::text[], ${documents}::json[]) WITH ORDINALITY AS changed (id, data)
+    ON CONFLICT (id, user_id, type) DO UPDATE SET revision = excluded.revision, data = excluded.data`);
 }

@@ -9,11 +9,11 @@ import {
   countStoredBytes,
   findRecordsByIds,
   listRecords,
-  MAX_LOADED_BYTES,
   readChangePage,
   upsertRecords,
   type Collection,
 } from './recordQueries';
+import { MAX_LOADED_BYTES } from './sizeLimits';
 import { calculateTotals, shouldIncludeTotals, type StatsResponse } from './statsTotals';
 
 @Injectable()
