@@ -6,9 +6,10 @@ import { AccountModule } from './modules/account/account.module';
 import { AuthModule } from './modules/auth/auth.module';
 import { HealthModule } from './modules/health/health.module';
 import { SyncModule } from './modules/sync/sync.module';
+import { TranslationModule } from './modules/translation/translation.module';
 
 @Module({
-  imports: [DatabaseModule, AuthModule, AccountModule, SyncModule, HealthModule],
+  imports: [DatabaseModule, AuthModule, AccountModule, SyncModule, TranslationModule, HealthModule],
 })
 export class AppModule {
   static forRoot(config: ServerConfig): DynamicModule {

@@ -1,0 +1,119 @@
+import type { Expression, LexicalEntry, TranslateResponse } from '@glosa/domain';
+import { normalizeLookupKey } from '@glosa/text';
+import { findPhraseEntries } from './findPhraseEntries';
+import { findWordEntries } from './findWordEntries';
+import { readEntries, readExpressionKeys, type LexiconStore, type RankedEntry } from './lexiconStore';
+import { listInflectedForms } from './morphology';
+import { splitCompound } from './splitCompound';
+
+const MAX_ENTRY_COUNT = 6;
+const MAX_ALTERNATIVE_COUNT = 8;
+export const MAX_EXPRESSION_COUNT = 60;
+/** In `alternatives`, an entry's first translation ranks with the previous entry's third. */
+const RANKS_PER_ENTRY = 2;
+
+function toLexicalEntry(entry: RankedEntry, forms: string[] = []): LexicalEntry {
+  const { lemma, partOfSpeech, gender, pronunciation, translations } = entry;
+  return { lemma, partOfSpeech, gender, pronunciation, translations, forms };
+}
+
+function removeDuplicateEntries(entries: RankedEntry[]): RankedEntry[] {
+  return entries.filter(
+    (entry, index) =>
+      entries.findIndex(
+        ({ lemma, partOfSpeech }) => lemma === entry.lemma && partOfSpeech === entry.partOfSpeech,
+      ) === index,
+  );
+}
+
+function listTranslations(entries: LexicalEntry[]): string[] {
+  const translations = entries
+    .flatMap((entry, entryIndex) =>
+      entry.translations.map((text, index) => ({ text, rank: entryIndex * RANKS_PER_ENTRY + index })),
+    )
+    .sort((left, right) => left.rank - right.rank);
+  return [...new Set(translations.map(({ text }) => text))];
+}
+
+function listExpressions(store: LexiconStore, headKeys: string[]): Expression[] {
+  const expressions: Expression[] = [];
+  for (const key of new Set(
+    [...new Set(headKeys)].flatMap((headKey) => readExpressionKeys(store, headKey)),
+  )) {
+    const [entry] = readEntries(store, key);
+    if (entry) expressions.push(toLexicalEntry(entry));
+    if (expressions.length === MAX_EXPRESSION_COUNT) break;
+  }
+  return expressions;
+}
+
+function createResponse(store: LexiconStore, key: string, entries: RankedEntry[]): TranslateResponse | null {
+  const lexicalEntries = removeDuplicateEntries(entries)
+    .slice(0, MAX_ENTRY_COUNT)
+    .map((entry) =>
+      toLexicalEntry(
+        entry,
+        listInflectedForms(store, { key: entry.lemma.toLowerCase(), partOfSpeech: entry.partOfSpeech }),
+      ),
+    );
+  const [translation, ...alternatives] = listTranslations(lexicalEntries);
+  if (translation === undefined) return null;
+  return {
+    translation,
+    alternatives: alternatives.slice(0, MAX_ALTERNATIVE_COUNT),
+    lexicalEntries,
+    expressions: listExpressions(store, [key, ...lexicalEntries.map(({ lemma }) => lemma.toLowerCase())]),
+    isWordByWord: false,
+  };
+}
+
+/** Returns the best entry of `word`, or of each of its parts. Null stands for a part without an entry. */
+function glossWord(store: LexiconStore, word: string): (RankedEntry | null)[] {
+  const [entry] = findWordEntries(store, word);
+  return entry ? [entry] : glossWordParts(store, word);
+}
+
+function glossWordParts(store: LexiconStore, word: string): (RankedEntry | null)[] {
+  if (word.includes('-')) return word.split('-').flatMap((part) => glossWord(store, part));
+  const parts = store.pair.source === 'de' ? splitCompound(store, word) : [];
+  return parts.length > 0 ? parts : [null];
+}
+
+const UNKNOWN_WORD_MARK = '…';
+
+/** A grammar note, such as `(rodzajnik określony)`, stands for a word that has no equivalent. */
+export function isGrammarNote(translation: string): boolean {
+  return translation.startsWith('(');
+}
+
+function createWordByWordResponse(parts: (RankedEntry | null)[]): TranslateResponse | null {
+  const glosses = parts
+    .map((entry) => entry?.translations[0] ?? UNKNOWN_WORD_MARK)
+    .filter((gloss) => !isGrammarNote(gloss));
+  if (glosses.every((gloss) => gloss === UNKNOWN_WORD_MARK)) return null;
+  return {
+    translation: glosses.join(' '),
+    alternatives: [],
+    lexicalEntries: removeDuplicateEntries(parts.filter((entry) => entry !== null)).map((entry) =>
+      toLexicalEntry(entry),
+    ),
+    expressions: [],
+    isWordByWord: true,
+  };
+}
+
+/** Returns null when no word of `text` has an entry. The result depends only on the look-up key of `text`. */
+export function translateText(store: LexiconStore, text: string): TranslateResponse | null {
+  const key = normalizeLookupKey(text);
+  const words = key.split(' ');
+  if (words.length === 1) {
+    return (
+      createResponse(store, key, findWordEntries(store, key)) ??
+      createWordByWordResponse(glossWordParts(store, key))
+    );
+  }
+  return (
+    createResponse(store, key, findPhraseEntries(store, words)) ??
+    createWordByWordResponse(words.flatMap((word) => glossWord(store, word)))
+  );
+}

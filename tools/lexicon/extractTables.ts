@@ -1,0 +1,43 @@
+import { parseArgs } from 'node:util';
+import { LANGUAGES } from '@glosa/domain';
+import { extractForms } from './extraction/extractForms';
+import { extractFrequencies } from './extraction/extractFrequencies';
+import { extractPairs } from './extraction/extractPairs';
+import { FORM_SOURCES, PAIR_SOURCES } from './sources';
+import { writeFormTable, writeFrequencyTable, writePairTable } from './tables';
+
+const [inputDirectory, namePrefix = ''] = parseArgs({ allowPositionals: true }).positionals;
+if (!inputDirectory) {
+  console.error('Usage: npm run lexicon:extract -- <input directory> [table name prefix]');
+  process.exit(2);
+}
+
+function extractTable<Row>(name: string, readRows: () => Row[], writeRows: (rows: Row[]) => void): void {
+  if (!name.startsWith(namePrefix)) return;
+  const rows = readRows();
+  if (rows.length === 0) throw new Error(`The source of table ${name} yielded 0 rows`);
+  writeRows(rows);
+  console.log(`${name}: ${rows.length} rows`);
+}
+
+for (const source of PAIR_SOURCES) {
+  extractTable(
+    `pairs/${source.id}`,
+    () => extractPairs(source, inputDirectory),
+    (rows) => writePairTable(source.id, rows),
+  );
+}
+for (const source of FORM_SOURCES) {
+  extractTable(
+    `forms/${source.id}`,
+    () => extractForms(source, inputDirectory),
+    (rows) => writeFormTable(source.id, rows),
+  );
+}
+for (const language of LANGUAGES) {
+  extractTable(
+    `frequencies/${language}`,
+    () => extractFrequencies(language, inputDirectory),
+    (forms) => writeFrequencyTable(language, forms),
+  );
+}
