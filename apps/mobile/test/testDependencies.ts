@@ -29,7 +29,13 @@ export function createTestDependencies(overrides: Partial<AppDependencies> = {})
     keyValueStorage: createMemoryKeyValueStorage(),
     secureStorage: createMemoryKeyValueStorage(),
     documentPicker: { pickFiles: async () => [] },
+    subscribeToIncomingFiles: () => () => undefined,
     speech: { speakText: async () => 'finished', stopSpeaking: async () => undefined },
+    notifications: {
+      requestPermission: async () => true,
+      scheduleDailyReminder: async () => undefined,
+      cancelDailyReminder: async () => undefined,
+    },
     getCurrentTime: () => Date.now(),
     createId: randomUUID,
     hashBytes: async (bytes) => createHash('sha256').update(bytes).digest('hex'),

@@ -3,6 +3,8 @@ import type { AppDependencies } from '@glosa/mobile/src/services/dependencies';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { documentPicker } from './documentPicker';
 import { createFileStorage } from './fileStorage';
+import { notifications } from './notifications';
+import { subscribeToIncomingFiles } from './incomingFiles';
 import { createRecordStorage } from './recordStorage';
 import { createSpeech } from './speech';
 
@@ -23,7 +25,9 @@ export async function createBrowserDependencies(): Promise<AppDependencies> {
     keyValueStorage: AsyncStorage,
     secureStorage: AsyncStorage,
     documentPicker,
+    subscribeToIncomingFiles,
     speech: createSpeech(),
+    notifications,
     getCurrentTime: () => Date.now(),
     createId,
     hashBytes,

@@ -24,3 +24,13 @@ export function isLanguage(code: string | null): code is Language {
 export function isUiLanguage(code: string | null): code is UiLanguage {
   return UI_LANGUAGES.some((language) => language === code);
 }
+
+/** Sets one side of `pair`. The sides must differ, so choosing the other side's language swaps them. */
+export function replacePairLanguage(
+  pair: LanguagePair,
+  side: keyof LanguagePair,
+  language: Language,
+): LanguagePair {
+  const newPair = { ...pair, [side]: language };
+  return newPair.source === newPair.target ? { source: pair.target, target: pair.source } : newPair;
+}

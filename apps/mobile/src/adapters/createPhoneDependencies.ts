@@ -6,7 +6,9 @@ import { logError } from '../services/logError';
 import { createId, hashBytes } from './cryptography';
 import { documentPicker } from './documentPicker';
 import { fileStorage } from './fileStorage';
+import { createIncomingFileSubscriber } from './incomingFiles';
 import { subscribeToReconnect } from './network';
+import { notifications } from './notifications';
 import { createRecordStorage } from './recordStorage';
 import { createSpeech } from './speech';
 
@@ -22,7 +24,9 @@ export function createPhoneDependencies(): AppDependencies {
     keyValueStorage: AsyncStorage,
     secureStorage: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
     documentPicker,
+    subscribeToIncomingFiles: createIncomingFileSubscriber(),
     speech: createSpeech(),
+    notifications,
     getCurrentTime: () => Date.now(),
     createId,
     hashBytes,

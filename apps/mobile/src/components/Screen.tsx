@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode, RefAttributes } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ColorName } from '../theme/themes';
@@ -34,7 +34,10 @@ export function Screen({
 }
 
 /** The padded, scrolling body of a `Screen`. */
-export function ScreenScrollView({ contentContainerStyle, ...scrollViewProps }: ScrollViewProps): ReactNode {
+export function ScreenScrollView({
+  contentContainerStyle,
+  ...scrollViewProps
+}: ScrollViewProps & RefAttributes<ScrollView>): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
     <ScrollView

@@ -1,6 +1,9 @@
+import { useCalendars } from 'expo-localization';
 import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { SessionContext, SyncEngineContext } from '../hooks/contexts';
+import { getSettings, saveSettings } from '../services/account/userSettings';
+import { logError } from '../services/logError';
 import type { UserSession } from '../services/session/userSession';
 import { createSyncEngine } from '../services/sync/syncEngine';
 
@@ -10,6 +13,13 @@ export function SessionProvider({
   children,
 }: PropsWithChildren<{ session: UserSession }>): ReactNode {
   const syncEngine = useMemo(() => createSyncEngine(session), [session]);
+
+  const [{ timeZone }] = useCalendars();
+  useEffect(() => {
+    if (timeZone && timeZone !== getSettings(session).timezone) {
+      saveSettings(session, { timezone: timeZone }).catch(logError);
+    }
+  }, [session, timeZone]);
 
   useEffect(() => syncEngine.startAutomaticSync(), [syncEngine]);
 

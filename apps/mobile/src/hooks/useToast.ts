@@ -1,8 +1,7 @@
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { getErrorMessageKey } from '../locales/getErrorMessageKey';
-import { ApiError } from '../services/api/ApiError';
-import { logError } from '../services/logError';
+import { logUnexpectedError } from '../services/logError';
 import type { ToastState } from '../stores/toastStore';
 import { useAppStores, useLocalization } from './contexts';
 
@@ -16,7 +15,7 @@ export function useShowError(): (error: unknown) => void {
   const { getText } = useLocalization();
   return useCallback(
     (error) => {
-      if (!(error instanceof ApiError)) logError(error);
+      logUnexpectedError(error);
       showToast({ message: getText(getErrorMessageKey(error)), isError: true });
     },
     [getText, showToast],

@@ -1,8 +1,11 @@
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { SessionProvider } from '../components/SessionProvider';
 import { useAppStores } from '../hooks/contexts';
+import { useIncomingFileListener } from '../hooks/useIncomingFileListener';
+import { useDailyReminder } from '../hooks/useDailyReminder';
+import { linkUiLanguage } from '../stores/linkUiLanguage';
 import type { Theme } from '../theme/themes';
 import { useTheme } from '../theme/useTheme';
 import { SignedInStack } from './SignedInStack';
@@ -18,9 +21,13 @@ function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
 }
 
 export function AppNavigation(): ReactNode {
-  const session = useStore(useAppStores().auth, (state) => state.session);
+  const stores = useAppStores();
+  const session = useStore(stores.auth, (state) => state.session);
+  useEffect(() => linkUiLanguage(stores), [stores]);
+  useDailyReminder(session !== null);
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  useIncomingFileListener();
   return (
     <NavigationContainer key={session?.user.id} theme={navigationTheme}>
       {session ? (

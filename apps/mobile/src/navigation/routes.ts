@@ -10,13 +10,25 @@ export type TabRoutes = {
 
 export type SignedInRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  ShelfManager: undefined;
   /** With `previewLocator`, the Reader opens at that page and leaves the reading position as it is. */
   Reader: { bookId: string; previewLocator?: string };
+  Settings: undefined;
+  ReaderDefaults: undefined;
+  About: undefined;
+  DeleteAccount: undefined;
 };
 
 export type SignedOutRoutes = {
   Welcome: undefined;
+  ResetRequest: { email: string };
+  ResetConfirm: { email: string };
 };
+
+export type SignedOutScreenProps<Name extends keyof SignedOutRoutes> = NativeStackScreenProps<
+  SignedOutRoutes,
+  Name
+>;
 
 export type SignedInScreenProps<Name extends keyof SignedInRoutes> = NativeStackScreenProps<
   SignedInRoutes,

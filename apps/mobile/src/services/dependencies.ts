@@ -57,12 +57,40 @@ export interface DocumentPicker {
   pickFiles: () => Promise<PickedFile[]>;
 }
 
+export interface IncomingFileListener {
+  onFile: (file: PickedFile) => void;
+  /** Receives the error of a file that is too large or cannot be read. */
+  onError: (error: unknown) => void;
+}
+
 export type SpeechOutcome = 'finished' | 'stopped' | 'voiceMissing';
 
 export interface Speech {
   /** Stops any current utterance, and resolves when this one ends. A `rate` of 1 is the normal speed. */
   speakText: (text: string, language: Language, rate?: number) => Promise<SpeechOutcome>;
   stopSpeaking: () => Promise<void>;
+}
+
+/** A local time on the 24-hour clock. */
+export interface TimeOfDay {
+  hour: number;
+  minute: number;
+}
+
+export interface ReminderText {
+  title: string;
+  body: string;
+  /** The name of the reminder's channel in Android's notification settings. */
+  channelName: string;
+}
+
+/** Local notifications only. */
+export interface Notifications {
+  /** Prompts if the user has not decided yet, and returns whether notifications are allowed. */
+  requestPermission: (channelName: string) => Promise<boolean>;
+  /** Replaces the scheduled reminder. */
+  scheduleDailyReminder: (time: TimeOfDay, text: ReminderText) => Promise<void>;
+  cancelDailyReminder: () => Promise<void>;
 }
 
 /** Everything that differs off the phone. The phone entry, the browser preview and tests each pass their own. */
@@ -74,7 +102,10 @@ export interface AppDependencies {
   keyValueStorage: KeyValueStorage;
   secureStorage: SecureStorage;
   documentPicker: DocumentPicker;
+  /** "Open with Glosa". The first listener also receives the file that started the app. */
+  subscribeToIncomingFiles: (listener: IncomingFileListener) => Unsubscribe;
   speech: Speech;
+  notifications: Notifications;
   /** Milliseconds since the Unix epoch. */
   getCurrentTime: () => number;
   /** A random UUID. */

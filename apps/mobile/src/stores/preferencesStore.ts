@@ -1,7 +1,7 @@
 import type { UiLanguage } from '@glosa/domain';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore, type Mutate, type StoreApi } from 'zustand/vanilla';
-import type { KeyValueStorage } from '../services/dependencies';
+import type { KeyValueStorage, TimeOfDay } from '../services/dependencies';
 import { getDeviceKey } from '../services/storageKeys';
 
 export type PageThemeName = 'light' | 'sepia' | 'dark';
@@ -18,6 +18,8 @@ export interface Preferences {
   typeface: 'serif' | 'sans';
   textAlignment: 'left' | 'justified';
   underlinesSavedWords: boolean;
+  /** Null turns the daily reminder off. */
+  reminderTime: TimeOfDay | null;
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
@@ -31,6 +33,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   typeface: 'serif',
   textAlignment: 'justified',
   underlinesSavedWords: true,
+  reminderTime: null,
 };
 
 export type PreferencesStore = Mutate<StoreApi<Preferences>, [['zustand/persist', unknown]]>;

@@ -1,3 +1,42 @@
 import type { Messages } from '../messages';
 
-export const auth: Messages['auth'] = {};
+export const auth: Messages['auth'] = {
+  tagline: 'Čtěte v originále. Naučte se každé slovo.',
+  sampleTranslation: 'dům',
+  signIn: 'Přihlásit se',
+  signUp: 'Vytvořit účet',
+  email: 'E-mail',
+  password: 'Heslo',
+  passwordHint: 'Heslo (min. %{length} znaků)',
+  showPassword: 'Zobrazit heslo',
+  hidePassword: 'Skrýt heslo',
+  sessionExpired: 'Přihlášení vypršelo. Přihlaste se znovu: vaše knihy a slova v tomto zařízení zůstaly.',
+  errors: {
+    invalidEmail: 'Zadejte platnou e-mailovou adresu',
+    passwordMissing: 'Zadejte heslo',
+    passwordTooShort: 'Heslo musí mít alespoň %{length} znaků',
+    passwordTooLong: 'Heslo může mít nejvýše %{length} znaků',
+    incompleteCode: 'Zadejte všech %{length} číslic',
+    invalidCredentials: 'Nesprávný e-mail nebo heslo',
+    emailTaken: 'Účet s tímto e-mailem už existuje. Přihlaste se.',
+    invalidResetCode: 'Kód je nesprávný nebo už neplatí',
+  },
+  reset: {
+    title: 'Obnovit heslo',
+    requestHeading: 'Zapomněli jste heslo?',
+    requestMessage: 'Zadejte svůj e-mail a my vám pošleme %{length}místný kód.',
+    sendCode: 'Poslat kód',
+    confirmHeading: 'Podívejte se do e-mailu',
+    confirmMessage: 'Pokud účet %{email} existuje, kód je na cestě. Zadejte ho a zvolte si nové heslo.',
+    code: '%{length}místný kód',
+    newPassword: 'Nové heslo',
+    confirm: 'Nastavit nové heslo',
+    resendCode: 'Poslat nový kód',
+    codeResent: 'Žádost o nový kód odeslána',
+  },
+  languageChoice: {
+    title: 'Který jazyk se učíte?',
+    otherLanguage: 'Jiný jazyk',
+    hint: 'Kdykoli to můžete změnit v Nastavení.',
+  },
+};

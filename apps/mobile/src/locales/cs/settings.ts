@@ -1,3 +1,48 @@
 import type { Messages } from '../messages';
 
-export const settings: Messages['settings'] = {};
+export const settings: Messages['settings'] = {
+  title: 'Nastavení',
+  groups: { general: 'Obecné', translation: 'Překlad', reader: 'Čtečka', account: 'Účet' },
+  uiLanguage: 'Jazyk aplikace',
+  followDevice: 'Podle zařízení',
+  appearance: 'Vzhled',
+  themes: { light: 'Světlý', dark: 'Tmavý' },
+  translateFrom: 'Jazyk textu',
+  translateTo: 'Jazyk překladu',
+  readerDefaults: 'Vzhled stránky',
+  reminder: {
+    title: 'Denní připomínka',
+    off: 'Vypnuto',
+    message: 'Každý den v tuto dobu dostanete oznámení.',
+    nextHour: 'Pozdější hodina',
+    previousHour: 'Dřívější hodina',
+    nextMinute: 'Pozdější minuta',
+    previousMinute: 'Dřívější minuta',
+    turnOn: 'Zapnout připomínku',
+    turnOff: 'Vypnout připomínku',
+    permissionDenied: 'Oznámení aplikace Glosa jsou vypnutá. Povolte je v nastavení telefonu.',
+    openSystemSettings: 'Otevřít nastavení telefonu',
+    scheduleFailed: 'Připomínku se nepodařilo nastavit',
+    notificationTitle: 'Čas na čtení',
+    notificationBody: 'K udržení série stačí jedna stránka.',
+  },
+  deletion: {
+    title: 'Smazat účet',
+    heading: 'Smazat všechno?',
+    message:
+      'Trvale smažete svůj účet, knihovnu, uložená slova a statistiky i soubory knih v tomto zařízení. Tuto akci nelze vrátit zpět.',
+    prompt: 'Pro potvrzení napište %{word}',
+    done: 'Váš účet byl smazán',
+  },
+  about: {
+    title: 'O aplikaci a licence',
+    version: 'Verze %{version}',
+    dictionaries: 'Slovníky',
+    wordForms: 'Tvary a četnost slov',
+    hyphenation: 'Vzory dělení slov',
+    fonts: 'Písma a ikony',
+    software: 'Otevřený software',
+    catalogNotice: 'Knihy z katalogu jsou ve Spojených státech volnými díly.',
+    linkFailed: 'Odkaz se nepodařilo otevřít',
+  },
+};

@@ -1,1 +1,32 @@
-export const profile = {};
+export const profile = {
+  dayCount: { one: '%{count} day', other: '%{count} days' },
+  currentStreak: 'Current streak',
+  longestStreak: 'Longest',
+  readDay: '%{day}: read',
+  missedDay: '%{day}: not read',
+  booksFinished: 'Books finished',
+  wordsTranslated: 'Words translated',
+  pagesRead: 'Pages read',
+  chartPeriod: 'Last %{dayCount} days',
+  pageCount: { one: '%{count} page', other: '%{count} pages' },
+  total: 'Total',
+  today: 'Today',
+  noPagesRead: 'Turn a page today to start a streak.',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'Your books stay on this device for the next time you sign in.',
+  signOutPendingMessage:
+    'Some changes are not synced yet. They stay on this device and will sync the next time you sign in here.',
+  sync: {
+    syncNow: 'Sync now',
+    syncing: 'Syncing…',
+    syncedJustNow: 'Synced just now',
+    syncedAt: 'Synced at %{time}',
+    failed: 'Sync failed',
+    pending: { one: '%{count} change to sync', other: '%{count} changes to sync' },
+    rejected: {
+      one: '%{count} change could not be synced',
+      other: '%{count} changes could not be synced',
+    },
+  },
+};

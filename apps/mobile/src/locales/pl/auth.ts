@@ -1,3 +1,42 @@
 import type { Messages } from '../messages';
 
-export const auth: Messages['auth'] = {};
+export const auth: Messages['auth'] = {
+  tagline: 'Czytaj w oryginale. Poznaj każde słowo.',
+  sampleTranslation: 'dom',
+  signIn: 'Zaloguj się',
+  signUp: 'Załóż konto',
+  email: 'E-mail',
+  password: 'Hasło',
+  passwordHint: 'Hasło (min. %{length} znaków)',
+  showPassword: 'Pokaż hasło',
+  hidePassword: 'Ukryj hasło',
+  sessionExpired: 'Sesja wygasła. Zaloguj się ponownie: twoje książki i słowa nadal są na tym urządzeniu.',
+  errors: {
+    invalidEmail: 'Wpisz poprawny adres e-mail',
+    passwordMissing: 'Wpisz hasło',
+    passwordTooShort: 'Hasło musi mieć co najmniej %{length} znaków',
+    passwordTooLong: 'Hasło może mieć najwyżej %{length} znaków',
+    incompleteCode: 'Wpisz wszystkie %{length} cyfr',
+    invalidCredentials: 'Nieprawidłowy e-mail lub hasło',
+    emailTaken: 'Konto z tym adresem już istnieje. Zaloguj się.',
+    invalidResetCode: 'Kod jest nieprawidłowy lub wygasł',
+  },
+  reset: {
+    title: 'Zresetuj hasło',
+    requestHeading: 'Nie pamiętasz hasła?',
+    requestMessage: 'Podaj swój e-mail, a wyślemy ci %{length}-cyfrowy kod.',
+    sendCode: 'Wyślij kod',
+    confirmHeading: 'Sprawdź pocztę',
+    confirmMessage: 'Jeśli konto %{email} istnieje, kod jest już w drodze. Wpisz go i ustaw nowe hasło.',
+    code: '%{length}-cyfrowy kod',
+    newPassword: 'Nowe hasło',
+    confirm: 'Ustaw nowe hasło',
+    resendCode: 'Wyślij nowy kod',
+    codeResent: 'Wysłano prośbę o nowy kod',
+  },
+  languageChoice: {
+    title: 'Jakiego języka się uczysz?',
+    otherLanguage: 'Inny język',
+    hint: 'W każdej chwili zmienisz to w Ustawieniach.',
+  },
+};

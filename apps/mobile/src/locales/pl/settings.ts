@@ -1,3 +1,48 @@
 import type { Messages } from '../messages';
 
-export const settings: Messages['settings'] = {};
+export const settings: Messages['settings'] = {
+  title: 'Ustawienia',
+  groups: { general: 'Ogólne', translation: 'Tłumaczenie', reader: 'Czytnik', account: 'Konto' },
+  uiLanguage: 'Język aplikacji',
+  followDevice: 'Systemowy',
+  appearance: 'Wygląd',
+  themes: { light: 'Jasny', dark: 'Ciemny' },
+  translateFrom: 'Język tekstu',
+  translateTo: 'Tłumacz na',
+  readerDefaults: 'Wygląd strony',
+  reminder: {
+    title: 'Przypomnienie',
+    off: 'Wył.',
+    message: 'Codziennie o tej porze dostaniesz powiadomienie.',
+    nextHour: 'Późniejsza godzina',
+    previousHour: 'Wcześniejsza godzina',
+    nextMinute: 'Późniejsza minuta',
+    previousMinute: 'Wcześniejsza minuta',
+    turnOn: 'Włącz przypomnienie',
+    turnOff: 'Wyłącz przypomnienie',
+    permissionDenied: 'Powiadomienia aplikacji Glosa są wyłączone. Zezwól na nie w ustawieniach telefonu.',
+    openSystemSettings: 'Otwórz ustawienia telefonu',
+    scheduleFailed: 'Nie udało się ustawić przypomnienia',
+    notificationTitle: 'Czas na czytanie',
+    notificationBody: 'Wystarczy jedna strona, by utrzymać serię.',
+  },
+  deletion: {
+    title: 'Usuń konto',
+    heading: 'Usunąć wszystko?',
+    message:
+      'Trwale usuniesz konto, bibliotekę, zapisane słowa i statystyki, a także pliki książek z tego urządzenia. Tego nie da się cofnąć.',
+    prompt: 'Wpisz %{word}, aby potwierdzić',
+    done: 'Twoje konto zostało usunięte',
+  },
+  about: {
+    title: 'O aplikacji i licencje',
+    version: 'Wersja %{version}',
+    dictionaries: 'Słowniki',
+    wordForms: 'Odmiana i częstość słów',
+    hyphenation: 'Wzorce dzielenia wyrazów',
+    fonts: 'Czcionki i ikony',
+    software: 'Otwarte oprogramowanie',
+    catalogNotice: 'Książki z katalogu należą do domeny publicznej w Stanach Zjednoczonych.',
+    linkFailed: 'Nie udało się otworzyć linku',
+  },
+};

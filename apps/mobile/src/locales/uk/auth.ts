@@ -1,3 +1,42 @@
 import type { Messages } from '../messages';
 
-export const auth: Messages['auth'] = {};
+export const auth: Messages['auth'] = {
+  tagline: 'Читайте в оригіналі. Вивчайте кожне слово.',
+  sampleTranslation: 'будинок',
+  signIn: 'Увійти',
+  signUp: 'Реєстрація',
+  email: 'Електронна пошта',
+  password: 'Пароль',
+  passwordHint: 'Пароль (%{length}+ символів)',
+  showPassword: 'Показати пароль',
+  hidePassword: 'Приховати пароль',
+  sessionExpired: 'Сеанс завершився. Увійдіть знову: ваші книжки й слова залишилися на цьому пристрої.',
+  errors: {
+    invalidEmail: 'Введіть дійсну електронну адресу',
+    passwordMissing: 'Введіть пароль',
+    passwordTooShort: 'Пароль має містити щонайменше %{length} символів',
+    passwordTooLong: 'Пароль може містити щонайбільше %{length} символів',
+    incompleteCode: 'Введіть усі %{length} цифр',
+    invalidCredentials: 'Неправильна адреса або пароль',
+    emailTaken: 'Акаунт із цією адресою вже існує. Увійдіть у нього.',
+    invalidResetCode: 'Код неправильний або вже не діє',
+  },
+  reset: {
+    title: 'Скинути пароль',
+    requestHeading: 'Забули пароль?',
+    requestMessage: 'Введіть електронну адресу, і ми надішлемо вам %{length}-значний код.',
+    sendCode: 'Надіслати код',
+    confirmHeading: 'Перевірте пошту',
+    confirmMessage: 'Якщо акаунт %{email} існує, код уже надіслано. Введіть його та придумайте новий пароль.',
+    code: '%{length}-значний код',
+    newPassword: 'Новий пароль',
+    confirm: 'Зберегти новий пароль',
+    resendCode: 'Надіслати новий код',
+    codeResent: 'Запит на новий код надіслано',
+  },
+  languageChoice: {
+    title: 'Яку мову ви вивчаєте?',
+    otherLanguage: 'Інша мова',
+    hint: 'Це можна будь-коли змінити в налаштуваннях.',
+  },
+};

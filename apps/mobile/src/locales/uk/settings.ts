@@ -1,3 +1,48 @@
 import type { Messages } from '../messages';
 
-export const settings: Messages['settings'] = {};
+export const settings: Messages['settings'] = {
+  title: 'Налаштування',
+  groups: { general: 'Загальні', translation: 'Переклад', reader: 'Читання', account: 'Акаунт' },
+  uiLanguage: 'Мова інтерфейсу',
+  followDevice: 'Системна',
+  appearance: 'Тема',
+  themes: { light: 'Світла', dark: 'Темна' },
+  translateFrom: 'Мова тексту',
+  translateTo: 'Мова перекладу',
+  readerDefaults: 'Вигляд сторінки',
+  reminder: {
+    title: 'Нагадування',
+    off: 'Вимк.',
+    message: 'Щодня о цій порі ви отримуватимете сповіщення.',
+    nextHour: 'Пізніша година',
+    previousHour: 'Раніша година',
+    nextMinute: 'Пізніша хвилина',
+    previousMinute: 'Раніша хвилина',
+    turnOn: 'Увімкнути нагадування',
+    turnOff: 'Вимкнути нагадування',
+    permissionDenied: 'Сповіщення для Glosa вимкнено. Дозвольте їх у налаштуваннях телефона.',
+    openSystemSettings: 'Відкрити налаштування',
+    scheduleFailed: 'Не вдалося встановити нагадування',
+    notificationTitle: 'Час почитати',
+    notificationBody: 'Досить однієї сторінки, щоб продовжити серію.',
+  },
+  deletion: {
+    title: 'Видалити акаунт',
+    heading: 'Видалити все?',
+    message:
+      'Ваш акаунт, бібліотеку, збережені слова й статистику, а також файли книжок на цьому пристрої буде видалено назавжди. Цю дію не можна скасувати.',
+    prompt: 'Введіть %{word} для підтвердження',
+    done: 'Ваш акаунт видалено',
+  },
+  about: {
+    title: 'Про Glosa та ліцензії',
+    version: 'Версія %{version}',
+    dictionaries: 'Словники',
+    wordForms: 'Словоформи й частотність',
+    hyphenation: 'Правила переносу',
+    fonts: 'Шрифти й значки',
+    software: 'Програми з відкритим кодом',
+    catalogNotice: 'Книжки з каталогу є суспільним надбанням у США.',
+    linkFailed: 'Не вдалося відкрити посилання',
+  },
+};

@@ -4,6 +4,7 @@ import type { AppDependencies } from '../dependencies';
 import { ApiError, isApiError, type RequestErrorCode } from './ApiError';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
+const NO_CONTENT_STATUS = 204;
 
 /** Statuses that keep their meaning when a proxy sends them without the API's error body. */
 const ERROR_CODES_BY_STATUS: Partial<Record<number, RequestErrorCode>> = {
@@ -16,6 +17,7 @@ export interface ApiRequest {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';
   path: string;
   body?: unknown;
+  headers?: Record<string, string>;
   /** Covers the whole exchange, reading the body included, unless `readResponse` calls `restartTimeout`. */
   timeoutMs?: number;
   signal?: AbortSignal;
@@ -28,12 +30,13 @@ export interface ApiClient {
     request: ApiRequest,
     readResponse: (response: Response, restartTimeout: () => void) => Promise<Result>,
   ) => Promise<Result>;
-  /** An empty response body is validated as `undefined`. */
   requestJson: <Body>(request: ApiRequest, responseSchema: z.ZodType<Body>) => Promise<Body>;
+  /** Requires status 204, so that a captive portal's page does not count as success. */
+  requestNoContent: (request: ApiRequest) => Promise<void>;
 }
 
 interface SessionCredentials {
-  getToken: () => string;
+  token: string;
   /** Aborts every request when the session ends. */
   signal: AbortSignal;
   onUnauthorized: () => void;
@@ -71,7 +74,8 @@ export function createApiClient(
         method,
         headers: {
           ...(body !== undefined && { 'Content-Type': 'application/json' }),
-          ...(credentials && { Authorization: `Bearer ${credentials.getToken()}` }),
+          ...(credentials && { Authorization: `Bearer ${credentials.token}` }),
+          ...request.headers,
         },
         body: JSON.stringify(body),
         signal: AbortSignal.any([...cancelSignals, timeoutController.signal]),
@@ -96,5 +100,12 @@ export function createApiClient(
       throw new ApiError('invalid_response', message, { cause: responseBody.error });
     });
 
-  return { resolveUrl, sendRequest, requestJson };
+  const requestNoContent: ApiClient['requestNoContent'] = async (request) => {
+    const status = await sendRequest(request, (response) => Promise.resolve(response.status));
+    if (status !== NO_CONTENT_STATUS) {
+      throw new ApiError('invalid_response', `${request.method} ${request.path} returned status ${status}`);
+    }
+  };
+
+  return { resolveUrl, sendRequest, requestJson, requestNoContent };
 }

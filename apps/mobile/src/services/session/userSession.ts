@@ -12,6 +12,7 @@ export type RecordTables = { [Type in RecordType]: RecordTable<RecordsByType[Typ
 /** Everything that belongs to the signed-in user. Nothing in it is shared with the next user. */
 export interface UserSession {
   user: Pick<User, 'id' | 'email'>;
+  token: string;
   deviceId: string;
   dependencies: AppDependencies;
   api: ApiClient;
@@ -73,9 +74,10 @@ export async function createUserSession(
   const { signal } = abortController;
   return {
     user,
+    token,
     deviceId,
     dependencies,
-    api: createApiClient(dependencies, { getToken: () => token, signal, onUnauthorized }),
+    api: createApiClient(dependencies, { token, signal, onUnauthorized }),
     tables,
     localBooks,
     syncQueue,

@@ -1,11 +1,18 @@
 import type { RecordsByType, RecordType } from '@glosa/domain';
-import { deleteBookFiles } from '../books/bookFiles';
+import { bookDirectoryMutex, deleteBookDirectory } from '../books/bookDirectory';
 import type { UserSession } from '../session/userSession';
 
 async function deleteTombstonedBookFiles(session: UserSession, books: { id: string }[]): Promise<void> {
+  function isTombstone(bookId: string): boolean {
+    return session.tables.book.getRecord(bookId)?.deletedAt !== null;
+  }
+
   for (const { id } of books) {
-    const isTombstone = session.tables.book.getRecord(id)?.deletedAt !== null;
-    if (isTombstone && session.localBooks.getRecord(id)) await deleteBookFiles(session, id);
+    if (!isTombstone(id) || !session.localBooks.getRecord(id)) continue;
+    await bookDirectoryMutex.runExclusive(async () => {
+      // An import that held the mutex can have restored the book.
+      if (isTombstone(id)) await deleteBookDirectory(session, id);
+    });
   }
 }
 

@@ -1,9 +1,10 @@
 import { COLLECTION_TYPES, RECORD_DEFINITIONS, type CollectionType, type RecordType } from '@glosa/domain';
+import { refreshSession } from '../account/authRequests';
 import { logError } from '../logError';
 import type { UserSession } from '../session/userSession';
 import { getUserKeyPrefix } from '../storageKeys';
 import { adoptRecords } from './adoptRecords';
-import { fetchChangePage, fetchSettings } from './syncRequests';
+import { fetchChangePage } from './syncRequests';
 
 /** Skips a record that has a pending change: the response to its push includes the server's changes. */
 function adoptPulledItems<Type extends RecordType>(
@@ -36,6 +37,7 @@ async function pullCollection(session: UserSession, type: CollectionType): Promi
 
 /** Downloads every record that has changed on the server since the last pull. */
 export async function pullChanges(session: UserSession): Promise<void> {
-  await adoptPulledItems(session, 'settings', [await fetchSettings(session.api)]);
+  const { user } = await refreshSession(session.api);
+  await adoptPulledItems(session, 'settings', [user]);
   for (const type of COLLECTION_TYPES) await pullCollection(session, type);
 }

@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { ApiError } from '../api/ApiError';
 import type { Unsubscribe } from '../dependencies';
-import { logError } from '../logError';
+import { logUnexpectedError } from '../logError';
 import type { UserSession } from '../session/userSession';
 import { pullChanges } from './pullChanges';
 import { pushChanges, type RejectedRecords } from './pushChanges';
@@ -16,6 +15,8 @@ type SyncScope = 'push' | 'full';
 
 export interface SyncState {
   isSyncing: boolean;
+  /** When a run last succeeded, or null before the first one of this session. */
+  lastSyncedAt: number | null;
   /** Why the last run failed, or null if it succeeded. */
   failure: { error: unknown } | null;
   /** The number of records with changes that the server has not confirmed, rejected ones included. */
@@ -36,6 +37,7 @@ export function createSyncEngine(session: UserSession): SyncEngine {
   const { syncQueue, dependencies, signal } = session;
   const store = createStore<SyncState>(() => ({
     isSyncing: false,
+    lastSyncedAt: null,
     failure: null,
     pendingCount: syncQueue.countEntries(),
     rejectedCount: 0,
@@ -81,8 +83,9 @@ export function createSyncEngine(session: UserSession): SyncEngine {
     try {
       await exchangeChanges(isFullSync);
       failureCount = 0;
+      store.setState({ lastSyncedAt: dependencies.getCurrentTime() });
     } catch (error) {
-      if (!(error instanceof ApiError)) logError(error);
+      logUnexpectedError(error);
       failure = { error };
       // Other devices can change records during the outage, so the retry also pulls.
       isFullSyncDue = true;

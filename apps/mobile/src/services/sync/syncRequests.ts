@@ -7,16 +7,11 @@ import {
   type PullResponse,
   type PushResult,
   type RecordType,
-  type Settings,
 } from '@glosa/domain';
 import type { ApiClient } from '../api/apiClient';
 
 /** A page or a batch can hold 4 MB, which takes longer than the default timeout on a mobile network. */
 const TRANSFER_TIMEOUT_MS = 60_000;
-
-export function fetchSettings(api: ApiClient): Promise<Settings> {
-  return api.requestJson({ method: 'GET', path: '/account' }, settingsSchema);
-}
 
 export function fetchChangePage(api: ApiClient, type: CollectionType, cursor: number): Promise<PullResponse> {
   const path = `${COLLECTION_PATHS[type]}?cursor=${cursor}`;

@@ -1,0 +1,33 @@
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { ScreenScrollView } from './Screen';
+import { SPACING } from '../theme/tokens';
+
+const MAX_FORM_WIDTH = 460;
+
+/** Scrolls to its end when the keyboard shortens it, so that the fields and their button stay visible. */
+export function FormScrollView({ children }: PropsWithChildren): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const heightRef = useRef(0);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height < heightRef.current) scrollViewRef.current?.scrollToEnd();
+    heightRef.current = layout.height;
+  }
+
+  return (
+    <ScreenScrollView ref={scrollViewRef} onLayout={handleLayout} contentContainerStyle={styles.content}>
+      {children}
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    width: '100%',
+    maxWidth: MAX_FORM_WIDTH,
+    alignSelf: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.xl,
+  },
+});
