@@ -55,9 +55,14 @@ export class AppDriver {
     await this.page.getByRole('tab', { name: this.getText(`common.tabs.${tab}`) }).tap();
   }
 
-  async importFiles(files: Record<string, Uint8Array | string>): Promise<void> {
+  async importFiles(
+    files: Record<string, Uint8Array | string>,
+    buttonLabelKey: MessageKey = 'bookshelf.import',
+  ): Promise<void> {
+    // The Import button moves when the first sync ends with an empty shelf.
+    await this.page.getByTestId('bookshelf-skeleton').waitFor({ state: 'hidden' });
     const fileChooser = this.page.waitForEvent('filechooser');
-    await this.tapButton('bookshelf.import');
+    await this.tapButton(buttonLabelKey);
     await (
       await fileChooser
     ).setFiles(

@@ -1,6 +1,6 @@
 import type { DocumentPicker, PickedFile } from '@glosa/mobile/src/services/dependencies';
 
-function createPickedFile(file: File): PickedFile {
+export function createPickedFile(file: File): PickedFile {
   return {
     fileName: file.name,
     byteCount: file.size,

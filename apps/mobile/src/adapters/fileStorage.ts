@@ -1,9 +1,28 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { FileStorage } from '../services/dependencies';
+import { yieldThread } from '../services/yieldThread';
+
+const WRITE_CHUNK_BYTE_COUNT = 2 * 1024 * 1024;
 
 /** expo-file-system writes, lists and deletes synchronously. This turns its exceptions into rejections. */
 function runAsPromise<Result>(operation: () => Result): Promise<Result> {
   return Promise.resolve().then(operation);
+}
+
+/**
+ * Yields between chunks, so that a large file does not block the thread. A handle also reports a full disk,
+ * whereas on Android `File.write` ignores a partial write of bytes.
+ */
+async function writeBytesInChunks(file: File, bytes: Uint8Array): Promise<void> {
+  const handle = file.open();
+  try {
+    for (let offset = 0; offset < bytes.length; offset += WRITE_CHUNK_BYTE_COUNT) {
+      if (offset > 0) await yieldThread();
+      handle.writeBytes(bytes.subarray(offset, offset + WRITE_CHUNK_BYTE_COUNT));
+    }
+  } finally {
+    handle.close();
+  }
 }
 
 export const fileStorage: FileStorage = {
@@ -12,12 +31,12 @@ export const fileStorage: FileStorage = {
   hasFile: (path) => runAsPromise(() => new File(Paths.document, path).exists),
   getUri: (path) => new File(Paths.document, path).uri,
 
-  writeFile: (path, content) =>
-    runAsPromise(() => {
-      const file = new File(Paths.document, path);
-      file.create({ intermediates: true, overwrite: true });
-      file.write(content);
-    }),
+  async writeFile(path, content) {
+    const file = new File(Paths.document, path);
+    file.create({ intermediates: true, overwrite: true });
+    if (typeof content === 'string') file.write(content);
+    else await writeBytesInChunks(file, content);
+  },
 
   listDirectory: (path) =>
     runAsPromise(() => {

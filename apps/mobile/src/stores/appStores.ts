@@ -1,12 +1,14 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { AppDependencies } from '../services/dependencies';
 import { createAuthStore, type AuthState } from './authStore';
+import { createIncomingFilesStore, type IncomingFilesState } from './incomingFilesStore';
 import { createPreferencesStore, type PreferencesStore } from './preferencesStore';
 import { createToastStore, type ToastState } from './toastStore';
 
 /** The stores that outlive a user's session. */
 export interface AppStores {
   auth: StoreApi<AuthState>;
+  incomingFiles: StoreApi<IncomingFilesState>;
   preferences: PreferencesStore;
   toast: StoreApi<ToastState>;
 }
@@ -14,6 +16,7 @@ export interface AppStores {
 export function createAppStores(dependencies: AppDependencies): AppStores {
   return {
     auth: createAuthStore(dependencies),
+    incomingFiles: createIncomingFilesStore(),
     preferences: createPreferencesStore(dependencies.keyValueStorage),
     toast: createToastStore(),
   };

@@ -60,7 +60,6 @@ export const bookshelf: Messages['bookshelf'] = {
     },
     duplicate: 'Už je ve vaší knihovně',
     cancelled: 'Import zrušen',
-    open: 'Otevřít',
     signInFirst: 'Přihlaste se a soubor se přidá do vaší knihovny',
   },
   summary: {

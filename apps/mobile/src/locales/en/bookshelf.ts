@@ -53,7 +53,6 @@ export const bookshelf = {
     addedCount: { one: '%{count} book added', other: '%{count} books added' },
     duplicate: 'Already on your shelf',
     cancelled: 'Import cancelled',
-    open: 'Open',
     signInFirst: 'Sign in, and this file will be added to your shelf',
   },
   summary: {

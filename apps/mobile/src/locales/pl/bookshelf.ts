@@ -66,7 +66,6 @@ export const bookshelf: Messages['bookshelf'] = {
     },
     duplicate: 'Już jest na Twojej półce',
     cancelled: 'Import anulowany',
-    open: 'Otwórz',
     signInFirst: 'Zaloguj się, a ten plik trafi na Twoją półkę',
   },
   summary: {

@@ -65,7 +65,6 @@ export const bookshelf: Messages['bookshelf'] = {
     },
     duplicate: 'Уже є на вашій полиці',
     cancelled: 'Імпорт скасовано',
-    open: 'Відкрити',
     signInFirst: 'Увійдіть, і цей файл з’явиться на вашій полиці',
   },
   summary: {

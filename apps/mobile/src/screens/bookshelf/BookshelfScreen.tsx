@@ -1,51 +1,119 @@
-import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { Screen, ScreenScrollView } from '../../components/Screen';
-import { ShelvedBookCover } from '../../components/ShelvedBookCover';
-import { TabHeader } from '../../components/TabHeader';
-import { Touchable } from '../../components/Touchable';
-import { useLocalization, useSession } from '../../hooks/contexts';
-import { useRecordList } from '../../hooks/useRecords';
-import { useShowError } from '../../hooks/useToast';
-import { useSignedInNavigation } from '../../navigation/routes';
-import { importBook } from '../../services/books/importBook';
+import type { Book } from '@glosa/domain';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactNode } from 'react';
+import type { FlatList } from 'react-native';
+import { Screen } from '../../components/Screen';
+import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
+import { useLocalization } from '../../hooks/contexts';
+import { useBooks, useShelves } from '../../hooks/useLibrary';
+import { BookList } from './BookList';
+import { BookListToolbar } from './BookListToolbar';
+import { BookMenuSheet } from './BookMenuSheet';
+import { findCurrentBook } from './bookQuery';
+import { BookshelfHeader } from './BookshelfHeader';
+import { BookshelfSkeleton } from './BookshelfSkeleton';
+import { ContinueReadingCard } from './ContinueReadingCard';
+import { EmptyBookshelf } from './EmptyBookshelf';
+import { FilterChips } from './FilterChips';
+import { ImportProgressBar } from './import/ImportProgressBar';
+import { ImportSummaryBar } from './import/ImportSummaryBar';
+import { useBookImport } from './import/useBookImport';
+import { NoMatchingBooks } from './NoMatchingBooks';
+import { TaskProgressBar } from './TaskProgressBar';
+import { useBookActions } from './useBookActions';
+import { useBookQuery } from './useBookQuery';
+import { useIsLibraryLoading } from './useIsLibraryLoading';
 
 export function BookshelfScreen(): ReactNode {
-  const session = useSession();
-  const navigation = useSignedInNavigation();
   const { getText } = useLocalization();
-  const showError = useShowError();
-  const { records: books } = useRecordList('book');
+  const books = useBooks();
+  const shelves = useShelves();
+  const isLoading = useIsLibraryLoading();
+  const { matchingBooks, filter, setFilter, query, setQuery, showAllBooks } = useBookQuery(books, shelves);
+  const { openBook, openMenu, selectedBook, menuSheet, missingFileSheet, download } = useBookActions();
+  const listRef = useRef<FlatList<Book[]>>(null);
+  useScrollToTop(listRef);
 
-  async function importPickedFiles(): Promise<void> {
-    for (const file of await session.dependencies.documentPicker.pickFiles()) {
-      await importBook(session, { fileName: file.fileName, bytes: await file.readBytes() });
-    }
+  function scrollToTop(): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
+
+  // A filter, a search or the scroll position could hide the new books.
+  const {
+    store: importStore,
+    summary,
+    dismissSummary,
+    openPicker,
+  } = useBookImport(() => {
+    showAllBooks();
+    scrollToTop();
+  });
+
+  const hasBooks = books.length > 0;
+  const currentBook = query === null ? findCurrentBook(books) : undefined;
+  const downloadingBook = books.find(({ catalogId }) => catalogId && catalogId === download.activeCatalogId);
+  const listHeader = (
+    <>
+      {currentBook && <ContinueReadingCard key={currentBook.id} book={currentBook} onOpenBook={openBook} />}
+      <FilterChips shelves={shelves} filter={filter} onChange={setFilter} />
+      <BookListToolbar bookCount={matchingBooks.length} />
+    </>
+  );
 
   return (
     <Screen isFullWidth>
-      <TabHeader title={getText('common.tabs.bookshelf')}>
-        <Button
-          isCompact
-          variant="secondary"
-          icon="add"
-          label={getText('bookshelf.import')}
-          onPress={() => void importPickedFiles().catch(showError)}
+      <BookshelfHeader
+        hasActions={hasBooks || isLoading}
+        query={query}
+        onChangeQuery={(newQuery) => {
+          setQuery(newQuery);
+          scrollToTop();
+        }}
+        onImport={openPicker}
+      />
+      {hasBooks && (
+        <BookList
+          ref={listRef}
+          books={matchingBooks}
+          header={listHeader}
+          emptyState={<NoMatchingBooks filter={filter} query={query} onShowAll={showAllBooks} />}
+          onOpenBook={openBook}
+          onOpenMenu={openMenu}
         />
-      </TabHeader>
-      <ScreenScrollView>
-        {books.map((book) => (
-          <Touchable
-            key={book.id}
-            testID="shelf-book"
-            aria-label={book.title}
-            onPress={() => navigation.navigate('Reader', { bookId: book.id })}
-          >
-            <ShelvedBookCover book={book} width={111} />
-          </Touchable>
-        ))}
-      </ScreenScrollView>
+      )}
+      {!hasBooks && (isLoading ? <BookshelfSkeleton /> : <EmptyBookshelf onImport={openPicker} />)}
+
+      <ImportProgressBar store={importStore} />
+      {summary && <ImportSummaryBar report={summary} onDismiss={dismissSummary} />}
+      {downloadingBook && (
+        <TaskProgressBar
+          title={getText('bookshelf.downloading')}
+          subject={downloadingBook.title}
+          percent={download.percent}
+          onCancel={download.cancelDownload}
+        />
+      )}
+
+      {selectedBook && (
+        <>
+          <BookMenuSheet
+            controller={menuSheet}
+            book={selectedBook}
+            // A download that went on would restore the deleted book.
+            onDelete={selectedBook.id === downloadingBook?.id ? download.cancelDownload : undefined}
+          />
+          <ConfirmSheet
+            controller={missingFileSheet}
+            title={getText('bookshelf.missingFile.title')}
+            message={getText('bookshelf.missingFile.message', {
+              title: selectedBook.title,
+              format: selectedBook.format.toUpperCase(),
+            })}
+            confirmLabel={getText('bookshelf.missingFile.chooseFile')}
+            onConfirm={() => openPicker(selectedBook.id)}
+          />
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,41 @@
+import { getBookErrorMessageKey } from '../../../locales/getBookErrorMessageKey';
+import type { Localization } from '../../../locales/localization';
+import type { ImportOutcome } from '../../../services/books/importPickedFile';
+import type { ImportReport } from '../../../stores/importStore';
+import type { Toast } from '../../../stores/toastStore';
+
+export interface ImportFeedback {
+  toast?: Toast;
+  bookIdToOpen?: string;
+  showsSummary?: boolean;
+}
+
+function getOutcomeFeedback(
+  outcome: ImportOutcome,
+  getText: Localization['getText'],
+  expectedBookId: string | undefined,
+): ImportFeedback {
+  if (outcome.status === 'failed') {
+    return { toast: { message: getText(getBookErrorMessageKey(outcome.errorCode)), isError: true } };
+  }
+  if (outcome.status === 'duplicate') {
+    return { toast: { message: getText('bookshelf.importing.duplicate') }, bookIdToOpen: outcome.book.id };
+  }
+  if (expectedBookId === undefined) return { toast: { message: getText('bookshelf.importing.added') } };
+  if (expectedBookId === outcome.book.id) return { bookIdToOpen: expectedBookId };
+  return { toast: { message: getText('bookshelf.missingFile.differentFile') } };
+}
+
+/** `expectedBookId` is the book whose file the user was asked for. */
+export function getImportFeedback(
+  { outcomes, isCancelled }: ImportReport,
+  getText: Localization['getText'],
+  expectedBookId?: string,
+): ImportFeedback {
+  const [firstOutcome] = outcomes;
+  if (!firstOutcome) return { toast: { message: getText('bookshelf.importing.cancelled') } };
+  if (isCancelled) return { showsSummary: true };
+  if (outcomes.length === 1) return getOutcomeFeedback(firstOutcome, getText, expectedBookId);
+  if (outcomes.some(({ status }) => status !== 'added')) return { showsSummary: true };
+  return { toast: { message: getText('bookshelf.importing.addedCount', { count: outcomes.length }) } };
+}
