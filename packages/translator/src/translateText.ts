@@ -1,14 +1,14 @@
-import type { Expression, LexicalEntry, TranslateResponse } from '@glosa/domain';
+import type { LexicalEntry, TranslateResponse } from '@glosa/domain';
 import { normalizeLookupKey } from '@glosa/text';
 import { findPhraseEntries } from './findPhraseEntries';
 import { findWordEntries } from './findWordEntries';
-import { readEntries, readExpressionKeys, type LexiconStore, type RankedEntry } from './lexiconStore';
+import type { LexiconStore, RankedEntry } from './lexiconStore';
+import { listExpressions } from './listExpressions';
 import { listInflectedForms } from './morphology';
 import { splitCompound } from './splitCompound';
 
 const MAX_ENTRY_COUNT = 6;
 const MAX_ALTERNATIVE_COUNT = 8;
-export const MAX_EXPRESSION_COUNT = 60;
 /** In `alternatives`, an entry's first translation ranks with the previous entry's third. */
 const RANKS_PER_ENTRY = 2;
 
@@ -33,18 +33,6 @@ function listTranslations(entries: LexicalEntry[]): string[] {
     )
     .sort((left, right) => left.rank - right.rank);
   return [...new Set(translations.map(({ text }) => text))];
-}
-
-function listExpressions(store: LexiconStore, headKeys: string[]): Expression[] {
-  const expressions: Expression[] = [];
-  for (const key of new Set(
-    [...new Set(headKeys)].flatMap((headKey) => readExpressionKeys(store, headKey)),
-  )) {
-    const [entry] = readEntries(store, key);
-    if (entry) expressions.push(toLexicalEntry(entry));
-    if (expressions.length === MAX_EXPRESSION_COUNT) break;
-  }
-  return expressions;
 }
 
 function createResponse(store: LexiconStore, key: string, entries: RankedEntry[]): TranslateResponse | null {

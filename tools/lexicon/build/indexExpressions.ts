@@ -1,36 +1,60 @@
 import type { Language } from '@glosa/domain';
-import { MAX_EXPRESSION_COUNT } from '@glosa/translator';
+import {
+  listEnglishHeadWords,
+  listGermanBaseVerbs,
+  MAX_EXPRESSION_COUNT,
+  SEPARABLE_MARK,
+} from '@glosa/translator';
 import { appendValue } from '../collections';
 import type { StoredValue } from './encodeMorphology';
-import type { WordGraph } from './wordGraph';
+import { hasPartOfSpeech, type WordGraph } from './wordGraph';
 
 /** An open-data phrase counts as an expression when about two dictionaries list it. */
 const MIN_EXPRESSION_EVIDENCE = 1.8;
+const REFLEXIVE_VERB_KEY = /^\S+(?:[ćc] się|[tc]i? s[ei])$/;
 
-/** Lists each expression under its least frequent word: own entries first, then by the dictionaries' evidence. */
-export function* indexExpressions(graph: WordGraph, language: Language): Generator<StoredValue> {
+interface Candidate {
+  key: string;
+  isOwn: boolean;
+  isSeparable: boolean;
+  evidence: number;
+}
+
+/** Returns the lemmas whose responses carry `candidate`, or none when it is not an expression. */
+function listHeadWords(graph: WordGraph, language: Language, { key, isOwn, evidence }: Candidate): string[] {
   const vocabulary = graph.getVocabulary(language);
-  const getLogFrequency = (key: string): number => vocabulary.get(key)?.[0]?.logFrequency ?? 0;
-  const expressions = [...vocabulary]
-    .filter(([key]) => key.includes(' '))
-    .map(([key, [word]]) => ({
-      key,
-      isOwn: graph.getOwnSenses(language, key).length > 0,
-      evidence: word?.evidence ?? 0,
-    }))
-    .filter(({ isOwn, evidence }) => isOwn || evidence >= MIN_EXPRESSION_EVIDENCE)
-    .sort((left, right) => Number(right.isOwn) - Number(left.isOwn) || right.evidence - left.evidence);
+  const isVerb = (verbKey: string): boolean => hasPartOfSpeech(vocabulary.get(verbKey) ?? [], 'verb');
+  const getLogFrequency = (word: string): number => vocabulary.get(word)?.[0]?.logFrequency ?? 0;
 
-  const keysByHeadWord = new Map<string, string[]>();
-  for (const { key } of expressions) {
-    const headWord = key
-      .split(' ')
-      .filter((word, index) => index === 0 || !/^one(?:'s|self)$/.test(word))
-      .reduce((rarestWord, word) =>
-        getLogFrequency(word) < getLogFrequency(rarestWord) ? word : rarestWord,
-      );
-    appendValue(keysByHeadWord, headWord, key);
+  if (!key.includes(' '))
+    return language === 'de' && isVerb(key) ? listGermanBaseVerbs(key).filter(isVerb) : [];
+  // Most English phrases of the open dictionaries are literal: `walk up`, `it was`.
+  if (language === 'en') return isOwn ? listEnglishHeadWords(key) : [];
+  const words = key.split(' ');
+  if (REFLEXIVE_VERB_KEY.test(key)) return words.slice(0, 1);
+  if (!isOwn && evidence < MIN_EXPRESSION_EVIDENCE) return [];
+  return words.sort((left, right) => getLogFrequency(left) - getLogFrequency(right)).slice(0, 1);
+}
+
+/** Lists each expression under its head words: own entries first, then by the dictionaries' evidence. */
+export function* indexExpressions(graph: WordGraph, language: Language): Generator<StoredValue> {
+  const expressionsByHeadWord = new Map<string, Candidate[]>();
+  for (const [key, [word]] of graph.getVocabulary(language)) {
+    const ownSenses = graph.getOwnSenses(language, key);
+    const candidate = {
+      key,
+      isOwn: ownSenses.length > 0,
+      isSeparable: ownSenses.some((sense) => sense.isSeparable),
+      evidence: word?.evidence ?? 0,
+    };
+    for (const headWord of listHeadWords(graph, language, candidate))
+      appendValue(expressionsByHeadWord, headWord, candidate);
   }
-  for (const [headWord, keys] of keysByHeadWord)
-    yield ['expressions', headWord, JSON.stringify(keys.slice(0, MAX_EXPRESSION_COUNT))];
+  for (const [headWord, expressions] of expressionsByHeadWord) {
+    const keys = expressions
+      .sort((left, right) => Number(right.isOwn) - Number(left.isOwn) || right.evidence - left.evidence)
+      .slice(0, MAX_EXPRESSION_COUNT)
+      .map(({ key, isSeparable }) => (isSeparable ? key + SEPARABLE_MARK : key));
+    yield ['expressions', headWord, JSON.stringify(keys)];
+  }
 }

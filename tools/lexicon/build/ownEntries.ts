@@ -13,6 +13,9 @@ export interface OwnSense {
   lemma: string | null;
   partOfSpeech: PartOfSpeech;
   isPinned: boolean;
+  isSeparable: boolean;
+  /** False for an inflected or archaic headword, which must not be offered as a translation. */
+  isInvertible: boolean;
   cells: { language: Language; translations: string[] }[];
 }
 
@@ -68,6 +71,8 @@ export function readOwnSenses(ownDirectory: string): OwnSense[] {
         lemma: cells.get('lemma') || null,
         partOfSpeech,
         isPinned: PINNED_FILE_NAME.test(fileName),
+        isSeparable: cells.get('pos') === 'phrv-sep',
+        isInvertible: !cells.get('lemma') && !fileName.includes('-archaic'),
         cells: otherCells.flatMap(([column, text]) =>
           isLanguage(column) && text ? { language: column, translations: text.split('|') } : [],
         ),

@@ -1,0 +1,39 @@
+import type { Expression } from '@glosa/domain';
+import { readEntries, readExpressionKeys, type LexiconStore } from './lexiconStore';
+import { listInflectedForms } from './morphology';
+
+export const MAX_EXPRESSION_COUNT = 60;
+/** Ends the indexed key of an expression that an object can split. */
+export const SEPARABLE_MARK = '+';
+
+/** Returns `gives up` and `gave up` for `give up`. `used to` stays as it is, because `used` is not a lemma. */
+function listExpressionForms(store: LexiconStore, key: string): string[] {
+  if (store.pair.source !== 'en') return [key];
+  const [firstWord = '', ...otherWords] = key.split(' ');
+  return listInflectedForms(store, { key: firstWord, partOfSpeech: 'verb' }).map((form) =>
+    [form, ...otherWords].join(' '),
+  );
+}
+
+/** Returns the expressions that are indexed under any of `headKeys`, the most common first. */
+export function listExpressions(store: LexiconStore, headKeys: string[]): Expression[] {
+  const indexedKeys = new Set(
+    [...new Set(headKeys)].flatMap((headKey) => readExpressionKeys(store, headKey)),
+  );
+  return [...indexedKeys].slice(0, MAX_EXPRESSION_COUNT).flatMap((indexedKey) => {
+    const key = indexedKey.replace(SEPARABLE_MARK, '');
+    const [entry] = readEntries(store, key);
+    if (!entry) return [];
+    const { lemma, partOfSpeech, gender, pronunciation, translations } = entry;
+    const forms = listExpressionForms(store, key);
+    return {
+      lemma,
+      partOfSpeech,
+      gender,
+      pronunciation,
+      translations,
+      forms,
+      isSeparable: key !== indexedKey,
+    };
+  });
+}
