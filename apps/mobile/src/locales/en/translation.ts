@@ -1,1 +1,21 @@
-export const translation = {};
+export const translation = {
+  save: 'Save to dictionary',
+  saved: 'Saved ✓',
+  unavailable: 'Translation unavailable — retry',
+  unavailableHint: 'Save it now, and the translation will be added later.',
+  notFound: 'No translation found',
+  notFoundHint: 'You can save it and add your own.',
+  unsupported: 'This language is not supported',
+  unsupportedHint: 'If the book is in one of Glosa’s eight languages, choose it.',
+  sameLanguage: 'Translate into which language?',
+  sameLanguageHint: 'This book is already in the language you translate into.',
+  chooseLanguage: 'Choose a language',
+  languagesTitle: 'Languages for this book',
+  sourceLanguage: 'Translate from',
+  targetLanguage: 'Translate into',
+  wordByWord: 'word by word',
+  singleWord: 'Only “%{text}”',
+  meaningsTitle: 'Meanings',
+  meaningCount: { one: '%{count} meaning', other: '%{count} meanings' },
+  editedTranslationKept: 'Your own translation was kept. You can change it in the Dictionary.',
+};

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Unsubscribe } from '../dependencies';
 import { logUnexpectedError } from '../logError';
 import type { UserSession } from '../session/userSession';
+import { fillPendingTranslations } from '../translation/fillPendingTranslations';
 import { pullChanges } from './pullChanges';
 import { pushChanges, type RejectedRecords } from './pushChanges';
 
@@ -67,8 +68,11 @@ export function createSyncEngine(session: UserSession): SyncEngine {
 
   async function exchangeChanges(isFullSync: boolean): Promise<void> {
     if (isFullSync) rejectedRecords = new WeakSet();
+    // A run that only pushes page turns cannot meet a new untranslated word.
+    const canHavePendingWords = isFullSync || syncQueue.listIds('word').length > 0;
     store.setState({ rejectedCount: await pushChanges(session, rejectedRecords) });
     if (isFullSync) await pullChanges(session);
+    if (canHavePendingWords) await fillPendingTranslations(session);
   }
 
   async function runSync(): Promise<void> {

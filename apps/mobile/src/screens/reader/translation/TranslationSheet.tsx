@@ -1,18 +1,33 @@
-import type { Book } from '@glosa/domain';
+import { formatLocator, type Book } from '@glosa/domain';
 import type { TextRange } from '@glosa/text';
-import type { ReactNode } from 'react';
-import { AppText } from '../../../components/AppText';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { Button } from '../../../components/Button';
 import { InlineSheet } from '../../../components/sheet/InlineSheet';
+import { useLocalization } from '../../../hooks/contexts';
+import { useBookLanguagePair } from '../../../hooks/useBookLanguagePair';
+import { useSheet } from '../../../hooks/useSheet';
+import type { TextSelection } from '../../../services/translation/interpretation';
+import { SCREEN_PADDING, SPACING } from '../../../theme/tokens';
+import { LanguagePairSheet } from './LanguagePairSheet';
+import { MeaningsSheet } from './MeaningsSheet';
+import { SaveButton } from './SaveButton';
+import { SheetNotice } from './SheetNotice';
+import { TranslationResult } from './TranslationResult';
+import { useFontScale } from './useFontScale';
+import { useLookup } from './useLookup';
+import { useTranslationChoice } from './useTranslationChoice';
+import { WordHeader } from './WordHeader';
 
-export interface WordSelection {
-  /** The text of the block that contains the selection. */
-  blockText: string;
+/** Every state fills this height, so that the sheet does not move when a result arrives. */
+const RESULT_HEIGHT = 94;
+/** On a lower screen, such as a phone in landscape, the button moves up beside the word. */
+const MIN_REGULAR_SCREEN_HEIGHT = 480;
+
+export interface WordSelection extends TextSelection {
   /** The book offset of `blockText`. */
   blockOffset: number;
-  /** The selected word or phrase, as offsets into `blockText`. */
-  range: TextRange;
-  /** The tapped character, as an offset into `blockText`. It chooses the part of a hyphenated compound. */
-  tappedOffset: number;
 }
 
 interface TranslationSheetProps {
@@ -27,12 +42,107 @@ interface TranslationSheetProps {
   onHighlightChange: (ranges: TextRange[]) => void;
 }
 
-export function TranslationSheet({ selection, onClose, onHeightChange }: TranslationSheetProps): ReactNode {
+interface SelectionSheetProps extends TranslationSheetProps {
+  selection: WordSelection;
+  isVisible: boolean;
+}
+
+function SelectionSheet({
+  book,
+  charCount,
+  selection,
+  isVisible,
+  onClose,
+  onHeightChange,
+  onHighlightChange,
+}: SelectionSheetProps): ReactNode {
+  const { getText } = useLocalization();
+  const frame = useSafeAreaFrame();
+  const isCompact = frame.height < MIN_REGULAR_SCREEN_HEIGHT && frame.width > MIN_REGULAR_SCREEN_HEIGHT;
+  const fontScale = useFontScale();
+  const pairSheet = useSheet();
+  const meaningsSheet = useSheet();
+
+  const bookPair = useBookLanguagePair(book);
+  const { source, target } = bookPair;
+  const pair = useMemo(
+    () => (source === null || source === target ? null : { source, target }),
+    [source, target],
+  );
+  const positionLocator = formatLocator({ offset: selection.blockOffset + selection.range.start, charCount });
+  const lookup = useLookup(book.id, pair, selection, isVisible);
+  const choice = useTranslationChoice(pair, selection, positionLocator, lookup.interpretations);
+
+  const { ranges } = choice.interpretation;
+  useEffect(() => {
+    if (isVisible) onHighlightChange(ranges);
+  }, [isVisible, onHighlightChange, ranges]);
+
+  const pairProblem = source === null ? 'unsupported' : 'sameLanguage';
+  const button = pair ? (
+    <SaveButton
+      pair={pair}
+      bookId={book.id}
+      blockText={selection.blockText}
+      positionLocator={positionLocator}
+      choice={choice}
+      isCompact={isCompact}
+    />
+  ) : (
+    <Button
+      label={getText('translation.chooseLanguage')}
+      isCompact={isCompact}
+      onPress={pairSheet.openSheet}
+    />
+  );
   return (
-    <InlineSheet isVisible={selection !== null} onClose={onClose} onHeightChange={onHeightChange}>
-      <AppText variant="serifHeadline">
-        {selection?.blockText.slice(selection.range.start, selection.range.end)}
-      </AppText>
-    </InlineSheet>
+    <>
+      <InlineSheet isVisible={isVisible} onClose={onClose} onHeightChange={onHeightChange}>
+        <View testID="translation-sheet">
+          <WordHeader
+            interpretation={choice.interpretation}
+            bookPair={bookPair}
+            onPairPress={pairSheet.openSheet}
+            accessory={isCompact && button}
+          />
+          <View style={{ height: RESULT_HEIGHT * fontScale }}>
+            {pair ? (
+              <TranslationResult lookup={lookup} choice={choice} onMeaningsPress={meaningsSheet.openSheet} />
+            ) : (
+              <SheetNotice
+                icon="language"
+                title={getText(`translation.${pairProblem}`)}
+                message={getText(`translation.${pairProblem}Hint`)}
+              />
+            )}
+          </View>
+          {!isCompact && <View style={styles.footer}>{button}</View>}
+        </View>
+      </InlineSheet>
+      <LanguagePairSheet controller={pairSheet} bookId={book.id} bookPair={bookPair} />
+      {pair && (
+        <MeaningsSheet
+          controller={meaningsSheet}
+          language={pair.source}
+          interpretations={lookup.interpretations}
+          choice={choice}
+        />
+      )}
+    </>
   );
 }
+
+export function TranslationSheet({ selection, ...sheetProps }: TranslationSheetProps): ReactNode {
+  // The closing animation still shows the last selection.
+  const [lastSelection, setLastSelection] = useState(selection);
+  if (selection && selection !== lastSelection) setLastSelection(selection);
+  return (
+    lastSelection && (
+      <SelectionSheet {...sheetProps} selection={lastSelection} isVisible={selection !== null} />
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+});

@@ -1,0 +1,40 @@
+import { updateSavedWord, type SavedWord, type WordLookup } from '@glosa/domain';
+import { updateRecord } from '../records/updateRecord';
+import type { UserSession } from '../session/userSession';
+import { interpretResponse } from './interpretSelection';
+import { lookUpText } from './lookUpText';
+import { createFoundLookup } from './saveWord';
+
+/** Keeps one sync run short. The filled words start another run, which fills the next ones. */
+const MAX_WORDS_PER_RUN = 50;
+
+function isPending(word: SavedWord): boolean {
+  return word.lookupStatus === 'pending' && word.deletedAt === null;
+}
+
+async function lookUpWord(session: UserSession, word: SavedWord): Promise<WordLookup> {
+  const pair = { source: word.sourceLang, target: word.targetLang };
+  const selection = { blockText: word.context, range: word.contextRanges[0] ?? { start: 0, end: 0 } };
+  const [interpretation] = interpretResponse(await lookUpText(session, pair, word.text), selection, pair);
+  return interpretation?.translations[0]
+    ? createFoundLookup(interpretation.translations[0], interpretation.grammar)
+    : { lookupStatus: 'notFound', translation: '', grammar: null };
+}
+
+/** Translates the words that were saved without a translation. Reads every word, and rejects at the first failure. */
+export async function fillPendingTranslations(session: UserSession): Promise<void> {
+  const table = session.tables.word;
+  await table.loadRecords();
+  for (const pendingWord of table.listRecords().filter(isPending).slice(0, MAX_WORDS_PER_RUN)) {
+    const lookup = await lookUpWord(session, pendingWord);
+    // The user can edit, delete or save the word again during the look-up.
+    const word = table.getRecord(pendingWord.id);
+    if (word && isPending(word) && !session.signal.aborted) {
+      await updateRecord(
+        session,
+        'word',
+        updateSavedWord(word, lookup, session.dependencies.getCurrentTime()),
+      );
+    }
+  }
+}
