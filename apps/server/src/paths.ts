@@ -6,3 +6,4 @@ export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', impor
 export const WORKERS_DIRECTORY = fileURLToPath(new URL('../workers', import.meta.url));
 export const GENERATED_DIRECTORY = fileURLToPath(new URL('../../../.generated', import.meta.url));
 export const LEXICON_PATH = fileURLToPath(new URL('../../../.generated/lexicon.sqlite', import.meta.url));
+export const CATALOG_DIRECTORY = fileURLToPath(new URL('../../../.generated/catalog', import.meta.url));

@@ -94,6 +94,8 @@ export interface BookMetadata {
   language: string;
   description: string;
   subjects: string[];
+  /** The year in which the work, not the e-book, was published. */
+  publicationYear?: number;
 }
 
 export interface BookContent {

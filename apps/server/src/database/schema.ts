@@ -2,6 +2,7 @@ import type { CollectionType, RecordsByType, Settings } from '@glosa/domain';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
+  customType,
   index,
   integer,
   json,
@@ -37,6 +38,7 @@ export const sessions = pgTable(
   { tokenHash: text('token_hash').primaryKey(), ...ownerColumn, ...expiryColumn },
   (table) => [index('sessions_user_id_index').on(table.userId)],
 );
+export type SessionRow = typeof sessions.$inferSelect;
 
 export const passwordResets = pgTable(
   'password_resets',
@@ -75,3 +77,39 @@ export const records = pgTable(
     index('records_revision_index').on(table.userId, table.type, table.revision),
   ],
 );
+
+const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+
+/** Every edition that was ever added. A row never changes, so a replaced edition stays downloadable. */
+export const catalogFiles = pgTable('catalog_files', {
+  /** Derived from `epub`. */
+  id: text('id').primaryKey(),
+  epub: bytea('epub').notNull(),
+  cover: bytea('cover').notNull(),
+});
+
+/** The listed edition of each work. */
+export const catalogEntries = pgTable(
+  'catalog_entries',
+  {
+    workKey: text('work_key').primaryKey(),
+    id: text('id')
+      .notNull()
+      .references(() => catalogFiles.id),
+    origin: text('origin').$type<'bundled' | 'operator'>().notNull(),
+    title: text('title').notNull(),
+    author: text('author').notNull(),
+    description: text('description').notNull(),
+    subjects: text('subjects').array().notNull(),
+    publicationYear: integer('publication_year'),
+    charCount: integer('char_count').notNull(),
+    vocabularyScore: integer('vocabulary_score').notNull(),
+    sortTitle: text('sort_title').notNull(),
+    searchText: text('search_text').notNull(),
+  },
+  (table) => [
+    index('catalog_entries_title_index').on(table.sortTitle, table.id),
+    index('catalog_entries_difficulty_index').on(table.vocabularyScore, table.id),
+  ],
+);
+export type CatalogEntryRow = typeof catalogEntries.$inferSelect;

@@ -26,5 +26,6 @@ export function resolveMetadata(
     language: resolveLanguage(declared.language ?? '', blocks),
     description: cleanField(declared.description, MAX_DESCRIPTION_LENGTH),
     subjects: [...new Set(subjects)].filter((subject) => subject !== ''),
+    ...(declared.publicationYear !== undefined && { publicationYear: declared.publicationYear }),
   };
 }

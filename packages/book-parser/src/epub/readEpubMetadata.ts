@@ -2,6 +2,17 @@ import type { BookMetadata } from '../bookContent';
 import { findElement, findElements, getText, type TreeElement } from '../markup/elementTree';
 import { stripMarkup } from '../markup/stripMarkup';
 
+/** Calibre writes this year for an unknown date. */
+const UNKNOWN_YEAR = 101;
+/** From this year on, `dc:date` is usually the release date of the e-book. */
+const FIRST_EBOOK_YEAR = 1971;
+
+function findPublicationYear(dates: string[]): number | undefined {
+  return dates
+    .map((date) => Number.parseInt(date, 10))
+    .find((year) => year > UNKNOWN_YEAR && year < FIRST_EBOOK_YEAR);
+}
+
 export function readEpubMetadata(packageRoot: TreeElement): BookMetadata {
   const metadata = findElement(packageRoot, 'metadata');
   const refinements = new Map(
@@ -25,5 +36,6 @@ export function readEpubMetadata(packageRoot: TreeElement): BookMetadata {
     language: getText(listFields('language')[0]),
     description: stripMarkup(getText(listFields('description')[0])),
     subjects: listFields('subject').map(getText),
+    publicationYear: findPublicationYear(listFields('date').map(getText)),
   };
 }

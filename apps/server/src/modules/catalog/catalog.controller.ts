@@ -1,0 +1,75 @@
+import {
+  catalogFileParametersSchema,
+  catalogPageSchema,
+  catalogQuerySchema,
+  catalogSubjectsSchema,
+  type CatalogFileParameters,
+  type CatalogPage,
+  type CatalogQuery,
+  type CatalogSubjects,
+} from '@glosa/domain';
+import { Controller, Get, Header, HttpStatus, Param, Query, Res, StreamableFile } from '@nestjs/common';
+import { ApiOkResponse, ApiProduces } from '@nestjs/swagger';
+import type { Response } from 'express';
+import { Public } from '../../common/public.decorator';
+import { CatalogService, type CatalogFileType } from './catalog.service';
+
+const MEDIA_TYPES: Record<CatalogFileType, string> = { epub: 'application/epub+zip', cover: 'image/jpeg' };
+/** An id is derived from the EPUB's bytes, so the content at a file's URL never changes. */
+const FILE_CACHE_CONTROL = 'public, max-age=31536000, immutable';
+
+@Public()
+@Controller('catalog')
+export class CatalogController {
+  constructor(private readonly catalog: CatalogService) {}
+
+  @Get()
+  @Header('Cache-Control', 'no-cache')
+  @ApiOkResponse({ standardSchema: catalogPageSchema })
+  searchEntries(@Query({ schema: catalogQuerySchema }) query: CatalogQuery): Promise<CatalogPage> {
+    return this.catalog.searchEntries(query);
+  }
+
+  @Get('subjects')
+  @Header('Cache-Control', 'no-cache')
+  @ApiOkResponse({ standardSchema: catalogSubjectsSchema })
+  listSubjects(): Promise<CatalogSubjects> {
+    return this.catalog.listSubjects();
+  }
+
+  @Get(':id/epub')
+  @ApiProduces(MEDIA_TYPES.epub)
+  getEpub(
+    @Param({ schema: catalogFileParametersSchema }) { id }: CatalogFileParameters,
+    @Res({ passthrough: true }) response: Response,
+  ): Promise<StreamableFile | undefined> {
+    return this.streamFile(id, 'epub', response);
+  }
+
+  @Get(':id/cover')
+  @ApiProduces(MEDIA_TYPES.cover)
+  getCover(
+    @Param({ schema: catalogFileParametersSchema }) { id }: CatalogFileParameters,
+    @Res({ passthrough: true }) response: Response,
+  ): Promise<StreamableFile | undefined> {
+    return this.streamFile(id, 'cover', response);
+  }
+
+  private async streamFile(
+    id: string,
+    type: CatalogFileType,
+    response: Response,
+  ): Promise<StreamableFile | undefined> {
+    const byteCount = await this.catalog.getFileByteCount(id, type);
+    response.set({ 'Cache-Control': FILE_CACHE_CONTROL, ETag: `"${id}"` });
+    if (response.req.fresh) {
+      response.status(HttpStatus.NOT_MODIFIED);
+      return undefined;
+    }
+    const stream = this.catalog.createFileStream(id, type, byteCount);
+    // The default handler would send the error's message as a response with the cache headers above.
+    return new StreamableFile(stream, { type: MEDIA_TYPES[type], length: byteCount }).setErrorHandler(() =>
+      response.destroy(),
+    );
+  }
+}

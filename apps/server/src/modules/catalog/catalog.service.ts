@@ -1,0 +1,77 @@
+import {
+  CATALOG_PAGE_SIZE,
+  MAX_CATALOG_SUBJECT_COUNT,
+  type CatalogPage,
+  type CatalogQuery,
+  type CatalogSubjects,
+} from '@glosa/domain';
+import { Injectable } from '@nestjs/common';
+import { and, arrayContains, count, desc, eq, sql } from 'drizzle-orm';
+import { Readable } from 'node:stream';
+import { DatabaseService } from '../../database/database.service';
+import { catalogEntries, catalogFiles } from '../../database/schema';
+import { createCatalogEntry, EditionNotFoundError } from './catalogEntry';
+import { splitSearchTerms } from './searchTerms';
+
+/** Bounds the memory of one download. */
+const CHUNK_BYTE_COUNT = 512 * 1024;
+const SORT_COLUMNS = { title: catalogEntries.sortTitle, difficulty: catalogEntries.vocabularyScore };
+
+export type CatalogFileType = 'epub' | 'cover';
+
+@Injectable()
+export class CatalogService {
+  constructor(private readonly database: DatabaseService) {}
+
+  async searchEntries({ q, page, subject, sort }: CatalogQuery): Promise<CatalogPage> {
+    const conditions = splitSearchTerms(q).map(
+      (term) => sql`strpos(${catalogEntries.searchText}, ${term}) > 0`,
+    );
+    if (subject) conditions.push(arrayContains(catalogEntries.subjects, [subject]));
+    const rows = await this.database.orm
+      .select()
+      .from(catalogEntries)
+      .where(and(...conditions))
+      .orderBy(SORT_COLUMNS[sort], catalogEntries.id)
+      .offset((page - 1) * CATALOG_PAGE_SIZE)
+      .limit(CATALOG_PAGE_SIZE + 1);
+    const items = rows.slice(0, CATALOG_PAGE_SIZE).map(createCatalogEntry);
+    return { items, page, hasMore: rows.length > CATALOG_PAGE_SIZE };
+  }
+
+  async listSubjects(): Promise<CatalogSubjects> {
+    const subject = sql<string>`subject`;
+    const rows = await this.database.orm
+      .select({ subject })
+      .from(sql`${catalogEntries}, unnest(${catalogEntries.subjects}) AS ${subject}`)
+      .groupBy(subject)
+      .orderBy(desc(count()), subject)
+      .limit(MAX_CATALOG_SUBJECT_COUNT);
+    return { subjects: rows.map((row) => row.subject) };
+  }
+
+  async getFileByteCount(id: string, type: CatalogFileType): Promise<number> {
+    const [row] = await this.database.orm
+      .select({ byteCount: sql<number>`octet_length(${catalogFiles[type]})` })
+      .from(catalogFiles)
+      .where(eq(catalogFiles.id, id));
+    if (!row) throw new EditionNotFoundError(id);
+    return row.byteCount;
+  }
+
+  /** Runs one query for each chunk, so that a slow client holds no database connection. */
+  createFileStream(id: string, type: CatalogFileType, byteCount: number): Readable {
+    const { orm } = this.database;
+    async function* readChunks(): AsyncGenerator<Buffer> {
+      for (let offset = 0; offset < byteCount; offset += CHUNK_BYTE_COUNT) {
+        const [row] = await orm
+          .select({ chunk: sql<Buffer>`substr(${catalogFiles[type]}, ${offset + 1}, ${CHUNK_BYTE_COUNT})` })
+          .from(catalogFiles)
+          .where(eq(catalogFiles.id, id));
+        if (!row) throw new EditionNotFoundError(id);
+        yield row.chunk;
+      }
+    }
+    return Readable.from(readChunks(), { objectMode: false });
+  }
+}
