@@ -1,7 +1,7 @@
 import { createDecoder } from '../encoding/decodeChunks';
 
-/** Code page 866 lacks the Ukrainian і, so names have a Latin i in its place. */
-const MIXED_SCRIPT = /[a-hj-z][^ -~]|[^ -~][a-hj-z]/i;
+/** Box drawing, or Latin next to Cyrillic. Code page 866 lacks the Ukrainian і, so a Latin i stands in for it. */
+const IMPLAUSIBLE_CYRILLIC = /[─-▓]|[a-hj-z]i?[^ -~]|[^ -~]i?[a-hj-z]/i;
 const CAPITAL_INSIDE_WORD = /\p{Ll}(?![A-Z])\p{Lu}/u;
 
 /**
@@ -12,7 +12,7 @@ export function decodeEntryName(bytes: Uint8Array): string {
   const utf8Name = new TextDecoder().decode(bytes);
   if (!utf8Name.includes('\uFFFD')) return utf8Name;
   const cyrillicName = createDecoder('cp866')(bytes);
-  if (!MIXED_SCRIPT.test(cyrillicName)) return cyrillicName;
+  if (!IMPLAUSIBLE_CYRILLIC.test(cyrillicName)) return cyrillicName;
   const centralEuropeanName = createDecoder('cp852')(bytes);
   return CAPITAL_INSIDE_WORD.test(centralEuropeanName) ? createDecoder('cp850')(bytes) : centralEuropeanName;
 }

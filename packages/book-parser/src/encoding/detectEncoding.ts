@@ -13,15 +13,14 @@ const MIN_ZERO_BYTE_RATIO = 0.05;
 /** Text with at least this many valid sequences per invalid one is damaged UTF-8, not a legacy encoding. */
 const MIN_VALID_SEQUENCE_RATIO = 4;
 
-/** Decoders by chardet's name. Windows-1252 is a superset of ISO-8859-1's printable characters. */
-const LEGACY_ENCODINGS = new Map([
-  ['windows-1250', 'windows-1250'],
-  ['windows-1251', 'windows-1251'],
-  ['windows-1252', 'windows-1252'],
-  ['ISO-8859-1', 'windows-1252'],
-  ['ISO-8859-2', 'iso-8859-2'],
-  ['KOI8-R', 'koi8-u'],
-]);
+/** chardet confuses related encodings in a short sample, so the less common ones require a minimum length. */
+const LEGACY_ENCODINGS = [
+  { encoding: 'iso-8859-2', chardetNames: ['ISO-8859-2'], minByteCount: 800 },
+  { encoding: 'koi8-u', chardetNames: ['KOI8-R'], minByteCount: 800 },
+  { encoding: 'windows-1252', chardetNames: ['windows-1252', 'ISO-8859-1'], minByteCount: 200 },
+  { encoding: 'windows-1251', chardetNames: ['windows-1251'], minByteCount: 0 },
+  { encoding: 'windows-1250', chardetNames: ['windows-1250', 'ISO-8859-2'], minByteCount: 0 },
+];
 const DEFAULT_LEGACY_ENCODING = 'windows-1250';
 
 /** Recognizes UTF-16 by its byte order mark, or else by the position of its zero bytes. */
@@ -57,7 +56,9 @@ export function detectEncoding(bytes: Uint8Array, declaredEncoding: string | und
   const sample = bytes.subarray(0, SAMPLE_BYTE_COUNT);
   if (isUtf8(sample)) return UTF_8;
   if (declaredEncoding !== undefined && declaredEncoding !== UTF_8) return declaredEncoding;
-  return (
-    analyse(sample).flatMap(({ name }) => LEGACY_ENCODINGS.get(name) ?? [])[0] ?? DEFAULT_LEGACY_ENCODING
+  const candidates = LEGACY_ENCODINGS.filter(({ minByteCount }) => sample.length >= minByteCount);
+  const [bestMatch] = analyse(sample).flatMap(({ name }) =>
+    candidates.filter(({ chardetNames }) => chardetNames.includes(name)),
   );
+  return bestMatch?.encoding ?? DEFAULT_LEGACY_ENCODING;
 }

@@ -2,11 +2,15 @@ import { BookParseError } from '../bookParseError';
 import { BookDraft } from '../content/bookDraft';
 import { findElement, findElements, getText, TreeBuilder } from '../markup/elementTree';
 import { type MarkupHandler, parseMarkup, removeNamespacePrefix } from '../markup/parseMarkup';
+import { stripMarkup } from '../markup/stripMarkup';
 import type { ParseTask } from '../parseTask';
 import { decodeBase64 } from './decodeBase64';
 import { Fb2BodyConverter } from './fb2BodyConverter';
 import { getReferencedId } from './fb2Elements';
 import { readFb2Metadata } from './readFb2Metadata';
+
+/** Files that were converted from HTML keep entities such as `&nbsp;`, which XML does not define. */
+const HTML_ENTITY = /&(?!(?:lt|gt|amp);)[a-z]{2,8};/gi;
 
 /** Streams each `<body>` into `draft`, and everything else into `treeBuilder`. */
 function createDocumentHandler(draft: BookDraft, treeBuilder: TreeBuilder): MarkupHandler {
@@ -25,7 +29,8 @@ function createDocumentHandler(draft: BookDraft, treeBuilder: TreeBuilder): Mark
       handler.closeElement();
       handler = parentHandlers.pop() ?? treeBuilder;
     },
-    appendText: (text) => handler.appendText(text),
+    appendText: (text) =>
+      handler.appendText(text.includes('&') ? text.replace(HTML_ENTITY, stripMarkup) : text),
   };
 }
 

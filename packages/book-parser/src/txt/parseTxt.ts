@@ -42,16 +42,26 @@ function writeBlock(builder: BlockBuilder, text: string, format: BlockFormat): v
   builder.endBlock();
 }
 
-export async function parseTxt(bytes: Uint8Array, task: ParseTask): Promise<BookDraft> {
+async function readParagraphs(
+  bytes: Uint8Array,
+  task: ParseTask,
+): Promise<{ paragraphs: Paragraph[]; layout: TextLayout }> {
   const lines = await readLines(bytes, task, (fraction) => task.setProgress(fraction, 0, READ_END_FRACTION));
   const layout = measureLayout(lines);
+  await task.yieldIfDue();
   const paragraphs = await splitParagraphs(lines, layout, task);
   await markHeadings(paragraphs, layout, task);
+  return { paragraphs, layout };
+}
 
+export async function parseTxt(bytes: Uint8Array, task: ParseTask): Promise<BookDraft> {
+  const { paragraphs, layout } = await readParagraphs(bytes, task);
   const draft = new BookDraft();
   await task.visitItems(paragraphs, (paragraph, index) => {
     const { type, level } = paragraph;
     writeBlock(draft.builder, getText(paragraph, layout), level === undefined ? { type } : { type, level });
+    // Releases the source text, so that a large file is not in memory twice.
+    paragraph.lines.length = 0;
     task.setProgress(index / paragraphs.length, WRITE_START_FRACTION);
   });
   return draft;

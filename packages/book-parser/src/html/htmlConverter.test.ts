@@ -1,0 +1,146 @@
+import { describe, expect, it } from 'vitest';
+import { createEpub } from '../../test';
+import { describeBlocks, listBlocks, listNoteTexts, listRuns } from '../../test/bookQueries';
+import { type BookContent, parseBook } from '..';
+
+async function parseHtml(html: string, css = ''): Promise<BookContent> {
+  return parseBook({
+    fileName: 'book.epub',
+    bytes: await createEpub({ css, chapters: [{ title: '?', html }] }),
+  });
+}
+
+describe('HTML text', () => {
+  it.each([
+    ['collapses whitespace across elements', '<p> a \n <i> b </i>  c </p>', 'a b c'],
+    [
+      'joins a drop cap to its word',
+      '<p><span style="display:block;float:left">T</span>he end</p>',
+      'The end',
+    ],
+    ['reads a drop cap image as its letter', '<p><img src="cover.png" alt="T"/>he end</p>', 'The end'],
+    ['keeps a line break', '<p>one <br/> two</p>', 'one\ntwo'],
+    ['composes a combining mark given as an entity', '<p>cafe&#769;</p>', 'café'],
+    ['removes invisible characters', '<p>ban&shy;quet&#8288;—&#65279;x</p>', 'banquet—x'],
+    ['maps the characters that the fonts lack', '<p>a\u2011b\u202F\u2E3A↩\uFE0E</p>', 'a-b\u00A0——←'],
+    [
+      'drops scripts and remote images',
+      '<script>run()</script><p>a<img src="https://example.com/a.png"/></p>',
+      'a',
+    ],
+    ['reads past a self-closing title or script', '<title/><script src="a.js"/><p>a</p>', 'a'],
+    ['drops hidden elements', '<p>a<span style="display: none">b</span><span hidden="">c</span></p>', 'a'],
+    ['drops printed page numbers', '<p>a <span class="pagenum">[12]</span>b</p>', 'a b'],
+  ])('%s', async (_behavior, html, expected) => {
+    expect(describeBlocks(await parseHtml(html))).toEqual([`paragraph: ${expected}`]);
+  });
+
+  it('marks right-to-left text', async () => {
+    expect(listBlocks(await parseHtml('<p>«שלום עולם»</p>'))).toMatchObject([{ isRightToLeft: true }]);
+  });
+});
+
+describe('HTML blocks', () => {
+  it.each([
+    ['unclosed paragraphs', '<p>a<p>b', ['paragraph: a', 'paragraph: b']],
+    ['two line breaks in a row', '<div>a<br/> <br/>b</div>', ['paragraph: a', 'paragraph: b']],
+    ['a spacer paragraph', '<p>a</p><p>&nbsp;</p>', ['paragraph: a']],
+    ['a quotation', '<blockquote><p>a</p></blockquote>', ['quote: a']],
+    ['scene breaks', '<p>a</p><hr/><p>* * *</p>', ['paragraph: a', 'separator', 'separator']],
+    ['lines split by br', '<p>a<br/>b<br/>c</p>', ['verse: a\nb\nc']],
+    [
+      'stanzas as paragraphs',
+      '<div epub:type="z3998:poem"><p>a<br/>b</p><p>c<br/>d</p></div>',
+      ['verse: a\nb', 'verse: c\nd'],
+    ],
+    [
+      'lines as elements',
+      '<div class="stanza"><div>a</div><div>b</div></div><p>c</p>',
+      ['verse: a\nb', 'paragraph: c'],
+    ],
+    [
+      'lines as styled paragraphs',
+      '<p class="Verse">a</p><p class="Verse">b</p><p>c</p>',
+      ['verse: a\nb', 'paragraph: c'],
+    ],
+    ['preformatted text', '<pre>a\nb\n\nc</pre>', ['verse: a\nb', 'verse: c']],
+    [
+      'a data table',
+      '<table><tr><td/><td>b</td></tr><tr><td>c</td><td><p>d</p><p>e</p></td></tr></table>',
+      ['table: \tb\nc\td e'],
+    ],
+    ['a layout table', '<table><tr><td><p>a</p><p>b</p></td></tr></table>', ['paragraph: a', 'paragraph: b']],
+  ])('converts %s', async (_name, html, expected) => {
+    expect(describeBlocks(await parseHtml(html))).toEqual(expected);
+  });
+
+  it('numbers and nests list items', async () => {
+    const book = await parseHtml('<ol start="3"><li>a<ul><li>b</li></ul></li><li>\n<p>c</p></li></ol>');
+    expect(listBlocks(book)).toMatchObject([
+      { text: 'a', marker: '3.', level: 1 },
+      { text: 'b', marker: '•', level: 2 },
+      { text: 'c', marker: '4.', level: 1 },
+    ]);
+  });
+});
+
+describe('HTML styles', () => {
+  it('combines nested emphasis', async () => {
+    expect(listRuns(await parseHtml('<p>a <em>b <strong>c</strong></em><sub>2</sub></p>'))).toEqual([
+      { start: 2, end: 3, text: 'b', isItalic: true },
+      { start: 4, end: 5, text: 'c', isItalic: true, isBold: true },
+      { start: 5, end: 6, text: '2', script: 'sub' },
+    ]);
+  });
+
+  it.each([
+    ['.x { font-style: italic }', ['b']],
+    ['/* } */ @charset "utf-8"; h1, SPAN.x { font-style: oblique !important }', ['b']],
+    ['div p { font-style: italic }', ['a', 'b']],
+    ['div > span { font-style: italic }', []],
+    ['p { font-style: italic } .x { font-style: normal } span { font-style: italic }', ['a']],
+    ['[epub|type~="letter"] span { font-style: italic }', ['b']],
+    ['p:first-letter { font-style: italic }', []],
+    ['@media print { p { font-style: italic } }', []],
+  ])('applies %s', async (css, expected) => {
+    const book = await parseHtml('<div epub:type="letter"><p>a <span class="y x">b</span></p></div>', css);
+    expect(listRuns(book).map((run) => run.text)).toEqual(expected);
+  });
+
+  it('reads weight and alignment from a style element', async () => {
+    const book = await parseHtml(
+      '<style>.c { text-align: center; font-weight: 700 }</style><div class="c"><p>a</p></div>',
+    );
+    expect(listBlocks(book)).toMatchObject([{ align: 'center', runs: [{ isBold: true }] }]);
+  });
+
+  it('keeps runs on their text inside a table', async () => {
+    const book = await parseHtml('<table><tr><td>a</td><td><i>b</i></td></tr></table>');
+    expect(listRuns(book)).toMatchObject([{ text: 'b', isItalic: true }]);
+  });
+});
+
+describe('HTML links', () => {
+  it.each([
+    ['#end', { type: 'internal', offset: 3 }],
+    ['https://example.com/', { type: 'external', url: 'https://example.com/' }],
+    ['javascript:run()', undefined],
+    ['#missing', undefined],
+  ])('resolves %s', async (href, expected) => {
+    const book = await parseHtml(`<p><a href="${href}">go</a></p><p id="end">End</p>`);
+    expect(listRuns(book)[0]?.link).toEqual(expected);
+  });
+
+  it('recognizes notes by their markers, and ends each at the next', async () => {
+    const book = await parseHtml(`<p>a<a id="back" href="#n1">[1]</a> b<sup><a href="#n2">2</a></sup></p>
+      <p><a name="n1" href="#back">[1]</a> First.</p><p>More.</p><p><a id="n2"/>Second.</p><p>Colophon</p>`);
+    expect(listNoteTexts(book)).toEqual(['[1] First.\nMore.', 'Second.']);
+  });
+
+  it('keeps a footnote that the book hides', async () => {
+    const book = await parseHtml(
+      '<p><a href="#n">see</a></p><aside id="n" epub:type="footnote" hidden="">A note.</aside>',
+    );
+    expect(listNoteTexts(book)).toEqual(['A note.']);
+  });
+});
