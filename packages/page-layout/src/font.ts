@@ -19,7 +19,6 @@ export interface Font {
   /** The `fontSize` style that draws at `size` on both platforms. */
   styleSize: number;
   ascent: number;
-  descent: number;
   measureText: (text: string) => number;
 }
 
@@ -32,9 +31,15 @@ function getTextMeasurer(metrics: FontMetrics): TextMeasurer {
   return measurer;
 }
 
+/** Returns the face of the same typeface that adds the given emphasis to that of `face`. */
+export function applyEmphasis(face: FontFace, { isBold, isItalic }: Omit<FontStyle, 'size'>): FontFace {
+  const typeface = face.startsWith('Inter') ? 'Inter' : 'Literata';
+  const weight = isBold || face.includes('600SemiBold') ? '600SemiBold' : '400Regular';
+  return `${typeface}_${weight}${isItalic || face.endsWith('_Italic') ? '_Italic' : ''}`;
+}
+
 export function createFont(style: FontStyle, options: LayoutOptions): Font {
-  const weight = style.isBold ? '600SemiBold' : '400Regular';
-  const face: FontFace = `${options.typeface}_${weight}${style.isItalic ? '_Italic' : ''}`;
+  const face = applyEmphasis(`${options.typeface}_400Regular`, style);
   const metrics = options.loadFontMetrics(face);
   const measureEm = getTextMeasurer(metrics);
   const pixelSize = Math.round(style.size * options.pixelDensity);
@@ -44,7 +49,6 @@ export function createFont(style: FontStyle, options: LayoutOptions): Font {
     size,
     styleSize: (pixelSize - ROUNDING_GUARD_PIXELS) / options.pixelDensity,
     ascent: (metrics.ascent / metrics.unitsPerEm) * size,
-    descent: (metrics.descent / metrics.unitsPerEm) * size,
     measureText: (text) => measureEm(text) * size,
   };
 }

@@ -1,5 +1,5 @@
 export { findFloorIndex } from './binarySearch';
-export type { Font } from './font';
+export { applyEmphasis, type Font } from './font';
 export * from './fontMetrics';
 export * from './hitTesting';
 export type * from './layoutOptions';

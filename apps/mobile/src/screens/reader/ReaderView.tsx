@@ -1,0 +1,84 @@
+import type { Book } from '@glosa/domain';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { usePageThemeName } from '../../hooks/useReaderAppearance';
+import { useSheet } from '../../hooks/useSheet';
+import type { OpenedBook } from '../../services/reader/openBook';
+import { PAGE_THEMES } from '../../theme/themes';
+import { ThemeContext } from '../../theme/useTheme';
+import { ReadAloudPlayer } from './bars/ReadAloudPlayer';
+import { ReaderFooter } from './bars/ReaderFooter';
+import { ReaderTopBar } from './bars/ReaderTopBar';
+import { RemotePositionBanner } from './bars/RemotePositionBanner';
+import { Pager } from './page/Pager';
+import { ReaderContext } from './readerContext';
+import { ReaderSheetHost } from './sheets/ReaderSheetHost';
+import type { SheetRequest } from './sheets/sheetRequest';
+import { TranslationSheet } from './translation/TranslationSheet';
+import { useReaderModel } from './useReaderModel';
+
+interface ReaderViewProps {
+  book: Book;
+  openedBook: OpenedBook;
+  onReadError: (error: unknown) => void;
+}
+
+export function ReaderView({ book, openedBook, onReadError }: ReaderViewProps): ReactNode {
+  // Android rejects the deactivation when its activity has already been destroyed.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const model = useReaderModel(book, openedBook, onReadError);
+  const [pageThemeName] = usePageThemeName();
+  const isPlayerOpen = useStore(model.readAloudStore, (state) => state.language !== null);
+  const selection = useStore(model.selectionStore, (state) => state.selection);
+  const { clearSelection, highlightSelectionParts } = model.selectionStore.getState();
+  /** Null until the Translation Sheet has first been shown. */
+  const [translationSheetHeight, setTranslationSheetHeight] = useState<number | null>(null);
+
+  const sheetController = useSheet();
+  const { openSheet } = sheetController;
+  const [sheetRequest, setSheetRequest] = useState<SheetRequest | null>(null);
+  const showSheet = useCallback(
+    (request: SheetRequest) => {
+      clearSelection();
+      setSheetRequest(request);
+      openSheet();
+    },
+    [clearSelection, openSheet],
+  );
+
+  return (
+    <ReaderContext value={model}>
+      <ReaderTopBar bookTitle={book.title} onShowSheet={showSheet} />
+      <Pager book={book} translationSheetHeight={translationSheetHeight ?? 0} onShowSheet={showSheet} />
+      {isPlayerOpen ? (
+        <ReadAloudPlayer />
+      ) : (
+        <ReaderFooter isFinished={book.finishedAt !== null} onShowSheet={showSheet} />
+      )}
+      <ThemeContext value={PAGE_THEMES[pageThemeName].sheetTheme}>
+        {!model.localLocators.has(book.positionLocator) && (
+          <RemotePositionBanner key={book.positionLocator} book={book} />
+        )}
+        {(selection !== null || translationSheetHeight !== null) && (
+          <TranslationSheet
+            book={book}
+            charCount={model.source.charCount}
+            selection={selection}
+            onClose={clearSelection}
+            onHeightChange={setTranslationSheetHeight}
+            onHighlightChange={highlightSelectionParts}
+          />
+        )}
+        {sheetRequest && (
+          <ReaderSheetHost
+            book={book}
+            request={sheetRequest}
+            controller={sheetController}
+            onShowSheet={showSheet}
+          />
+        )}
+      </ThemeContext>
+    </ReaderContext>
+  );
+}

@@ -1,0 +1,212 @@
+import type { Section } from '@glosa/book-parser';
+import type { ReadingPosition } from '@glosa/domain';
+import { paginateSection, type LayoutOptions, type Page, type SectionLayout } from '@glosa/page-layout';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { OpenedBook } from '../services/reader/openBook';
+
+/** After this many turns the user is reading on, and the offer to go back is withdrawn. */
+const MAX_TURNS_WITH_RETURN_OFFER = 10;
+
+export interface ReaderState {
+  page: Page;
+  layout: SectionLayout;
+  /** The position of `page` in the pager. A turn changes it by 1, and a jump keeps it. */
+  slot: number;
+  /** Null until `loadNeighbors` has run, and at the ends of the book. */
+  previousPage: Page | null;
+  nextPage: Page | null;
+  /** True while the pager shows the slot after the book's last page. */
+  isPastEnd: boolean;
+  /** A new object asks the pager to slide, for a move that no swipe has animated. */
+  slideRequest: { slot: number } | null;
+  /** The book offset from which the user jumped. */
+  returnOffset: number | null;
+}
+
+export interface ReaderActions {
+  /** Catches up with the pager after a swipe. */
+  turnToSlot: (slot: number) => Promise<void>;
+  turnPage: (direction: 1 | -1) => Promise<void>;
+  jumpTo: (offset: number) => Promise<void>;
+  /** A jump to a link's target or a search result, which does not finish the book on its last page. */
+  visitReference: (offset: number) => Promise<void>;
+  returnFromJump: () => Promise<void>;
+  /** Brings the book offset into view as reading on does, without an offer to go back. */
+  revealOffset: (offset: number) => Promise<void>;
+  loadNeighbors: () => Promise<void>;
+  setLayoutOptions: (options: LayoutOptions) => void;
+}
+
+export interface ReaderStore extends StoreApi<ReaderState> {
+  actions: ReaderActions;
+}
+
+export interface ReaderStoreOptions {
+  openedBook: OpenedBook;
+  layoutOptions: LayoutOptions;
+  /** The reading position. If the book opens on another page, the store offers to go back to it. */
+  storedOffset: number;
+  onPositionChange: (position: ReadingPosition) => void;
+  onPageTurn: () => void;
+  /** Receives the failure of any action. The actions themselves never reject. */
+  onError: (error: unknown) => void;
+}
+
+export function getVisibleSlot({ slot, isPastEnd }: ReaderState): number {
+  return isPastEnd ? slot + 1 : slot;
+}
+
+export function getPagePosition(page: Page, charCount: number): ReadingPosition {
+  return { offset: page.start, charCount, isLastPage: page.end >= charCount };
+}
+
+export function isOffsetOnPage(page: Page, offset: number): boolean {
+  return page.start <= offset && offset < page.end;
+}
+
+export function createReaderStore(options: ReaderStoreOptions): ReaderStore {
+  const { source } = options.openedBook;
+  let { layoutOptions } = options;
+  /** `anchorOffset` is the character that stays on screen when the layout changes. */
+  let { offset: anchorOffset, section: currentSection } = options.openedBook;
+  let layouts = new WeakMap<Section, SectionLayout>();
+  let turnCountSinceJump = 0;
+  let lastTask = Promise.resolve();
+
+  function getLayout(section: Section): SectionLayout {
+    const layout = layouts.get(section) ?? paginateSection(section, layoutOptions);
+    layouts.set(section, layout);
+    return layout;
+  }
+
+  function moveAnchor(
+    section: Section,
+    offset: number,
+  ): Pick<ReaderState, 'layout' | 'page' | 'previousPage' | 'nextPage'> {
+    currentSection = section;
+    anchorOffset = offset;
+    const layout = getLayout(section);
+    return { layout, page: layout.getPageAt(offset), previousPage: null, nextPage: null };
+  }
+
+  const initialPages = moveAnchor(currentSection, anchorOffset);
+  const store = createStore<ReaderState>(() => ({
+    ...initialPages,
+    slot: 0,
+    isPastEnd: false,
+    slideRequest: null,
+    returnOffset: isOffsetOnPage(initialPages.page, options.storedOffset) ? null : options.storedOffset,
+  }));
+  const { getState, setState } = store;
+
+  /** Actions run in order, so that a turn which waits for a section is not overtaken by the next one. */
+  function enqueueTask(task: () => Promise<void>): Promise<void> {
+    lastTask = lastTask.then(task).catch(options.onError);
+    return lastTask;
+  }
+
+  function reportPosition(canFinishBook: boolean): void {
+    const position = getPagePosition(getState().page, source.charCount);
+    options.onPositionChange({ ...position, isLastPage: position.isLastPage && canFinishBook });
+  }
+
+  /** Returns false when there is no slot in that direction. */
+  async function moveOneSlot(isForward: boolean): Promise<boolean> {
+    const { page, isPastEnd } = getState();
+    const offset = isForward ? page.end : page.start - 1;
+    if (isPastEnd) {
+      setState({ isPastEnd: isForward });
+      return !isForward;
+    }
+    if (offset < 0) return false;
+    if (offset >= source.charCount) setState({ isPastEnd: true });
+    else showAdjacentPage(await source.loadSectionAt(offset), offset, isForward);
+    reportPosition(true);
+    options.onPageTurn();
+    return true;
+  }
+
+  function showAdjacentPage(section: Section, offset: number, isForward: boolean): void {
+    const pages = moveAnchor(section, offset);
+    anchorOffset = pages.page.start;
+    turnCountSinceJump += 1;
+    setState(({ page, slot, returnOffset }) => ({
+      ...pages,
+      ...(isForward ? { previousPage: page, slot: slot + 1 } : { nextPage: page, slot: slot - 1 }),
+      returnOffset: turnCountSinceJump < MAX_TURNS_WITH_RETURN_OFFER ? returnOffset : null,
+    }));
+  }
+
+  function requestSlide(): void {
+    setState((state) => ({ slideRequest: { slot: getVisibleSlot(state) } }));
+  }
+
+  async function turnToSlot(slot: number): Promise<void> {
+    while (getVisibleSlot(getState()) !== slot) {
+      if (!(await moveOneSlot(slot > getVisibleSlot(getState())))) return requestSlide();
+    }
+  }
+
+  async function turnPage(direction: 1 | -1): Promise<void> {
+    if (await moveOneSlot(direction === 1)) requestSlide();
+  }
+
+  async function showOffset(
+    offset: number,
+    returnOffset: number | null,
+    canFinishBook: boolean,
+  ): Promise<void> {
+    const pages = moveAnchor(await source.loadSectionAt(offset), offset);
+    const isReturnNeeded = returnOffset !== null && !isOffsetOnPage(pages.page, returnOffset);
+    turnCountSinceJump = 0;
+    setState({
+      ...(pages.page === getState().page ? {} : pages),
+      returnOffset: isReturnNeeded ? returnOffset : null,
+      ...(getState().isPastEnd && { isPastEnd: false, slot: getVisibleSlot(getState()) }),
+    });
+    reportPosition(canFinishBook);
+  }
+
+  /** Consecutive jumps keep the first one's origin, which is where the user was reading. */
+  function jumpTo(offset: number, canFinishBook: boolean): Promise<void> {
+    return showOffset(offset, getState().returnOffset ?? anchorOffset, canFinishBook);
+  }
+
+  async function loadPageAt(offset: number): Promise<Page | null> {
+    if (offset < 0 || offset >= source.charCount) return null;
+    return getLayout(await source.loadSectionAt(offset)).getPageAt(offset);
+  }
+
+  async function revealOffset(offset: number): Promise<void> {
+    if (isOffsetOnPage(getState().page, offset)) return;
+    const nextPage = await loadPageAt(getState().page.end);
+    if (nextPage && isOffsetOnPage(nextPage, offset)) await turnPage(1);
+    else await showOffset(offset, getState().returnOffset, true);
+  }
+
+  async function loadNeighbors(): Promise<void> {
+    const { page, previousPage, nextPage } = getState();
+    const neighbors = {
+      nextPage: nextPage ?? (await loadPageAt(page.end)),
+      previousPage: previousPage ?? (await loadPageAt(page.start - 1)),
+    };
+    if (getState().page === page) setState(neighbors);
+  }
+
+  const actions: ReaderActions = {
+    turnToSlot: (slot) => enqueueTask(() => turnToSlot(slot)),
+    turnPage: (direction) => enqueueTask(() => turnPage(direction)),
+    jumpTo: (offset) => enqueueTask(() => jumpTo(offset, true)),
+    visitReference: (offset) => enqueueTask(() => jumpTo(offset, false)),
+    returnFromJump: () => enqueueTask(() => showOffset(getState().returnOffset ?? anchorOffset, null, true)),
+    revealOffset: (offset) => enqueueTask(() => revealOffset(offset)),
+    loadNeighbors: () => enqueueTask(loadNeighbors),
+    setLayoutOptions(newOptions) {
+      if (newOptions === layoutOptions) return;
+      layoutOptions = newOptions;
+      layouts = new WeakMap();
+      setState(moveAnchor(currentSection, anchorOffset));
+    },
+  };
+  return { ...store, actions };
+}
