@@ -1,9 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { days } from '@nestjs/throttler';
+import DataLoader from 'dataloader';
 import { eq, sql } from 'drizzle-orm';
 import { randomBytes } from 'node:crypto';
 import { DatabaseService, type QueryExecutor } from '../../database/database.service';
-import { sessions } from '../../database/schema';
+import { sessions, type SessionRow } from '../../database/schema';
 import { calculateSha256 } from './calculateSha256';
 
 const TOKEN_BYTE_COUNT = 32;
@@ -23,13 +24,18 @@ function calculateExpiry(): Date {
 @Injectable()
 export class SessionService {
   private readonly sessionQuery;
+  /** The requests of one event loop iteration share a query. Nothing is cached, so a revocation is immediate. */
+  private readonly sessionLoader = new DataLoader(
+    (tokenHashes: readonly string[]) => this.findSessions(tokenHashes),
+    { cache: false, batchScheduleFn: setImmediate },
+  );
 
   constructor(private readonly database: DatabaseService) {
     this.sessionQuery = database.orm
-      .select({ userId: sessions.userId, expiresAt: sessions.expiresAt })
+      .select()
       .from(sessions)
-      .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-      .prepare('find_session');
+      .where(sql`${sessions.tokenHash} = ANY(${sql.placeholder('tokenHashes')})`)
+      .prepare('find_sessions');
   }
 
   /** Returns the new session's token. */
@@ -41,10 +47,10 @@ export class SessionService {
     return token;
   }
 
-  /** Returns the unexpired session of `token` and extends it. No cache delays a revocation. */
+  /** Returns the unexpired session of `token` and extends it. */
   async resumeSession(token: string): Promise<Session | null> {
     const tokenHash = calculateSha256(token);
-    const [row] = await this.sessionQuery.execute({ tokenHash });
+    const row = await this.sessionLoader.load(tokenHash);
     if (!row || row.expiresAt.getTime() <= Date.now()) return null;
 
     const expiresAt = calculateExpiry();
@@ -60,5 +66,11 @@ export class SessionService {
 
   async deleteUserSessions(transaction: QueryExecutor, userId: string): Promise<void> {
     await transaction.delete(sessions).where(eq(sessions.userId, userId));
+  }
+
+  private async findSessions(tokenHashes: readonly string[]): Promise<(SessionRow | undefined)[]> {
+    const rows = await this.sessionQuery.execute({ tokenHashes });
+    const rowsByTokenHash = new Map(rows.map((row) => [row.tokenHash, row]));
+    return tokenHashes.map((tokenHash) => rowsByTokenHash.get(tokenHash));
   }
 }
