@@ -1,4 +1,4 @@
-import { COVER_HEIGHT, COVER_WIDTH, createCoverSvg } from '@glosa/cover';
+import { COVER_HEIGHT, COVER_WIDTH, createCoverSvg, type CoverOptions } from '@glosa/cover';
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo, useId, useState, type ReactNode } from 'react';
@@ -14,7 +14,7 @@ const CORNER_RADII = {
   borderBottomRightRadius: 7,
 };
 
-interface BookCoverProps {
+interface BookCoverProps extends Pick<CoverOptions, 'palette' | 'motif'> {
   title: string;
   author: string;
   /** Without a loadable image, the cover is typeset from the title and author. */
@@ -31,6 +31,8 @@ export const BookCover = memo(function BookCover({
   author,
   imageUri,
   width,
+  palette,
+  motif,
 }: BookCoverProps): ReactNode {
   const styles = useStyles();
   const gradientId = useId();
@@ -47,7 +49,11 @@ export const BookCover = memo(function BookCover({
             onError={() => setFailedUri(imageUri)}
           />
         ) : (
-          <SvgXml xml={createCoverSvg({ title, author, gradientId })} width={width} height={height} />
+          <SvgXml
+            xml={createCoverSvg({ title, author, palette, motif, gradientId })}
+            width={width}
+            height={height}
+          />
         )}
         <LinearGradient
           colors={SPINE_COLORS}

@@ -54,7 +54,7 @@ export function BookshelfScreen(): ReactNode {
   const downloadingBook = books.find(({ catalogId }) => catalogId && catalogId === download.activeCatalogId);
   const listHeader = (
     <>
-      {currentBook && <ContinueReadingCard key={currentBook.id} book={currentBook} onOpenBook={openBook} />}
+      {currentBook && <ContinueReadingCard book={currentBook} onOpenBook={openBook} />}
       <FilterChips shelves={shelves} filter={filter} onChange={setFilter} />
       <BookListToolbar bookCount={matchingBooks.length} />
     </>

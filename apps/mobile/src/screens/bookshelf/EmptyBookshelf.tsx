@@ -20,12 +20,33 @@ function CoverIllustration(): ReactNode {
   return (
     <View>
       <View style={styles.leftCover}>
-        <BookCover title="Pride and Prejudice" author="Jane Austen" imageUri={null} width={sideWidth} />
+        <BookCover
+          title="Pride and Prejudice"
+          author="Jane Austen"
+          palette="rose"
+          motif="flower"
+          imageUri={null}
+          width={sideWidth}
+        />
       </View>
       <View style={styles.rightCover}>
-        <BookCover title="Dracula" author="Bram Stoker" imageUri={null} width={sideWidth} />
+        <BookCover
+          title="Dracula"
+          author="Bram Stoker"
+          palette="green"
+          motif="mountains"
+          imageUri={null}
+          width={sideWidth}
+        />
       </View>
-      <BookCover title="Moby-Dick" author="Herman Melville" imageUri={null} width={width} />
+      <BookCover
+        title="Moby-Dick"
+        author="Herman Melville"
+        palette="blue"
+        motif="waves"
+        imageUri={null}
+        width={width}
+      />
     </View>
   );
 }

@@ -34,7 +34,7 @@ function ShelfRow({ name, bookCount, onRename, onDelete }: ShelfRowProps): React
       accessory={
         <View style={styles.rowActions}>
           <IconButton
-            icon="pencil-outline"
+            icon="create-outline"
             iconSize={20}
             color="textMuted"
             label={getText('bookshelf.shelves.rename', { name })}

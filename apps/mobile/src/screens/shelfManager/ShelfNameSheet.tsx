@@ -6,17 +6,16 @@ import { Button } from '../../components/Button';
 import { Sheet } from '../../components/sheet/Sheet';
 import { TextField } from '../../components/TextField';
 import { useLocalization, useSession } from '../../hooks/contexts';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
 import type { SheetController } from '../../hooks/useSheet';
 import type { MessageKey } from '../../locales/messages';
 import { addShelf, isShelfNameTaken, renameShelf } from '../../services/books/shelves';
-import { logError } from '../../services/logError';
 
 /** `too_small` and `too_big` are zod's issue codes. */
 const MESSAGE_KEYS_BY_ERROR_TYPE: Record<string, MessageKey> = {
   too_small: 'bookshelf.shelves.nameRequired',
   too_big: 'bookshelf.shelves.nameTooLong',
   duplicate: 'bookshelf.shelves.nameTaken',
-  write_failed: 'common.errors.saveFailed',
 };
 
 const formSchema = shelfSchema.pick({ name: true });
@@ -31,29 +30,19 @@ interface ShelfNameSheetProps {
 function ShelfNameForm({ controller, shelf, onCreate }: ShelfNameSheetProps): ReactNode {
   const session = useSession();
   const { getText } = useLocalization();
-  const { control, formState, handleSubmit, setError } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { name: shelf?.name ?? '' },
-  });
-  const { isSubmitting, isSubmitSuccessful } = formState;
-  const { field, fieldState } = useController({ control, name: 'name' });
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { name: shelf?.name ?? '' } });
+  const { field, fieldState } = useController({ control: form.control, name: 'name' });
   const errorKey = fieldState.error && MESSAGE_KEYS_BY_ERROR_TYPE[fieldState.error.type];
 
-  const submitForm = handleSubmit(async ({ name }) => {
-    if (isShelfNameTaken(session, name, shelf?.id)) return setError('name', { type: 'duplicate' });
-    try {
-      if (shelf) {
-        await renameShelf(session, shelf.id, name);
-      } else {
-        const newShelf = await addShelf(session, name);
-        onCreate?.(newShelf);
-      }
-      controller.closeSheet();
-    } catch (error) {
-      logError(error);
-      // A toast would be drawn behind the sheet's window.
-      setError('name', { type: 'write_failed' });
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmission(form, async ({ name }) => {
+    if (isShelfNameTaken(session, name, shelf?.id)) return form.setError('name', { type: 'duplicate' });
+    if (shelf) {
+      await renameShelf(session, shelf.id, name);
+    } else {
+      const newShelf = await addShelf(session, name);
+      onCreate?.(newShelf);
     }
+    controller.closeSheet();
   });
 
   return (
@@ -64,15 +53,15 @@ function ShelfNameForm({ controller, shelf, onCreate }: ShelfNameSheetProps): Re
         icon="folder-open-outline"
         value={field.value}
         onChangeText={field.onChange}
-        errorMessage={errorKey && getText(errorKey, { maxLength: MAX_SHELF_NAME_LENGTH })}
+        errorMessage={errorKey ? getText(errorKey, { maxLength: MAX_SHELF_NAME_LENGTH }) : errorMessage}
         enterKeyHint="done"
         submitBehavior="submit"
-        onSubmitEditing={() => void submitForm()}
+        onSubmitEditing={submitForm}
       />
       <Button
         label={getText(shelf ? 'common.save' : 'bookshelf.shelves.create')}
-        isBusy={isSubmitting || isSubmitSuccessful}
-        onPress={() => void submitForm()}
+        isBusy={isSubmitting}
+        onPress={submitForm}
       />
     </>
   );

@@ -4,7 +4,6 @@ import { z } from 'zod';
 import type { UserSession } from '../session/userSession';
 import { getUserDirectory } from '../storageKeys';
 import { yieldThread } from '../yieldThread';
-import { BookFileError } from './BookFileError';
 
 /** A phone's file writes are synchronous, so a sequence of them yields after this long. */
 const TIME_SLICE_MS = 30;
@@ -92,12 +91,10 @@ export async function writePendingFiles(
       sliceEndTime = Date.now() + TIME_SLICE_MS;
     }
     checkCancellation(signal);
-    const path = resolveBookPath(session, bookId, relativePath);
-    try {
-      await session.dependencies.fileStorage.writeFile(path, getContent());
-    } catch (error) {
-      throw new BookFileError('write_failed', `writing ${path} failed`, { cause: error });
-    }
+    await session.dependencies.fileStorage.writeFile(
+      resolveBookPath(session, bookId, relativePath),
+      getContent(),
+    );
   }
   checkCancellation(signal);
 }

@@ -8,7 +8,10 @@ export function deleteBook(session: UserSession, bookId: string): Promise<void> 
   return bookDirectoryMutex.runExclusive(async () => {
     const book = session.tables.book.getRecord(bookId);
     const now = session.dependencies.getCurrentTime();
-    if (book) await updateRecord(session, 'book', updateBook(book, { deletedAt: now }, now));
-    await deleteBookDirectory(session, bookId);
+    // The files do not wait for the tombstone: on a full disk, storing it needs the space that they free.
+    await Promise.all([
+      deleteBookDirectory(session, bookId),
+      book && updateRecord(session, 'book', updateBook(book, { deletedAt: now }, now)),
+    ]);
   });
 }

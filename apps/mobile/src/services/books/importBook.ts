@@ -4,6 +4,7 @@ import { logError } from '../logError';
 import { updateRecord } from '../records/updateRecord';
 import type { UserSession } from '../session/userSession';
 import { bookDirectoryMutex, deleteBookDirectory, writeBookDirectory } from './bookDirectory';
+import { BookFileError, isBookError } from './BookFileError';
 import { scaleProgress } from './scaleProgress';
 
 /** The progress at which parsing ends and writing starts. */
@@ -57,7 +58,8 @@ async function storeBook(
   } catch (error) {
     // If the rollback fails too, `deleteOrphanedBookFiles` completes it at the next start.
     await deleteBookDirectory(session, bookId).catch(logError);
-    throw error;
+    if (isBookError(error)) throw error;
+    throw new BookFileError('write_failed', `storing book ${bookId} failed`, { cause: error });
   }
 }
 

@@ -30,7 +30,7 @@ function OutcomeRow({ outcome }: { outcome: ImportOutcome }): ReactNode {
       <Icon name={icon} size={24} color={color} />
       <View style={styles.texts}>
         <AppText variant="bodyStrong" numberOfLines={2}>
-          {isFailure ? outcome.fileName : outcome.book.title}
+          {outcome.status === 'added' ? outcome.book.title : outcome.fileName}
         </AppText>
         <AppText variant="label" color="textMuted">
           {getText(
