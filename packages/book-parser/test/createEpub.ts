@@ -13,6 +13,8 @@ export interface EpubOptions {
   title?: string;
   author?: string;
   language?: string;
+  /** Further elements of `<metadata>`. */
+  metadataXml?: string;
   hasCover?: boolean;
   chapters?: EpubChapter[];
   css?: string;
@@ -34,6 +36,7 @@ export function createEpub({
   title = 'Test Book',
   author = 'Test Author',
   language = 'en',
+  metadataXml = '',
   hasCover = true,
   chapters = DEFAULT_CHAPTERS,
   css = '',
@@ -52,7 +55,7 @@ export function createEpub({
 <metadata xmlns:dc="http://purl.org/dc/elements/1.1/">
   <dc:title>${escapeXml(title)}</dc:title>
   <dc:creator>${escapeXml(author)}</dc:creator>
-  <dc:language>${escapeXml(language)}</dc:language>
+  <dc:language>${escapeXml(language)}</dc:language>${metadataXml}
 </metadata>
 <manifest>
   <item id="nav" href="nav.xhtml" media-type="application/xhtml+xml" properties="nav"/>

@@ -18,7 +18,11 @@ export interface PendingLink {
 /** A longer block is split at a space, because a section cannot be shorter than one block. */
 export const MAX_BLOCK_LENGTH = 20_000;
 
+/** A longer line is a paragraph of prose. */
+export const MAX_LINE_LENGTH = 200;
+
 const MIN_VERSE_LINE_BREAK_COUNT = 2;
+const MAX_WORD_LENGTH = 100;
 const SCENE_BREAK = /^(?:(?:[*•·~=_–—-]\s*){3,}|⁂)$/;
 const MAX_SCENE_BREAK_LENGTH = 200;
 const STARTS_RIGHT_TO_LEFT = /^[^\p{L}]{0,20}[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/u;
@@ -27,6 +31,12 @@ const STARTS_RIGHT_TO_LEFT = /^[^\p{L}]{0,20}[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\
 export function findSplitIndex(text: string, startIndex: number): number {
   const slice = text.slice(startIndex, startIndex + MAX_BLOCK_LENGTH);
   return startIndex + (slice.lastIndexOf('. ') + 1 || slice.lastIndexOf(' ') + 1 || slice.length);
+}
+
+/** Markup often leaves verse unmarked, and sometimes marks prose as verse. */
+function getTypeByShape({ type, align, text }: TextBlock, lineBreakCount: number): TextBlock['type'] {
+  if (type === 'paragraph' && !align && lineBreakCount >= MIN_VERSE_LINE_BREAK_COUNT) return 'verse';
+  return type === 'verse' && lineBreakCount === 0 && text.length > MAX_LINE_LENGTH ? 'paragraph' : type;
 }
 
 /** Turns a stream of styled text and breaks into blocks with book offsets. */
@@ -40,6 +50,7 @@ export class BlockBuilder {
   private pendingSeparator: '' | ' ' | '\n' = '';
   private lineStartIndex = 0;
   private lineBreakCount = 0;
+  private separatorEndOffset: number | undefined;
 
   /** The book offset of the next character. */
   get offset(): number {
@@ -80,17 +91,25 @@ export class BlockBuilder {
       return;
     }
     const block: TextBlock = { ...this.format, offset: this.blockOffset, text };
-    if (block.type === 'paragraph' && !block.align && lineBreakCount >= MIN_VERSE_LINE_BREAK_COUNT) {
-      block.type = 'verse';
-    }
+    block.type = getTypeByShape(block, lineBreakCount);
     if (runs.length > 0) block.runs = runs;
     if (STARTS_RIGHT_TO_LEFT.test(text)) block.isRightToLeft = true;
     this.addBlock(block);
   }
 
+  /** Consecutive separators collapse into one. */
   addSeparator(): void {
     this.endBlock();
+    if (this.blockOffset === this.separatorEndOffset) return;
+    this.addPlaceholder();
+    this.separatorEndOffset = this.blockOffset;
+  }
+
+  /** Adds a separator block that the caller can replace later. Returns its index. */
+  addPlaceholder(): number {
+    this.endBlock();
     this.addBlock({ type: 'separator', offset: this.blockOffset, text: OBJECT_REPLACEMENT_CHARACTER });
+    return this.blocks.length - 1;
   }
 
   /** Call `endBlock` first. `block.offset` must equal `offset`. */
@@ -121,7 +140,8 @@ export class BlockBuilder {
     const hasTrailingSpace = content[content.length - 1] === ' ';
     if (hasTrailingSpace) content = content.slice(0, -1);
 
-    const isBlockFull = this.text.length >= MAX_BLOCK_LENGTH && this.pendingSeparator !== '';
+    const isBlockFull =
+      this.text.length >= MAX_BLOCK_LENGTH + (this.pendingSeparator === '' ? MAX_WORD_LENGTH : 0);
     if (isBlockFull || format.type !== this.format.type) this.endBlock();
     if (this.text === '') this.format = format;
     if (this.pendingSeparator === '\n') {

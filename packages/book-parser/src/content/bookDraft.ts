@@ -43,8 +43,7 @@ export class BookDraft {
   }
 
   addImage(imageKey: string, description: string): void {
-    this.builder.addSeparator();
-    this.images.push({ blockIndex: this.builder.blocks.length - 1, imageKey, description });
+    this.images.push({ blockIndex: this.builder.addPlaceholder(), imageKey, description });
   }
 
   /** The first element with a duplicated id keeps it, as in a browser. */

@@ -161,6 +161,11 @@ describe('EPUB references', () => {
     expect(describeBlocks(book)).toEqual(['paragraph: Found.']);
   });
 
+  it('reads the documents of the archive when the spine names none of them', async () => {
+    const book = await parseSample({ files: createPackage({ chapterHref: 'missing.xhtml' }) });
+    expect(describeBlocks(book)).toContain('paragraph: The old house stood by the river.');
+  });
+
   it('resolves a note in another document', async () => {
     const book = await parseSample({
       chapters: [

@@ -32,6 +32,12 @@ async function findPackagePath(archive: ZipArchive, task: ParseTask): Promise<st
   return path;
 }
 
+/** Stands in for a spine that names no entry of the archive. */
+function listDocuments(archive: ZipArchive): ManifestItem[] {
+  const paths = archive.paths.filter((path) => /\.x?html?$/i.test(path)).sort();
+  return paths.map((path) => ({ id: path, path, mediaType: 'text/html', properties: '' }));
+}
+
 export async function readPackage(archive: ZipArchive, task: ParseTask): Promise<EpubPackage> {
   const packagePath = await findPackagePath(archive, task);
   const root = await parseTree(await archive.readBytes(packagePath), 'xml', task);
@@ -45,5 +51,10 @@ export async function readPackage(archive: ZipArchive, task: ParseTask): Promise
   const spine = findElements(root, 'itemref').flatMap(
     ({ attributes }) => itemsById.get(attributes.idref) ?? [],
   );
-  return { path: packagePath, root, items: [...itemsById.values()], spine: [...new Set(spine)] };
+  return {
+    path: packagePath,
+    root,
+    items: [...itemsById.values()],
+    spine: spine.length > 0 ? [...new Set(spine)] : listDocuments(archive),
+  };
 }

@@ -46,7 +46,8 @@ describe('HTML blocks', () => {
     ['two line breaks in a row', '<div>a<br/> <br/>b</div>', ['paragraph: a', 'paragraph: b']],
     ['a spacer paragraph', '<p>a</p><p>&nbsp;</p>', ['paragraph: a']],
     ['a quotation', '<blockquote><p>a</p></blockquote>', ['quote: a']],
-    ['scene breaks', '<p>a</p><hr/><p>* * *</p>', ['paragraph: a', 'separator', 'separator']],
+    ['asterisks', '<p>a</p><p>* * *</p>', ['paragraph: a', 'separator']],
+    ['consecutive rules', '<p>a</p><hr/><hr/>', ['paragraph: a', 'separator']],
     ['lines split by br', '<p>a<br/>b<br/>c</p>', ['verse: a\nb\nc']],
     [
       'stanzas as paragraphs',
@@ -72,6 +73,13 @@ describe('HTML blocks', () => {
     ['a layout table', '<table><tr><td><p>a</p><p>b</p></td></tr></table>', ['paragraph: a', 'paragraph: b']],
   ])('converts %s', async (_name, html, expected) => {
     expect(describeBlocks(await parseHtml(html))).toEqual(expected);
+  });
+
+  it('joins hard-wrapped prose in preformatted text', async () => {
+    const line = 'The old house stood by the river, and nobody in the village could';
+    expect(listBlocks(await parseHtml(`<pre>${line}\nremember it.</pre>`))).toMatchObject([
+      { text: `${line} remember it.` },
+    ]);
   });
 
   it('numbers and nests list items', async () => {

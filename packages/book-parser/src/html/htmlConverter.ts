@@ -1,9 +1,15 @@
-import type { BlockBuilder, BlockFormat, PendingLink } from '../content/blockBuilder';
+import {
+  type BlockBuilder,
+  type BlockFormat,
+  MAX_LINE_LENGTH,
+  type PendingLink,
+} from '../content/blockBuilder';
 import type { Anchor, BookDraft } from '../content/bookDraft';
 import { normalizeLabel } from '../content/normalizeText';
 import { hasToken } from '../markup/elementTree';
 import type { Attributes, MarkupHandler } from '../markup/parseMarkup';
 import { createRootStyle, type ElementStyle, getElementStyle } from './elementStyle';
+import { splitPreformattedText } from './splitPreformattedText';
 import { parseStylesheet, type Stylesheet } from './stylesheet';
 import { TableCollector } from './tableCollector';
 
@@ -37,8 +43,6 @@ interface OpenElement {
 
 const EXTERNAL_URL = /^(?:https?:\/\/|mailto:)/i;
 const DROP_CAP_DESCRIPTION = /^["“‘«]?\p{Lu}$/u;
-/** A `<br>` after a longer line separates paragraphs, not lines. */
-const MAX_LINE_LENGTH = 200;
 /** Bounds the cost of styling an element. Later stylesheets of a document are ignored. */
 const MAX_STYLESHEET_COUNT = 16;
 const BULLET = '•';
@@ -93,7 +97,7 @@ export class HtmlConverter implements MarkupHandler {
       this.appendLineText(text);
       return;
     }
-    text.split('\n').forEach((line, index) => {
+    splitPreformattedText(text).forEach((line, index) => {
       if (index > 0) this.addLineBreak();
       this.appendLineText(line);
     });
@@ -120,7 +124,11 @@ export class HtmlConverter implements MarkupHandler {
 
   /** In verse, an element that holds one line is a line, and one that holds several is a stanza. */
   private addBlockBoundary(style: ElementStyle, parentStyle: ElementStyle, containedLineCount: number): void {
-    const isVerseLine = style.format.type === 'verse' && !style.isStanza && containedLineCount <= 1;
+    const isVerseLine =
+      style.format.type === 'verse' &&
+      !style.isStanza &&
+      containedLineCount <= 1 &&
+      this.builder.lineLength <= MAX_LINE_LENGTH;
     if (isVerseLine || style.isLine || parentStyle.format.type === 'heading') this.builder.endLine();
     else this.builder.endBlock();
   }

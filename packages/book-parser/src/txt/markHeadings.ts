@@ -59,7 +59,7 @@ function convertToHeading(paragraph: Paragraph, title?: Paragraph): void {
 function markLabelledHeading(paragraphs: readonly Paragraph[], index: number): HeadingLabel | undefined {
   const paragraph = paragraphs[index];
   const label = getLabel(paragraph);
-  if (!paragraph || !label) return undefined;
+  if (!paragraph || !label || index === paragraphs.length - 1) return undefined;
   const next = paragraphs[index + 1];
   const acceptsTitle = label.type !== 'name' && !label.hasTitle;
   const title = acceptsTitle && next && isTitle(next) && !getLabel(next) ? next : undefined;

@@ -103,6 +103,17 @@ describe('TXT paragraphs', () => {
     expect(describeBlocks(await parseText(stanza))).toEqual([`verse: ${stanza}`]);
   });
 
+  it('keeps a stanza of free verse that has a very long line', async () => {
+    const stanza = `I sing the river,\nThe mill${', the bridge and the barge'.repeat(5)},\nThe sea.`;
+    expect(describeBlocks(await parseText(stanza))).toEqual([`verse: ${stanza}`]);
+  });
+
+  it('joins a short wrapped paragraph whose lines all start with a capital', async () => {
+    const lines = WRAPPED_LINES.map((line) => line.charAt(0).toUpperCase() + line.slice(1));
+    const book = await parseText(`${PROSE}\n\n${lines.join('\n')}`);
+    expect(describeBlocks(book)).toEqual([PROSE_BLOCK, `paragraph: ${lines.join(' ')}`]);
+  });
+
   it('rejoins words that the wrapping hyphenated', async () => {
     const book = await parseText(PROSE.replace('\nremember', ' re-\nmember').replace('\nsea', ' s-\nea'));
     expect(describeBlocks(book)).toEqual([PROSE_BLOCK]);

@@ -16,11 +16,14 @@ const MAX_WRAPPED_LINE_LENGTH = 260;
 /** Bounds the work of one step in a file without blank lines. */
 const MAX_GROUP_LINE_COUNT = 400;
 const MIN_STANZA_LINE_COUNT = 4;
+/** Fewer full lines of prose can all start with a name by chance. */
+const MIN_FULL_STANZA_LINE_COUNT = 6;
 const MAX_VERSE_LOWER_CASE_RATIO = 0.15;
 const MAX_VERSE_SENTENCE_RATIO = 0.7;
 const MAX_VERSE_FULL_LINE_RATIO = 1 / 3;
 /** Typists wrap unevenly, so inside a sentence a line of this fraction of the minimum counts as full. */
 const RAGGED_WRAP_TOLERANCE = 0.8;
+const CLAUSE_END = /[,;]$/;
 const DIALOGUE_DASH = /^(?:[—–]|--?\s)/;
 
 function isFullLine({ text }: Line, layout: TextLayout, tolerance = 1): boolean {
@@ -32,14 +35,21 @@ function isIndented(lines: readonly Line[], layout: TextLayout): boolean {
 }
 
 function isVerse(lines: readonly Line[], layout: TextLayout): boolean {
-  if (lines.length < 2 || lines.some((line) => line.text.length > MAX_VERSE_LINE_LENGTH)) return false;
+  if (lines.length < 2) return false;
   const brokenLines = lines.slice(0, -1);
   const isCapitalized =
     getMatchRatio(lines.slice(1), (line) => startsInLowerCase(line.text)) < MAX_VERSE_LOWER_CASE_RATIO;
+  if (lines.some((line) => line.text.length > MAX_VERSE_LINE_LENGTH)) {
+    // A line of free verse can be as long as a paragraph, but a paragraph does not end inside a sentence.
+    return layout.isMostlyVerse && isCapitalized && brokenLines.some((line) => CLAUSE_END.test(line.text));
+  }
   const hasShortLines = (tolerance: number): boolean =>
     getMatchRatio(brokenLines, (line) => isFullLine(line, layout, tolerance)) < MAX_VERSE_FULL_LINE_RATIO;
   if (layout.isMostlyVerse || (layout.isHardWrapped && isIndented(lines, layout)))
     return isCapitalized || hasShortLines(1);
+
+  const isWrappedLikeProse = layout.isHardWrapped && brokenLines.every((line) => isFullLine(line, layout));
+  if (isWrappedLikeProse && lines.length < MIN_FULL_STANZA_LINE_COUNT) return false;
 
   // Two or three lines of prose can be short, or start with capitals, by chance.
   const isStanzaShaped =
