@@ -15,11 +15,14 @@ import { isVerb, type ClauseMatch, type ExpressionMatcher, type ResponsesByKey }
 
 /** `put his old coat on` */
 const MAX_OBJECT_LENGTH = 3;
+/** A particle after these words does not belong to their verb: `made his way out`, `let her go out`. */
+const COMPLETE_VERB_PHRASE = / (?:way|mind)$|^let\w* her ./;
 
 /** True when the words from `startIndex` up to `endIndex` can stand between a verb and its particle. */
 function isObject(clause: Clause, startIndex: number, endIndex: number): boolean {
   const [firstWord, ...otherWords] = clause.words.slice(startIndex, endIndex);
-  if (!firstWord) return false;
+  const verbPhrase = listIndexes(startIndex - 1, endIndex).map((index) => getKey(clause, index));
+  if (!firstWord || COMPLETE_VERB_PHRASE.test(verbPhrase.join(' '))) return false;
   const { key, isCapitalized } = firstWord;
   if (OBJECT_PRONOUNS.has(key) && otherWords.every((word) => /^(?:all|both)$/.test(word.key))) return true;
   if (DETERMINERS.has(key) || isPossessive(key)) {

@@ -1,15 +1,6 @@
 import { getKey, listIndexes, type Clause } from './clause';
-import {
-  AMBIGUOUS_PARTICLES,
-  ARTICLES,
-  BE_FORMS,
-  canStartNounPhrase,
-  DETERMINERS,
-  isContentWord,
-  OBJECT_PRONOUNS,
-  POSSESSIVES,
-  QUESTION_WORDS,
-} from './englishWords';
+import { isExcludedByNeighbours } from './englishExclusions';
+import { AMBIGUOUS_PARTICLES, ARTICLES, canStartNounPhrase, POSSESSIVES } from './englishWords';
 import type { ClauseMatch } from './expressionMatcher';
 import { createPhraseSet, createWordSet } from './wordSet';
 
@@ -24,22 +15,8 @@ const LOCATION_NOUNS =
   createWordSet(`hill hills slope mountain street streets road lane path avenue drive track
   stairs staircase steps ladder passage corridor hall room rooms door doorway gate window wall fence hedge bridge
   river stream valley field fields lawn grass garden yard wood woods forest floor ground table shelf chimney deck
-  side edge shoulder heel`);
+  walk side edge shoulder heel`);
 const MAX_NOUN_PHRASE_LENGTH = 3;
-
-/** Their last word can modify the next one: `for good reasons`, `a little girl`. */
-const IDIOMS_ENDING_IN_MODIFIER =
-  createPhraseSet(`a little, above all, after all, all the same, as well, at all,
-  at large, at most, for certain, for good, for the present, in common, in general, in particular, in private,
-  in public, in short, of late, on one's own, on the whole, or so`);
-/** Their last word can belong to a noun phrase that follows: `looked at all the books`. */
-const IDIOMS_BEFORE_NO_DETERMINER = createPhraseSet(
-  'above all, after all, all along, at all, come on, run out of',
-);
-/** Their last word is a literal noun before `of`: `at a distance of a mile`. */
-const IDIOMS_BEFORE_NO_COMPLEMENT =
-  createPhraseSet(`at a distance, at a time, at the moment, at most, by the way,
-  for a change, in a row, in a sense, in a way, in a word, in the end, in time, on the way, on the whole`);
 
 function hasLocationObject(clause: Clause, particleIndex: number): boolean {
   for (const index of listIndexes(particleIndex + 1, particleIndex + 1 + MAX_NOUN_PHRASE_LENGTH)) {
@@ -67,22 +44,6 @@ function isParticleUsedAsPreposition(
   return canPrecedeObject || PREPOSITIONAL_VERBS.has(lemma) ? hasLocationObject(clause, particleIndex) : true;
 }
 
-function belongsToNeighbour(lemma: string, previousKey: string, nextKey: string): boolean {
-  if (lemma === 'used to')
-    return (
-      BE_FORMS.has(previousKey) ||
-      /^(?:not|so|quite|well|become|became|grown)$/.test(previousKey) ||
-      DETERMINERS.has(nextKey) ||
-      OBJECT_PRONOUNS.has(nextKey)
-    );
-  if (lemma === 'as to') return !DETERMINERS.has(nextKey) && !QUESTION_WORDS.has(nextKey);
-  return (
-    (IDIOMS_ENDING_IN_MODIFIER.has(lemma) && isContentWord(nextKey) && !nextKey.endsWith('ed')) ||
-    (IDIOMS_BEFORE_NO_DETERMINER.has(lemma) && DETERMINERS.has(nextKey)) ||
-    (IDIOMS_BEFORE_NO_COMPLEMENT.has(lemma) && /^(?:of|that|which|when)$/.test(nextKey))
-  );
-}
-
 /** True when the words of an expression only stand next to each other: `went up the hill`, `a look of`. */
 export function isLiteralUse(
   clause: Clause,
@@ -92,7 +53,7 @@ export function isLiteralUse(
   const firstIndex = Math.min(...wordIndexes);
   const lastIndex = Math.max(...wordIndexes);
   const previousKey = getKey(clause, firstIndex - 1);
-  if (belongsToNeighbour(entry.lemma, previousKey, getKey(clause, lastIndex + 1))) return true;
+  if (isExcludedByNeighbours(entry.lemma, previousKey, getKey(clause, lastIndex + 1))) return true;
   if (entry.partOfSpeech !== 'phrasalVerb') return false;
 
   // `her` is also an object: `made her give up`.
