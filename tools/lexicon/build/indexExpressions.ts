@@ -9,8 +9,6 @@ import { appendValue } from '../collections';
 import type { StoredValue } from './encodeMorphology';
 import { hasPartOfSpeech, type WordGraph } from './wordGraph';
 
-/** An open-data phrase counts as an expression when about two dictionaries list it. */
-const MIN_EXPRESSION_EVIDENCE = 1.8;
 const REFLEXIVE_VERB_KEY = /^\S+(?:[ćc] się|[tc]i? s[ei])$/;
 
 interface Candidate {
@@ -20,20 +18,14 @@ interface Candidate {
   evidence: number;
 }
 
-/** Returns the lemmas whose responses carry `candidate`, or none when it is not an expression. */
-function listHeadWords(graph: WordGraph, language: Language, { key, isOwn, evidence }: Candidate): string[] {
-  const vocabulary = graph.getVocabulary(language);
-  const isVerb = (verbKey: string): boolean => hasPartOfSpeech(vocabulary.get(verbKey) ?? [], 'verb');
-  const getLogFrequency = (word: string): number => vocabulary.get(word)?.[0]?.logFrequency ?? 0;
-
-  if (!key.includes(' '))
-    return language === 'de' && isVerb(key) ? listGermanBaseVerbs(key).filter(isVerb) : [];
+/** Returns the lemmas whose responses carry the headword `key`, or none when the device cannot match it. */
+function listHeadWords(graph: WordGraph, language: Language, { key, isOwn }: Candidate): string[] {
+  const isVerb = (verbKey: string): boolean =>
+    hasPartOfSpeech(graph.getVocabulary(language).get(verbKey) ?? [], 'verb');
   // Most English phrases of the open dictionaries are literal: `walk up`, `it was`.
-  if (language === 'en') return isOwn ? listEnglishHeadWords(key) : [];
-  const words = key.split(' ');
-  if (REFLEXIVE_VERB_KEY.test(key)) return words.slice(0, 1);
-  if (!isOwn && evidence < MIN_EXPRESSION_EVIDENCE) return [];
-  return words.sort((left, right) => getLogFrequency(left) - getLogFrequency(right)).slice(0, 1);
+  if (language === 'en') return isOwn && key.includes(' ') ? listEnglishHeadWords(key) : [];
+  if (language === 'de') return isVerb(key) ? listGermanBaseVerbs(key).filter(isVerb) : [];
+  return REFLEXIVE_VERB_KEY.test(key) ? key.split(' ', 1) : [];
 }
 
 /** Lists each expression under its head words: own entries first, then by the dictionaries' evidence. */
