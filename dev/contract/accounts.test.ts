@@ -103,8 +103,16 @@ describe.each(API_IMPLEMENTATIONS)('$name API', ({ startApi }) => {
 
       const response = await api.sendRequest('POST', '/auth/refresh', { token });
 
-      expect(response).toMatchObject({ status: 200, body: { token, user } });
+      expect(response).toMatchObject({ status: 200, body: { token, user, serverTime: expect.any(Number) } });
       expect((await getAccount(token)).status).toBe(200);
+    });
+
+    it('resolves each of several parallel requests to its own user', async () => {
+      const [first, second] = await Promise.all([api.createAccount(), api.createAccount()]);
+
+      const responses = await Promise.all([second.token, 'unknown-token', first.token].map(getAccount));
+
+      expect(responses).toMatchObject([{ body: second.user }, { status: 401 }, { body: first.user }]);
     });
 
     it('ends only the session that signs out', async () => {

@@ -45,7 +45,7 @@ export function createAuthRouter(
 
   router.post('/refresh', (request, response) => {
     const { account, token } = authenticateRequest(accounts, request);
-    response.json({ token, user: serializeUser(account) });
+    response.json({ token, user: serializeUser(account), serverTime: Date.now() });
   });
 
   router.post('/signout', (request, response) => {

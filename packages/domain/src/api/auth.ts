@@ -38,3 +38,7 @@ export type User = z.infer<typeof userSchema>;
 
 export const authResponseSchema = z.object({ token: z.string(), user: userSchema });
 export type AuthResponse = z.infer<typeof authResponseSchema>;
+
+/** `serverTime` lets a device whose clock is ahead lower its timestamps before it pushes them. */
+export const refreshResponseSchema = authResponseSchema.extend({ serverTime: timestampSchema });
+export type RefreshResponse = z.infer<typeof refreshResponseSchema>;

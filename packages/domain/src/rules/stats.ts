@@ -17,7 +17,9 @@ export function calculateStreak(readDates: string[], today: string): Streak {
   let lastReadDate: string | null = null;
   let latestStreak = 0;
   let longestStreak = 0;
-  for (const date of [...new Set(readDates)].sort()) {
+  // After travel westward, tomorrow can be a read day. A later date comes from a wrong clock and would end the streak.
+  const tomorrow = shiftLocalDate(today, 1);
+  for (const date of [...new Set(readDates)].filter((readDate) => readDate <= tomorrow).sort()) {
     latestStreak = lastReadDate === shiftLocalDate(date, -1) ? latestStreak + 1 : 1;
     longestStreak = Math.max(longestStreak, latestStreak);
     lastReadDate = date;

@@ -1,6 +1,8 @@
 import {
   authResponseSchema,
+  refreshResponseSchema,
   type AuthResponse,
+  type RefreshResponse,
   type ResetConfirmRequest,
   type ResetRequest,
   type SignInRequest,
@@ -37,8 +39,8 @@ export function confirmPasswordReset(api: ApiClient, body: ResetConfirmRequest):
 }
 
 /** Extends the session and returns the account. The token stays the same. */
-export function refreshSession(api: ApiClient): Promise<AuthResponse> {
-  return api.requestJson({ method: 'POST', path: '/auth/refresh' }, authResponseSchema);
+export function refreshSession(api: ApiClient): Promise<RefreshResponse> {
+  return api.requestJson({ method: 'POST', path: '/auth/refresh' }, refreshResponseSchema);
 }
 
 /** Takes the token as a parameter, because the session's own client is aborted at sign-out. */

@@ -55,7 +55,12 @@ export function createRecordTable<StoredRecord extends { id: string }>(
 
   return {
     store,
-    loadRecords: () => (loading ??= readAllPages()),
+    loadRecords: () =>
+      (loading ??= readAllPages().catch((error: unknown) => {
+        // The next call reads again.
+        loading = undefined;
+        throw error;
+      })),
     getRecord: (id) => recordsById.get(id),
     listRecords: () => [...recordsById.values()],
 

@@ -1,5 +1,4 @@
 import { COLLECTION_TYPES, RECORD_DEFINITIONS, type CollectionType, type RecordType } from '@glosa/domain';
-import { refreshSession } from '../account/authRequests';
 import { logError } from '../logError';
 import type { UserSession } from '../session/userSession';
 import { getUserKeyPrefix } from '../storageKeys';
@@ -7,7 +6,7 @@ import { adoptRecords } from './adoptRecords';
 import { fetchChangePage } from './syncRequests';
 
 /** Skips a record that has a pending change: the response to its push includes the server's changes. */
-function adoptPulledItems<Type extends RecordType>(
+export function adoptPulledItems<Type extends RecordType>(
   session: UserSession,
   type: Type,
   items: unknown[],
@@ -35,9 +34,7 @@ async function pullCollection(session: UserSession, type: CollectionType): Promi
   }
 }
 
-/** Downloads every record that has changed on the server since the last pull. */
+/** Downloads the collections' records that have changed on the server since the last pull. */
 export async function pullChanges(session: UserSession): Promise<void> {
-  const { user } = await refreshSession(session.api);
-  await adoptPulledItems(session, 'settings', [user]);
   for (const type of COLLECTION_TYPES) await pullCollection(session, type);
 }

@@ -71,15 +71,42 @@ async function listPendingRecords<Type extends RecordType>(
   return syncQueue.listIds(type).flatMap((id) => table.getRecord(id) ?? []);
 }
 
-/** Uploads the queued records, except `rejectedRecords`. Returns how many queued records are rejected. */
-export async function pushChanges(session: UserSession, rejectedRecords: RejectedRecords): Promise<number> {
+/**
+ * The server clamps a future timestamp to the time of arrival, so a push that is repeated with one would overwrite
+ * what another device has changed in between. Storing the clamped records makes every repetition the same.
+ */
+async function clampRecords<Type extends RecordType>(
+  { tables }: UserSession,
+  type: Type,
+  records: RecordsByType[Type][],
+  maxTimestamp: number | null,
+): Promise<RecordsByType[Type][]> {
+  if (maxTimestamp === null || records.length === 0) return records;
+  const clampedRecords = records
+    .flatMap(({ id }) => tables[type].getRecord(id) ?? [])
+    .map((record) => RECORD_DEFINITIONS[type].clamp(record, maxTimestamp));
+  await tables[type].putRecords(clampedRecords);
+  return clampedRecords;
+}
+
+/**
+ * Uploads the queued records, except `rejectedRecords`, and returns how many queued records are rejected.
+ * `maxTimestamp` is the server's time when the device's clock is ahead of it.
+ */
+export async function pushChanges(
+  session: UserSession,
+  rejectedRecords: RejectedRecords,
+  maxTimestamp: number | null,
+): Promise<number> {
   let rejectedCount = 0;
   for (const type of RECORD_TYPES) {
-    const records = await listPendingRecords(session, type);
-    for (const batch of splitIntoBatches(records.filter((record) => !rejectedRecords.has(record)))) {
+    const pendingRecords = await listPendingRecords(session, type);
+    const sendableRecords = pendingRecords.filter((record) => !rejectedRecords.has(record));
+    rejectedCount += pendingRecords.length - sendableRecords.length;
+    for (const batch of splitIntoBatches(await clampRecords(session, type, sendableRecords, maxTimestamp))) {
       await pushBatch(session, type, batch, rejectedRecords);
+      rejectedCount += batch.filter((record) => rejectedRecords.has(record)).length;
     }
-    rejectedCount += records.filter((record) => rejectedRecords.has(record)).length;
   }
   return rejectedCount;
 }

@@ -2,17 +2,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Unsubscribe } from '../dependencies';
 import { logUnexpectedError } from '../logError';
 import type { UserSession } from '../session/userSession';
-import { fillPendingTranslations } from '../translation/fillPendingTranslations';
-import { pullChanges } from './pullChanges';
-import { pushChanges, type RejectedRecords } from './pushChanges';
+import { createChangeExchange, type SyncScope } from './changeExchange';
 
 /** The changes made within this time of the first one, such as a run of page turns, share one push. */
 const PUSH_DELAY_MS = 2000;
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
-
-/** A `push` only uploads the queue. A `full` sync also downloads the other devices' changes. */
-type SyncScope = 'push' | 'full';
 
 export interface SyncState {
   isSyncing: boolean;
@@ -43,8 +38,8 @@ export function createSyncEngine(session: UserSession): SyncEngine {
     pendingCount: syncQueue.countEntries(),
     rejectedCount: 0,
   }));
-  let rejectedRecords: RejectedRecords = new WeakSet();
-  let isFullSyncDue = false;
+  const exchangeChanges = createChangeExchange(session);
+  let nextScope: SyncScope = 'full';
   let lastRun = Promise.resolve();
   let isRunQueued = false;
   let failureCount = 0;
@@ -66,18 +61,9 @@ export function createSyncEngine(session: UserSession): SyncEngine {
     failureCount += 1;
   }
 
-  async function exchangeChanges(isFullSync: boolean): Promise<void> {
-    if (isFullSync) rejectedRecords = new WeakSet();
-    // A run that only pushes page turns cannot meet a new untranslated word.
-    const canHavePendingWords = isFullSync || syncQueue.listIds('word').length > 0;
-    store.setState({ rejectedCount: await pushChanges(session, rejectedRecords) });
-    if (isFullSync) await pullChanges(session);
-    if (canHavePendingWords) await fillPendingTranslations(session);
-  }
-
   async function runSync(): Promise<void> {
-    const isFullSync = isFullSyncDue;
-    isFullSyncDue = false;
+    const scope = nextScope;
+    nextScope = 'push';
     isRunQueued = false;
     cancelScheduledSync();
     if (signal.aborted) return;
@@ -85,21 +71,21 @@ export function createSyncEngine(session: UserSession): SyncEngine {
     store.setState({ isSyncing: true });
     let failure: SyncState['failure'] = null;
     try {
-      await exchangeChanges(isFullSync);
+      const rejectedCount = await exchangeChanges(scope);
       failureCount = 0;
-      store.setState({ lastSyncedAt: dependencies.getCurrentTime() });
+      store.setState({ rejectedCount, lastSyncedAt: dependencies.getCurrentTime() });
     } catch (error) {
       logUnexpectedError(error);
       failure = { error };
       // Other devices can change records during the outage, so the retry also pulls.
-      isFullSyncDue = true;
+      nextScope = 'full';
       scheduleRetry();
     }
     store.setState({ isSyncing: false, failure, pendingCount: syncQueue.countEntries() });
   }
 
   function requestSync(scope: SyncScope = 'full'): Promise<void> {
-    if (scope === 'full') isFullSyncDue = true;
+    if (scope === 'full') nextScope = 'full';
     if (!isRunQueued) lastRun = lastRun.then(runSync);
     isRunQueued = true;
     return lastRun;

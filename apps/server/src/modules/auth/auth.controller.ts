@@ -1,10 +1,12 @@
 import {
   authResponseSchema,
+  refreshResponseSchema,
   resetConfirmRequestSchema,
   resetRequestSchema,
   signInRequestSchema,
   signUpRequestSchema,
   type AuthResponse,
+  type RefreshResponse,
   type ResetConfirmRequest,
   type ResetRequest,
   type SignInRequest,
@@ -52,8 +54,8 @@ export class AuthController {
   @Post('refresh')
   @HttpCode(HttpStatus.OK)
   @ApiBearerAuth()
-  @ApiOkResponse({ standardSchema: authResponseSchema })
-  refreshSession(@CurrentSession() session: Session): Promise<AuthResponse> {
+  @ApiOkResponse({ standardSchema: refreshResponseSchema })
+  refreshSession(@CurrentSession() session: Session): Promise<RefreshResponse> {
     return this.auth.refreshSession(session);
   }
 

@@ -1,4 +1,4 @@
-import type { AuthResponse, SignInRequest, SignUpRequest } from '@glosa/domain';
+import type { AuthResponse, RefreshResponse, SignInRequest, SignUpRequest } from '@glosa/domain';
 import { Injectable } from '@nestjs/common';
 import { hours, minutes } from '@nestjs/throttler';
 import { randomUUID } from 'node:crypto';
@@ -62,7 +62,7 @@ export class AuthService {
   }
 
   /** `AuthGuard` has extended the session. The token stays the same, so a lost response is harmless. */
-  async refreshSession({ token, userId }: Session): Promise<AuthResponse> {
-    return { token, user: serializeUser(await getUser(this.database.orm, userId)) };
+  async refreshSession({ token, userId }: Session): Promise<RefreshResponse> {
+    return { token, user: serializeUser(await getUser(this.database.orm, userId)), serverTime: Date.now() };
   }
 }
