@@ -1,7 +1,9 @@
 import { COVER_HEIGHT, COVER_WIDTH, layOutCoverText, type CoverTextLine } from './coverText';
+import { ILLUSTRATIONS, type IllustrationName } from './illustrations';
 import { MOTIF_NAMES, MOTIFS, type MotifName } from './motifs';
 import { PALETTE_NAMES, PALETTES, type PaletteName } from './palettes';
 
+const DRAWINGS = { ...MOTIFS, ...ILLUSTRATIONS };
 const TITLE_COLOR = '#FFFAF0';
 const FONT_FAMILIES = { title: 'Literata_600SemiBold', author: 'Inter_500Medium' };
 
@@ -18,7 +20,7 @@ export interface CoverOptions {
   author: string;
   /** This option and `motif` default to a choice derived from the title. */
   palette?: PaletteName;
-  motif?: MotifName;
+  motif?: MotifName | IllustrationName;
   /** Must differ between covers that are drawn in one document. */
   gradientId?: string;
   /** Replaces the default `<text>` element, for a renderer that does not have the app's fonts. */
@@ -58,7 +60,7 @@ export function createCoverSvg({
     `<defs><linearGradient id="${gradientId}" x1="0" y1="0" x2="0.3" y2="1">`,
     `<stop offset="0" stop-color="${top}"/><stop offset="1" stop-color="${bottom}"/></linearGradient></defs>`,
     `<rect width="${COVER_WIDTH}" height="${COVER_HEIGHT}" fill="url(#${gradientId})"/>`,
-    MOTIFS[motif](accent),
+    DRAWINGS[motif](PALETTES[palette]),
     ...layOutCoverText(title, author).map((line) =>
       drawText(line, line.role === 'title' ? TITLE_COLOR : accent),
     ),

@@ -14,6 +14,10 @@ export const PALETTE_NAMES = [
   'amber',
   'purple',
   'teal',
+  'olive',
+  'navy',
+  'wine',
+  'brown',
 ] as const;
 export type PaletteName = (typeof PALETTE_NAMES)[number];
 
@@ -27,4 +31,8 @@ export const PALETTES: Record<PaletteName, Palette> = {
   amber: { top: '#A85A1E', bottom: '#5A2A10', accent: '#FFE3B0' },
   purple: { top: '#6B3A8C', bottom: '#31184A', accent: '#F0D2F7' },
   teal: { top: '#17747E', bottom: '#0A3640', accent: '#C9F2EA' },
+  olive: { top: '#5C7530', bottom: '#25381A', accent: '#F6EDB4' },
+  navy: { top: '#24467E', bottom: '#0E1B3C', accent: '#F6DE9C' },
+  wine: { top: '#7A2552', bottom: '#380F2A', accent: '#F3CF9E' },
+  brown: { top: '#6B4734', bottom: '#2F1D16', accent: '#F0D5AE' },
 };
