@@ -1,61 +1,65 @@
-import { createCoverSvg } from '@glosa/cover';
 import {
   CATALOG_PAGE_SIZE,
-  catalogEntrySchema,
+  catalogFileParametersSchema,
   catalogQuerySchema,
+  MAX_CATALOG_SUBJECT_COUNT,
   type CatalogPage,
   type CatalogQuery,
+  type CatalogSubjects,
 } from '@glosa/domain';
-import { ApiError } from '@glosa/server/common/apiError';
 import { parseRequest } from '@glosa/server/common/parseRequest';
-import { foldSearchText } from '@glosa/text';
-import { Router } from 'express';
-import sharp from 'sharp';
 import {
   createCatalogEntry,
-  createCatalogEpub,
-  FAKE_CATALOG_BOOKS,
-  type FakeCatalogBook,
-} from './catalogBooks';
+  EditionNotFoundError,
+  type EditionDetails,
+} from '@glosa/server/modules/catalog/catalogEntry';
+import type { Edition } from '@glosa/server/modules/catalog/import/parseEdition';
+import { splitSearchTerms } from '@glosa/server/modules/catalog/searchTerms';
+import { Router, type Request } from 'express';
 
-function getSortKey({ title, difficulty }: FakeCatalogBook, sort: CatalogQuery['sort']): string {
-  const difficultyRank = catalogEntrySchema.shape.difficulty.options.indexOf(difficulty);
-  return sort === 'title' ? title : `${difficultyRank} ${title}`;
+const COMPARATORS: Record<CatalogQuery['sort'], (left: EditionDetails, right: EditionDetails) => number> = {
+  title: (left, right) => left.sortTitle.localeCompare(right.sortTitle),
+  difficulty: (left, right) => left.vocabularyScore - right.vocabularyScore,
+};
+
+function listLatestEditions(editions: Edition[]): EditionDetails[] {
+  return [...new Map(editions.map(({ details }) => [details.workKey, details])).values()];
 }
 
-function searchCatalog({ q, page, subject, sort }: CatalogQuery): CatalogPage {
-  const matches = FAKE_CATALOG_BOOKS.filter(
-    ({ title, author, subjects }) =>
-      foldSearchText([title, author, ...subjects].join(' ')).includes(foldSearchText(q)) &&
-      (!subject || subjects.includes(subject)),
-  ).sort((left, right) => getSortKey(left, sort).localeCompare(getSortKey(right, sort)));
+function searchEntries(editions: Edition[], { q, page, subject, sort }: CatalogQuery): CatalogPage {
+  const matches = listLatestEditions(editions)
+    .filter(({ searchText }) => splitSearchTerms(q).every((term) => searchText.includes(term)))
+    .filter(({ subjects }) => !subject || subjects.includes(subject))
+    .sort(COMPARATORS[sort]);
   const endIndex = page * CATALOG_PAGE_SIZE;
   const items = matches.slice(endIndex - CATALOG_PAGE_SIZE, endIndex).map(createCatalogEntry);
   return { items, page, hasMore: matches.length > endIndex };
 }
 
-function getBook(id: string): FakeCatalogBook {
-  const book = FAKE_CATALOG_BOOKS.find((candidate) => candidate.id === id);
-  if (!book) throw new ApiError('not_found', `No catalog entry has id ${id}`);
-  return book;
+function listSubjects(editions: Edition[]): CatalogSubjects {
+  const occurrences = listLatestEditions(editions).flatMap(({ subjects }) => subjects);
+  const countEntries = (subject: string): number => occurrences.filter((other) => other === subject).length;
+  const subjects = [...new Set(occurrences)].sort(
+    (left, right) => countEntries(right) - countEntries(left) || left.localeCompare(right),
+  );
+  return { subjects: subjects.slice(0, MAX_CATALOG_SUBJECT_COUNT) };
 }
 
-export function createCatalogRouter(): Router {
-  const router = Router();
+function getEdition(editions: Edition[], request: Request): Edition {
+  const { id } = parseRequest(catalogFileParametersSchema, request.params);
+  const edition = editions.find(({ details }) => details.id === id);
+  if (!edition) throw new EditionNotFoundError(id);
+  return edition;
+}
 
-  router.get('/', (request, response) => {
-    response.json(searchCatalog(parseRequest(catalogQuerySchema, request.query)));
-  });
-
-  router.get('/:id/epub', async (request, response) => {
-    const epub = await createCatalogEpub(getBook(request.params.id));
-    response.type('epub').send(Buffer.from(epub));
-  });
-
-  router.get('/:id/cover', async (request, response) => {
-    const svg = createCoverSvg(getBook(request.params.id));
-    response.type('png').send(await sharp(Buffer.from(svg)).png().toBuffer());
-  });
-
-  return router;
+export function createCatalogRouter(editions: Edition[]): Router {
+  return Router()
+    .get('/', (request, response) =>
+      response.json(searchEntries(editions, parseRequest(catalogQuerySchema, request.query))),
+    )
+    .get('/subjects', (_request, response) => response.json(listSubjects(editions)))
+    .get('/:id/epub', (request, response) => response.type('epub').send(getEdition(editions, request).epub))
+    .get('/:id/cover', (request, response) =>
+      response.type('jpeg').send(getEdition(editions, request).cover),
+    );
 }

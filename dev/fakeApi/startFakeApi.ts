@@ -1,7 +1,9 @@
+import type { BookFile } from '@glosa/book-parser';
 import { COLLECTION_PATHS, COLLECTION_TYPES } from '@glosa/domain';
 import { ApiError } from '@glosa/server/common/apiError';
 import { createBodyParser } from '@glosa/server/common/createBodyParser';
 import { parseRequest } from '@glosa/server/common/parseRequest';
+import { parseEdition, type Edition } from '@glosa/server/modules/catalog/import/parseEdition';
 import cors from 'cors';
 import express, { type ErrorRequestHandler } from 'express';
 import { once } from 'node:events';
@@ -28,6 +30,8 @@ export interface FakeApi {
   url: string;
   /** Replaces the active faults, as `PUT /fake/faults` does. `{}` clears them. */
   setFaults: (faults: Faults) => void;
+  /** Adds an EPUB to the catalog, which starts empty. */
+  importEdition: (file: BookFile) => Promise<void>;
   close: () => Promise<void>;
 }
 
@@ -56,6 +60,7 @@ export async function startFakeApi({
   port = 0,
 }: FakeApiOptions): Promise<FakeApi> {
   const accounts: AccountStore = new Map();
+  const editions: Edition[] = [];
   let activeFaults: Faults = {};
 
   const app = express();
@@ -68,7 +73,7 @@ export async function startFakeApi({
   app.get('/health', (_request, response) => response.json({ status: 'ok' }));
   app.use('/auth', createAuthRouter(accounts, onMessage));
   app.use('/account', createAccountRouter(accounts));
-  app.use('/catalog', createCatalogRouter());
+  app.use('/catalog', createCatalogRouter(editions));
   app.use('/translate', createTranslationRouter(accounts));
   for (const type of COLLECTION_TYPES) app.use(COLLECTION_PATHS[type], createSyncRouter(accounts, type));
   app.use((request) => {
@@ -82,6 +87,9 @@ export async function startFakeApi({
     url: `http://${LOOPBACK_ADDRESS}:${getListeningPort(server)}`,
     setFaults(faults) {
       activeFaults = faults;
+    },
+    async importEdition(file) {
+      editions.push(await parseEdition(file));
     },
     async close() {
       server.close();

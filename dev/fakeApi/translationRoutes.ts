@@ -10,7 +10,6 @@ import { normalizeLookupKey } from '@glosa/text';
 import { Router } from 'express';
 import { authenticateRequest, type AccountStore } from './accountStore';
 
-/** Nouns that occur in the fake catalog's books. */
 const NOUNS: Record<Language, string>[] = [
   { en: 'house', pl: 'dom', uk: 'будинок', cs: 'dům', de: 'Haus', es: 'casa', it: 'casa', fr: 'maison' },
   { en: 'river', pl: 'rzeka', uk: 'річка', cs: 'řeka', de: 'Fluss', es: 'río', it: 'fiume', fr: 'rivière' },

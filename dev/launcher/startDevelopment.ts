@@ -1,32 +1,23 @@
 import type { ConcurrentlyCommandInput } from 'concurrently';
-import { spawnSync } from 'node:child_process';
 import { getDatabaseUrl } from '../database/databaseAdministration';
 import { seedDemoAccount } from '../demo/seedDemoAccount';
 import { printMessage } from '../fakeSmtp/mailbox';
 import { startFakeSmtpServer } from '../fakeSmtp/startFakeSmtpServer';
 import { ALL_INTERFACES_ADDRESS, LOOPBACK_ADDRESS } from '../network';
-import { ROOT_DIRECTORY, SERVER_ARGUMENTS } from '../paths';
+import { SERVER_ARGUMENTS } from '../paths';
 import { createAppCommands, printStartupSummary } from './appCommands';
 import { ensureDatabase } from './ensureDatabase';
 import { resolvePorts, type Ports } from './ports';
-import { LaunchError, runLauncher } from './runLauncher';
+import { runLauncher } from './runLauncher';
+import { runNpmScript } from './runNpmScript';
 import { startCommands } from './startCommands';
 import { waitForApi } from './waitForApi';
-
-function runNpmScript(scriptName: string): void {
-  const { status } = spawnSync(`npm run --silent ${scriptName}`, {
-    cwd: ROOT_DIRECTORY,
-    shell: true,
-    stdio: 'inherit',
-  });
-  if (status !== 0) throw new LaunchError(`npm run ${scriptName} exited with status ${status}.`);
-}
 
 function createApiCommand(ports: Ports, smtpUrl: string): ConcurrentlyCommandInput {
   const watchOptions = '--watch apps/server/src --watch packages --ext ts --ignore "*.test.ts"';
   return {
     name: 'api',
-    command: `nodemon ${watchOptions} --signal SIGTERM --exec "node ${SERVER_ARGUMENTS.join(' ')}"`,
+    command: `nodemon --quiet ${watchOptions} --signal SIGTERM --exec "node ${SERVER_ARGUMENTS.join(' ')}"`,
     env: {
       DATABASE_URL: getDatabaseUrl(),
       HOST: ALL_INTERFACES_ADDRESS,
@@ -52,6 +43,7 @@ await runLauncher(async () => {
   await ensureDatabase(getDatabaseUrl());
   const ports = await resolvePorts(process.env);
   runNpmScript('lexicon:build');
+  runNpmScript('catalog:build');
 
   const smtpServer = await startFakeSmtpServer(printMessage);
   const commands = startCommands([createApiCommand(ports, smtpServer.url), ...createAppCommands(ports)]);

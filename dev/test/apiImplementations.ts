@@ -1,3 +1,6 @@
+import type { BookFile } from '@glosa/book-parser';
+import { DatabaseService } from '@glosa/server/database/database.service';
+import { importEdition } from '@glosa/server/modules/catalog/import/importEdition';
 import { startFakeApi } from '../fakeApi/startFakeApi';
 import { Mailbox } from '../fakeSmtp/mailbox';
 import { createApiClient, type ApiClient } from './apiClient';
@@ -5,17 +8,24 @@ import { startTestServer } from './startTestServer';
 
 export interface ContractApi extends ApiClient {
   mailbox: Mailbox;
+  importEdition: (file: BookFile) => Promise<unknown>;
   close: () => Promise<void>;
 }
 
 async function startFakeContractApi(): Promise<ContractApi> {
   const mailbox = new Mailbox();
-  const { url, close } = await startFakeApi({ onMessage: mailbox.addMessage });
-  return { ...createApiClient(url), mailbox, close };
+  const fakeApi = await startFakeApi({ onMessage: mailbox.addMessage });
+  return { ...fakeApi, ...createApiClient(fakeApi.url), mailbox };
+}
+
+async function startRealContractApi(): Promise<ContractApi> {
+  const server = await startTestServer();
+  const database = server.app.get(DatabaseService);
+  return { ...server, importEdition: (file) => importEdition(database, file, 'operator') };
 }
 
 /** The contract tests run against each of these. */
 export const API_IMPLEMENTATIONS: { name: string; startApi: () => Promise<ContractApi> }[] = [
   { name: 'fake', startApi: startFakeContractApi },
-  { name: 'real', startApi: startTestServer },
+  { name: 'real', startApi: startRealContractApi },
 ];

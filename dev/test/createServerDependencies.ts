@@ -32,6 +32,7 @@ export async function createServerDependencies(): Promise<ServerDependencies> {
       MAIL_FROM: 'Glosa <glosa@example.com>',
       HOST: LOOPBACK_ADDRESS,
       PORT: '0',
+      LOAD_BUNDLED_CATALOG: 'false',
     },
     async close() {
       await smtpServer.close();

@@ -6,7 +6,11 @@ import { startServerProcess } from '@glosa/dev/test/startServerProcess';
 export default async function startServers(): Promise<() => Promise<void>> {
   const preview = await startPreviewServer();
   const dependencies = await createServerDependencies();
-  const api = await startServerProcess({ ...dependencies.environment, CORS_ORIGINS: preview.url });
+  const api = await startServerProcess({
+    ...dependencies.environment,
+    CORS_ORIGINS: preview.url,
+    LOAD_BUNDLED_CATALOG: 'true',
+  });
 
   // Playwright passes the environment on to its worker processes.
   process.env.E2E_PREVIEW_URL = preview.url;
