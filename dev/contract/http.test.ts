@@ -5,6 +5,7 @@ import { API_IMPLEMENTATIONS, type ContractApi } from '../test/apiImplementation
 const PROTECTED_ROUTES = [
   { method: 'POST', path: '/auth/refresh' },
   { method: 'POST', path: '/auth/signout' },
+  { method: 'POST', path: '/translate' },
   { method: 'DELETE', path: '/account' },
   ...['/account', ...Object.values(COLLECTION_PATHS)].flatMap((path) => [
     { method: 'GET', path },
