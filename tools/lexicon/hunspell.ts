@@ -2,15 +2,27 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import type { Language } from '@glosa/domain';
-import { appendValue } from './collections';
+import { appendValue, getOrCreate } from './collections';
 
 // Format: hunspell(5), https://manpages.debian.org/hunspell.5
 
+/** A flag has up to 1,000 rules, so they are first narrowed by this many final letters of the stem. */
+const RULE_INDEX_ENDING_LENGTH = 2;
+
+/** The affix lines of one flag that have the same `strip` and `condition`. */
 interface AffixRule {
+  id: number;
   strip: string;
-  affix: string;
   condition: RegExp;
-  continuationFlags: string[];
+  /** The part of `condition` that applies to the last `RULE_INDEX_ENDING_LENGTH` letters. */
+  endingCondition: RegExp;
+  affixes: { text: string; flags: string[] }[];
+}
+
+/** A set of word forms: `root` followed by each of `endings`. */
+export interface Paradigm {
+  root: string;
+  endings: string[];
 }
 
 export interface HunspellStem {
@@ -22,6 +34,12 @@ export interface HunspellDictionary {
   stems: HunspellStem[];
   prefixRules: Map<string, AffixRule[]>;
   suffixRules: Map<string, AffixRule[]>;
+  suffixRuleCache: Map<string, AffixRule[]>;
+  endingCache: Map<string, string[]>;
+}
+
+export function listForms({ root, endings }: Paradigm): string[] {
+  return endings.map((ending) => root + ending);
 }
 
 export function getHunspellDirectory(language: Language): string {
@@ -33,29 +51,50 @@ export function readHunspellDictionary(language: Language): HunspellDictionary {
   return parseHunspellDictionary(readText('index.aff'), readText('index.dic'));
 }
 
+function createRule(id: number, kind: 'PFX' | 'SFX', strip: string, condition: string): AffixRule {
+  // A condition has only `.` and character classes, without ranges.
+  const patterns = Array.from(condition.matchAll(/\[[^\]]*\]|./g), ([pattern]) =>
+    pattern.replace(/[-()?*+|]/g, '\\$&'),
+  );
+  return {
+    id,
+    strip: strip === '0' ? '' : strip,
+    condition: new RegExp(kind === 'PFX' ? `^${patterns.join('')}` : `${patterns.join('')}$`),
+    endingCondition: new RegExp(`${patterns.slice(-RULE_INDEX_ENDING_LENGTH).join('')}$`),
+    affixes: [],
+  };
+}
+
 /** Leaves out forbidden words, and the stems and rules that are valid only inside a compound. */
 export function parseHunspellDictionary(affixText: string, stemText: string): HunspellDictionary {
   const affixLines = affixText.split('\n').map((line) => line.trim().split(/\s+/));
   const findOption = (name: string): string | undefined => affixLines.find(([key]) => key === name)?.[1];
   const flagPattern = findOption('FLAG') === 'long' ? /../gu : /./gu;
-  const parseFlags = (text = ''): string[] => text.match(flagPattern) ?? [];
+  const flagLists = new Map<string, string[]>();
+  const parseFlags = (text = ''): string[] =>
+    getOrCreate(flagLists, text, () => text.match(flagPattern) ?? []);
   const excludedFlags = [findOption('FORBIDDENWORD'), findOption('ONLYINCOMPOUND')];
   const isExcluded = (flags: string[]): boolean => flags.some((flag) => excludedFlags.includes(flag));
 
-  const dictionary: HunspellDictionary = { stems: [], prefixRules: new Map(), suffixRules: new Map() };
+  const dictionary: HunspellDictionary = {
+    stems: [],
+    prefixRules: new Map(),
+    suffixRules: new Map(),
+    suffixRuleCache: new Map(),
+    endingCache: new Map(),
+  };
+  const rules = new Map<string, AffixRule>();
   for (const [kind, flag = '', strip = '', affixField = '', condition] of affixLines) {
     if ((kind !== 'PFX' && kind !== 'SFX') || !condition || condition.startsWith('#')) continue;
-    const [affix = '', continuation] = affixField.split('/');
-    const continuationFlags = parseFlags(continuation);
-    if (isExcluded(continuationFlags)) continue;
-    // A Hunspell character class has no ranges.
-    const pattern = condition.replaceAll('-', '\\-');
-    appendValue(kind === 'PFX' ? dictionary.prefixRules : dictionary.suffixRules, flag, {
-      strip: strip === '0' ? '' : strip,
-      affix: affix === '0' ? '' : affix,
-      condition: new RegExp(kind === 'PFX' ? `^${pattern}` : `${pattern}$`),
-      continuationFlags,
-    });
+    const [affix = '', flagText] = affixField.split('/');
+    const flags = parseFlags(flagText);
+    if (isExcluded(flags)) continue;
+    const rule = getOrCreate(rules, [kind, flag, strip, condition].join(), () =>
+      createRule(rules.size, kind, strip, condition),
+    );
+    if (rule.affixes.length === 0)
+      appendValue(kind === 'PFX' ? dictionary.prefixRules : dictionary.suffixRules, flag, rule);
+    rule.affixes.push({ text: affix === '0' ? '' : affix, flags });
   }
   for (const line of stemText.split('\n').slice(1)) {
     const [, word, flagText] = /^(\p{L}[^\s/]*)(?:\/(\S*))?/u.exec(line) ?? [];
@@ -65,34 +104,60 @@ export function parseHunspellDictionary(affixText: string, stemText: string): Hu
   return dictionary;
 }
 
-const MAX_SUFFIX_COUNT = 2;
-
-export function applySuffixes(
-  dictionary: HunspellDictionary,
-  { word, flags }: HunspellStem,
-  suffixCount = MAX_SUFFIX_COUNT,
-): string[] {
-  const forms: string[] = [];
+function findSuffixRules(dictionary: HunspellDictionary, { word, flags }: HunspellStem): AffixRule[] {
+  const matchingRules: AffixRule[] = [];
+  const wordEnding = word.slice(-RULE_INDEX_ENDING_LENGTH);
   for (const flag of flags) {
-    for (const { strip, affix, condition, continuationFlags } of dictionary.suffixRules.get(flag) ?? []) {
-      if (!word.endsWith(strip) || !condition.test(word)) continue;
-      const form = word.slice(0, word.length - strip.length) + affix;
-      forms.push(form);
-      if (suffixCount > 1 && continuationFlags.length > 0) {
-        forms.push(...applySuffixes(dictionary, { word: form, flags: continuationFlags }, suffixCount - 1));
-      }
-    }
+    const rules = dictionary.suffixRules.get(flag);
+    if (!rules) continue;
+    const candidates = getOrCreate(dictionary.suffixRuleCache, flag + wordEnding, () =>
+      rules.filter(
+        ({ strip, endingCondition }) =>
+          wordEnding.endsWith(strip.slice(-RULE_INDEX_ENDING_LENGTH)) && endingCondition.test(wordEnding),
+      ),
+    );
+    for (const rule of candidates)
+      if (word.endsWith(rule.strip) && rule.condition.test(word)) matchingRules.push(rule);
   }
-  return forms;
+  return matchingRules;
+}
+
+function applySuffixRule({ strip, affixes }: AffixRule, word: string): HunspellStem[] {
+  return affixes.map(({ text, flags }) => ({
+    word: word.slice(0, word.length - strip.length) + text,
+    flags,
+  }));
+}
+
+/** Returns the lower-case forms with one or two suffixes. Stems that match the same rules share `endings`. */
+export function applySuffixes(dictionary: HunspellDictionary, stem: HunspellStem): Paradigm {
+  const rules = findSuffixRules(dictionary, stem);
+  const rootLength =
+    stem.word.length - rules.reduce((length, { strip }) => Math.max(length, strip.length), 0);
+  const root = stem.word.slice(0, rootLength);
+  const endings = getOrCreate(dictionary.endingCache, rules.map(({ id }) => id).join(), () => {
+    const forms = rules.flatMap((rule) => applySuffixRule(rule, stem.word));
+    const secondForms = forms.flatMap((form) =>
+      findSuffixRules(dictionary, form).flatMap((rule) => applySuffixRule(rule, form.word)),
+    );
+    return [
+      ...new Set(
+        [...forms, ...secondForms]
+          .filter(({ word }) => word.startsWith(root))
+          .map(({ word }) => word.slice(rootLength).toLowerCase()),
+      ),
+    ];
+  });
+  return { root: root.toLowerCase(), endings };
 }
 
 /** Returns each prefixed word as a stem of its own, because a prefix changes the meaning. */
 export function applyPrefixes(dictionary: HunspellDictionary, { word, flags }: HunspellStem): HunspellStem[] {
   const stems: HunspellStem[] = [];
   for (const flag of flags) {
-    for (const { strip, affix, condition } of dictionary.prefixRules.get(flag) ?? []) {
-      if (word.startsWith(strip) && condition.test(word))
-        stems.push({ word: affix + word.slice(strip.length), flags });
+    for (const { strip, affixes, condition } of dictionary.prefixRules.get(flag) ?? []) {
+      if (!word.startsWith(strip) || !condition.test(word)) continue;
+      for (const { text } of affixes) stems.push({ word: text + word.slice(strip.length), flags });
     }
   }
   return stems;

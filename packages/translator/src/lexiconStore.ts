@@ -46,10 +46,18 @@ export function readInflectionsByRoot(store: LexiconStore, root: string): Inflec
   return parseList(inflectionsSchema, store.getValue('roots', root));
 }
 
-export function readInflectionsByLemma(store: LexiconStore, lemmaKey: string): Inflection[] {
+/** Returns the inflections whose root is not a prefix of `lemmaKey`: `went` for `go`. */
+export function readIrregularInflections(store: LexiconStore, lemmaKey: string): Inflection[] {
   return parseList(inflectionsSchema, store.getValue('inflections', lemmaKey));
 }
 
-export function readEndings(store: LexiconStore, paradigmId: string): string[] {
-  return store.getValue('paradigms', paradigmId)?.split(ENDING_SEPARATOR) ?? [];
+/** Returns the `maxCount` shortest endings. */
+export function readEndings(store: LexiconStore, paradigmId: string, maxCount: number): string[] {
+  return store.getValue('paradigms', paradigmId)?.split(ENDING_SEPARATOR, maxCount) ?? [];
+}
+
+export function hasEnding(store: LexiconStore, paradigmId: string, ending: string): boolean {
+  const endings = store.getValue('paradigms', paradigmId);
+  const delimitText = (text: string): string => ENDING_SEPARATOR + text + ENDING_SEPARATOR;
+  return endings !== null && delimitText(endings).includes(delimitText(ending));
 }

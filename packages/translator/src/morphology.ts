@@ -1,8 +1,10 @@
 import { MAX_INFLECTED_FORM_COUNT, type PartOfSpeech } from '@glosa/domain';
 import {
+  hasEnding,
   readEndings,
-  readInflectionsByLemma,
   readInflectionsByRoot,
+  readIrregularInflections,
+  type Inflection,
   type LexiconStore,
 } from './lexiconStore';
 
@@ -28,17 +30,29 @@ export function findLemmas(store: LexiconStore, form: string): Lemma[] {
   for (let rootLength = form.length; rootLength > 0; rootLength--) {
     const ending = form.slice(rootLength);
     for (const [key, partOfSpeech, , paradigmId] of readInflectionsByRoot(store, form.slice(0, rootLength))) {
-      if (key !== form && readEndings(store, paradigmId).includes(ending)) lemmas.push({ key, partOfSpeech });
+      if (key !== form && hasEnding(store, paradigmId, ending)) lemmas.push({ key, partOfSpeech });
     }
   }
   return lemmas;
 }
 
+function findInflections(store: LexiconStore, lemmaKey: string): Inflection[] {
+  const inflections = readIrregularInflections(store, lemmaKey);
+  for (let rootLength = 1; rootLength <= lemmaKey.length && lemmaKey[rootLength - 1] !== ' '; rootLength++) {
+    inflections.push(
+      ...readInflectionsByRoot(store, lemmaKey.slice(0, rootLength)).filter(([key]) => key === lemmaKey),
+    );
+  }
+  return inflections;
+}
+
 /** Returns the lemma's key and its inflected forms. The cap drops the longest, which carry clitics. */
 export function listInflectedForms(store: LexiconStore, lemma: Lemma): string[] {
-  const forms = readInflectionsByLemma(store, lemma.key)
+  const forms = findInflections(store, lemma.key)
     .filter(([, partOfSpeech]) => matchesPartOfSpeech(lemma.partOfSpeech, partOfSpeech))
-    .flatMap(([, , root, paradigmId]) => readEndings(store, paradigmId).map((ending) => root + ending))
+    .flatMap(([, , root, paradigmId]) =>
+      readEndings(store, paradigmId, MAX_INFLECTED_FORM_COUNT).map((ending) => root + ending),
+    )
     .sort((left, right) => left.length - right.length);
   return [...new Set([lemma.key, ...forms])].slice(0, MAX_INFLECTED_FORM_COUNT);
 }

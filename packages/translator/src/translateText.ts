@@ -17,13 +17,16 @@ function toLexicalEntry(entry: RankedEntry, forms: string[] = []): LexicalEntry 
   return { lemma, partOfSpeech, gender, pronunciation, translations, forms };
 }
 
-function removeDuplicateEntries(entries: RankedEntry[]): RankedEntry[] {
-  return entries.filter(
-    (entry, index) =>
-      entries.findIndex(
-        ({ lemma, partOfSpeech }) => lemma === entry.lemma && partOfSpeech === entry.partOfSpeech,
-      ) === index,
-  );
+/** `was` has an entry of its own (`był`) and one through its lemma (`być`). */
+function mergeEntries(entries: RankedEntry[]): RankedEntry[] {
+  const mergedEntries = new Map<string, RankedEntry>();
+  for (const entry of entries) {
+    const id = `${entry.lemma}|${entry.partOfSpeech}`;
+    const firstEntry = mergedEntries.get(id) ?? entry;
+    const translations = [...new Set([...firstEntry.translations, ...entry.translations.slice(0, 1)])];
+    mergedEntries.set(id, { ...firstEntry, translations });
+  }
+  return [...mergedEntries.values()];
 }
 
 function listTranslations(entries: LexicalEntry[]): string[] {
@@ -36,7 +39,7 @@ function listTranslations(entries: LexicalEntry[]): string[] {
 }
 
 function createResponse(store: LexiconStore, key: string, entries: RankedEntry[]): TranslateResponse | null {
-  const lexicalEntries = removeDuplicateEntries(entries)
+  const lexicalEntries = mergeEntries(entries)
     .slice(0, MAX_ENTRY_COUNT)
     .map((entry) =>
       toLexicalEntry(
@@ -82,7 +85,7 @@ function createWordByWordResponse(parts: (RankedEntry | null)[]): TranslateRespo
   return {
     translation: glosses.join(' '),
     alternatives: [],
-    lexicalEntries: removeDuplicateEntries(parts.filter((entry) => entry !== null)).map((entry) =>
+    lexicalEntries: mergeEntries(parts.filter((entry) => entry !== null)).map((entry) =>
       toLexicalEntry(entry),
     ),
     expressions: [],

@@ -1,4 +1,4 @@
-import { isLanguage, type Language, type PartOfSpeech } from '@glosa/domain';
+import { isLanguage, LANGUAGES, type Language, type PartOfSpeech } from '@glosa/domain';
 import { getOrCreate } from '../collections';
 import { PAIR_SOURCES, type TableLanguage } from '../sources';
 import { readPairTable } from '../tables';
@@ -35,9 +35,10 @@ export function addOpenSources(graph: WordGraph): void {
   const bridges = new Map<string, Bridge>();
   const addBridgeEdge = (language: TableLanguage, text: string, edge: Edge): void => {
     const bridge = getOrCreate(bridges, text, () => ({ bridgedEdges: [], otherEdges: [] }));
-    (edge.target.language === BRIDGED_LANGUAGES[language] ? bridge.bridgedEdges : bridge.otherEdges).push(
-      edge,
-    );
+    (LANGUAGES[edge.target.languageIndex] === BRIDGED_LANGUAGES[language]
+      ? bridge.bridgedEdges
+      : bridge.otherEdges
+    ).push(edge);
   };
   const findWord = (language: TableLanguage, text: string): Word | null =>
     isLanguage(language) ? graph.getWord(language, text) : null;

@@ -33,6 +33,16 @@ export function addOwnSenses(graph: WordGraph, senses: OwnSense[]): void {
           share: 1 / (1 + WEIGHT_DECAY_PER_TRANSLATION * index),
         })),
     );
+    if (!sense.isInvertible) {
+      headword.edges.push(
+        ...translations.map(({ word, share }) => ({
+          target: word,
+          partOfSpeech,
+          weight: senseWeight * share,
+        })),
+      );
+      continue;
+    }
     translations.forEach(({ word, share }, index) => {
       connectWords(headword, word, partOfSpeech, senseWeight * share);
       for (const other of translations.slice(index + 1)) {

@@ -1,5 +1,5 @@
-import { addWeight, getOrCreate } from '../collections';
-import type { FormRow } from '../tables';
+import { addWeight } from '../collections';
+import type { LemmaParadigm } from './inflectWord';
 import type { Vocabulary } from './wordGraph';
 
 /** Zipf's law: the form at rank r occurs about ZIPF_SCALE / r times as often as an unlisted one. */
@@ -7,46 +7,49 @@ const ZIPF_SCALE = 20_000;
 /** A headword that is also another lemma's form (`saw`) counts as at most this multiple of its other forms. */
 const MAX_AMBIGUOUS_FORM_RATIO = 4;
 const MIN_AMBIGUOUS_FORM_SHARE = 0.05;
+/** A form with this share of a lemma's evidence is a word in its own right: `para` does not count for `parar`. */
+const MIN_HEADWORD_EVIDENCE_SHARE = 0.25;
+
+function findLemmaKeys(paradigmsByRoot: Map<string, LemmaParadigm[]>, form: string): string[] {
+  const lemmas = new Set<string>();
+  for (let rootLength = 1; rootLength <= form.length; rootLength++) {
+    for (const { lemma, endings } of paradigmsByRoot.get(form.slice(0, rootLength)) ?? []) {
+      if (lemma !== form && endings.includes(form.slice(rootLength))) lemmas.add(lemma);
+    }
+  }
+  return [...lemmas];
+}
 
 /** Estimates each lemma's frequency from `frequentForms`, which lists word forms from the most frequent down. */
 export function assignFrequencies(
   vocabulary: Vocabulary,
-  formRows: FormRow[],
+  paradigmsByRoot: Map<string, LemmaParadigm[]>,
   frequentForms: string[],
 ): void {
-  const formFrequencies = new Map(frequentForms.map((form, index) => [form, ZIPF_SCALE / (index + 1)]));
-  const lemmasByForm = new Map<string, Set<string>>();
-  for (const { lemma, forms } of formRows) {
-    for (const form of forms) {
-      if (form !== lemma && formFrequencies.has(form))
-        getOrCreate(lemmasByForm, form, () => new Set()).add(lemma);
-    }
-  }
+  const getEvidence = (key: string): number =>
+    (vocabulary.get(key) ?? []).reduce((sum, word) => sum + word.evidence, 0);
+  const forms = frequentForms.map((form, index) => ({
+    form,
+    frequency: ZIPF_SCALE / (index + 1),
+    lemmas: findLemmaKeys(paradigmsByRoot, form),
+  }));
 
-  const getEvidence = (lemma: string): number =>
-    (vocabulary.get(lemma) ?? []).reduce((sum, word) => sum + word.evidence, 1);
-  const inflectedFrequencies = new Map<string, number>();
-  for (const [form, lemmas] of lemmasByForm) {
-    const totalEvidence = [form, ...lemmas].reduce((sum, lemma) => sum + getEvidence(lemma) ** 2, 0);
-    const isHeadword = (lemma: string): boolean =>
-      getEvidence(form) * MAX_AMBIGUOUS_FORM_RATIO > getEvidence(lemma) && vocabulary.has(form);
+  const frequencies = new Map<string, number>();
+  for (const { form, frequency, lemmas } of forms) {
+    const totalWeight = lemmas.reduce((sum, lemma) => sum + getEvidence(lemma) ** 2, 0);
     for (const lemma of lemmas) {
-      if (!isHeadword(lemma))
-        addWeight(
-          inflectedFrequencies,
-          lemma,
-          ((formFrequencies.get(form) ?? 0) * getEvidence(lemma) ** 2) / totalEvidence,
-        );
+      if (getEvidence(form) >= MIN_HEADWORD_EVIDENCE_SHARE * getEvidence(lemma)) continue;
+      addWeight(frequencies, lemma, (frequency * getEvidence(lemma) ** 2) / totalWeight);
     }
   }
-
-  for (const [key, words] of vocabulary) {
-    const inflectedFrequency = inflectedFrequencies.get(key) ?? 0;
-    const formFrequency = formFrequencies.get(key) ?? 0;
-    const limit = lemmasByForm.has(key)
-      ? Math.max(inflectedFrequency * MAX_AMBIGUOUS_FORM_RATIO, formFrequency * MIN_AMBIGUOUS_FORM_SHARE)
-      : Infinity;
-    for (const word of words)
-      word.logFrequency = Math.log1p(inflectedFrequency + Math.min(formFrequency, limit));
+  for (const { form, frequency, lemmas } of forms) {
+    const limit = Math.max(
+      (frequencies.get(form) ?? 0) * MAX_AMBIGUOUS_FORM_RATIO,
+      frequency * MIN_AMBIGUOUS_FORM_SHARE,
+    );
+    addWeight(frequencies, form, lemmas.length > 0 ? Math.min(frequency, limit) : frequency);
+  }
+  for (const [key, frequency] of frequencies) {
+    for (const word of vocabulary.get(key) ?? []) word.logFrequency = Math.log1p(frequency);
   }
 }

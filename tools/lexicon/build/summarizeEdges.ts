@@ -1,29 +1,45 @@
 import { LANGUAGES, type PartOfSpeech } from '@glosa/domain';
-import { addWeight, findHeaviestKey } from '../collections';
-import type { Edge, WordGraph } from './wordGraph';
+import type { Edge, Word, WordGraph } from './wordGraph';
 
-function findMainPartOfSpeech(edges: Edge[]): PartOfSpeech | null {
-  const weights = new Map<PartOfSpeech, number>();
-  for (const { partOfSpeech, weight } of edges) if (partOfSpeech) addWeight(weights, partOfSpeech, weight);
-  return findHeaviestKey(weights);
+const ENGLISH_INDEX = LANGUAGES.indexOf('en');
+
+export function sumWeights(edges: Edge[], partOfSpeech: PartOfSpeech | null): number {
+  return edges.reduce((sum, edge) => (edge.partOfSpeech === partOfSpeech ? sum + edge.weight : sum), 0);
 }
 
-/** Sets each word's totals, and gives an edge without a part of speech that of one of its words. */
+function listPartsOfSpeech(edges: Edge[]): PartOfSpeech[] {
+  const partsOfSpeech: PartOfSpeech[] = [];
+  for (const { partOfSpeech } of edges) {
+    if (partOfSpeech && !partsOfSpeech.includes(partOfSpeech)) partsOfSpeech.push(partOfSpeech);
+  }
+  return partsOfSpeech.sort((left, right) => sumWeights(edges, right) - sumWeights(edges, left));
+}
+
+/** An English word often has several parts of speech, so the other word decides. */
+function inferPartOfSpeech(word: Word, target: Word): PartOfSpeech | null {
+  if (word.languageIndex === ENGLISH_INDEX) return inferPartOfSpeech(target, word);
+  return (
+    word.partsOfSpeech.find((partOfSpeech) => target.partsOfSpeech.includes(partOfSpeech)) ??
+    word.partsOfSpeech[0] ??
+    target.partsOfSpeech[0] ??
+    null
+  );
+}
+
+/** Sets each word's totals, and gives an edge without a part of speech that of its words. */
 export function summarizeEdges(graph: WordGraph): void {
   const words = LANGUAGES.flatMap((language) => [...graph.getVocabulary(language).values()].flat());
-  for (const word of words) {
-    word.partOfSpeech = findMainPartOfSpeech(word.edges);
-    word.evidenceByLanguage = LANGUAGES.map((language) =>
-      word.edges.reduce((sum, edge) => (edge.target.language === language ? sum + edge.weight : sum), 0),
-    );
-    word.evidence = word.evidenceByLanguage.reduce((sum, evidence) => sum + evidence);
-  }
+  for (const word of words) word.partsOfSpeech = listPartsOfSpeech(word.edges);
+  const changedWords = new Set<Word>();
   for (const word of words) {
     for (const edge of word.edges) {
-      // An English word often has several parts of speech, so the other word decides.
-      const [first, second] = word.language === 'en' ? [edge.target, word] : [word, edge.target];
-      edge.partOfSpeech ??= first.partOfSpeech ?? second.partOfSpeech;
+      const { languageIndex } = edge.target;
+      word.evidence += edge.weight;
+      word.evidenceByLanguage[languageIndex] = (word.evidenceByLanguage[languageIndex] ?? 0) + edge.weight;
+      if (edge.partOfSpeech) continue;
+      edge.partOfSpeech = inferPartOfSpeech(word, edge.target);
+      changedWords.add(word);
     }
   }
-  for (const word of words) word.partOfSpeech ??= findMainPartOfSpeech(word.edges);
+  for (const word of changedWords) word.partsOfSpeech = listPartsOfSpeech(word.edges);
 }

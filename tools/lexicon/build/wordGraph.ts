@@ -1,4 +1,4 @@
-import type { Gender, Language, PartOfSpeech } from '@glosa/domain';
+import { LANGUAGES, type Gender, type Language, type PartOfSpeech } from '@glosa/domain';
 import { appendValue, getOrCreate } from '../collections';
 import type { OwnSense } from './ownEntries';
 
@@ -11,22 +11,27 @@ export interface Edge {
 
 /** One spelling. `Essen` and `essen` are two words with one look-up key. */
 export interface Word {
-  language: Language;
+  /** An index into `LANGUAGES`. */
+  languageIndex: number;
+  key: string;
   text: string;
   gender: Gender | null;
   pronunciation: string | null;
   edges: Edge[];
-  /** The part of speech with the most votes. Set by `summarizeEdges`. */
-  partOfSpeech: PartOfSpeech | null;
-  /** The summed weight of `edges`. Set by `summarizeEdges`. */
+  /** Those of `edges`, the heaviest first. Set by `summarizeEdges`, as are the two fields below. */
+  partsOfSpeech: PartOfSpeech[];
+  /** The summed weight of `edges`. */
   evidence: number;
   evidenceByLanguage: number[];
   /** Set by `assignFrequencies`. */
   logFrequency: number;
 }
 
+/** One language's words by look-up key. */
+export type Vocabulary = Map<string, Word[]>;
+
 export class WordGraph {
-  private readonly ownSenses = new Map<string, OwnSense[]>();
+  private readonly ownSenses = new Map<Language, Map<string, OwnSense[]>>();
   private readonly vocabularies = new Map<Language, Vocabulary>();
 
   getVocabulary(language: Language): Vocabulary {
@@ -34,38 +39,38 @@ export class WordGraph {
   }
 
   addOwnSense(sense: OwnSense): void {
-    appendValue(this.ownSenses, `${sense.language}|${sense.headword.toLowerCase()}`, sense);
+    const sensesByKey = getOrCreate(this.ownSenses, sense.language, () => new Map());
+    appendValue(sensesByKey, sense.headword.toLowerCase(), sense);
   }
 
   /** Returns the own rows whose headword has the look-up key `key`, in rank order. */
   getOwnSenses(language: Language, key: string): OwnSense[] {
-    return this.ownSenses.get(`${language}|${key}`) ?? [];
+    return this.ownSenses.get(language)?.get(key) ?? [];
   }
 
   getWord(language: Language, text: string): Word {
     const vocabulary = this.getVocabulary(language);
     const key = text.toLowerCase();
-    const words = vocabulary.get(key) ?? [];
-    const storedWord = words.find((word) => word.text === text);
+    const words = vocabulary.get(key);
+    const storedWord = words?.find((word) => word.text === text);
     if (storedWord) return storedWord;
     const word: Word = {
-      language,
+      languageIndex: LANGUAGES.indexOf(language),
+      key,
       text,
       gender: null,
       pronunciation: null,
       edges: [],
-      partOfSpeech: null,
+      partsOfSpeech: [],
       evidence: 0,
-      evidenceByLanguage: [],
+      evidenceByLanguage: LANGUAGES.map(() => 0),
       logFrequency: 0,
     };
-    vocabulary.set(key, words.concat(word));
+    if (words) words.push(word);
+    else vocabulary.set(key, [word]);
     return word;
   }
 }
-
-/** One language's words by look-up key. */
-export type Vocabulary = Map<string, Word[]>;
 
 export function connectWords(
   left: Word,
@@ -77,6 +82,6 @@ export function connectWords(
   right.edges.push({ target: left, partOfSpeech, weight });
 }
 
-export function hasPartOfSpeech(words: Word[], partOfSpeech: PartOfSpeech | null): boolean {
-  return words.some(({ edges }) => edges.some((edge) => edge.partOfSpeech === partOfSpeech));
+export function hasPartOfSpeech(words: Word[], partOfSpeech: PartOfSpeech): boolean {
+  return words.some((word) => word.partsOfSpeech.includes(partOfSpeech));
 }

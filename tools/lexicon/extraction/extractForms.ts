@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { normalizeLookupKey } from '@glosa/text';
 import { appendValue } from '../collections';
-import { applySuffixes, readHunspellDictionary, type HunspellStem } from '../hunspell';
+import { applySuffixes, listForms, readHunspellDictionary, type HunspellStem } from '../hunspell';
 import type { FormSource } from '../sources';
 import type { FormRow } from '../tables';
 import { readApertiumForms } from './apertium';
@@ -21,7 +21,7 @@ export function extractForms({ format, inputPath, language }: FormSource, inputD
 
   return FORM_READERS[format](join(inputDirectory, inputPath)).flatMap(({ lemma, partOfSpeech, forms }) => {
     const regularForms = new Set(
-      stemsByWord.get(lemma)?.flatMap((stem) => applySuffixes(dictionary, stem)),
+      stemsByWord.get(lemma)?.flatMap((stem) => listForms(applySuffixes(dictionary, stem))),
     ).add(lemma);
     const missingForms = [...new Set(forms)].filter(
       (form) => !regularForms.has(form) && /^[\p{L}'’-]+$/u.test(form),

@@ -30,60 +30,45 @@ export interface Lexeme {
   pronunciation: string | null;
   /** Grows with the logarithms of the word's frequency and of the dictionaries' evidence for this lexeme. */
   commonness: number;
-  /** True when a `*-function` or `*-archaic` file defines the lexeme, which then precedes its homographs. */
-  isPinned: boolean;
+  /** Added to `commonness` when the looked-up text is the headword, not one of its inflected forms. */
+  exactMatchBonus: number;
 }
 
 /** The evidence of all dictionaries, in either direction, that a headword translates as `text`. */
 export interface Link {
   text: string;
   partOfSpeech: PartOfSpeech | null;
+  /** 0 for a grammar note. */
   weight: number;
   /** The position in the own rows of this headword, from 1. 0 when they do not list `text`. */
   ownRank: number;
-  backTotal: number;
-  evidence: number;
-  frequency: number;
 }
 
 /** Line 0 lists the lexemes. Each further line lists the links into one of `LANGUAGES`, the heaviest first. */
 export type WordRecord = string[];
 
 const ITEM_SEPARATOR = '\t';
-const FIELD_SEPARATOR = '|';
-/** Numbers are stored as integer multiples of 1 / NUMBER_SCALE. */
-const NUMBER_SCALE = 100;
+/** Scores and weights are stored as integer multiples of 1 / NUMBER_SCALE. */
+const NUMBER_SCALE = 500;
 const PARTS_OF_SPEECH = [null, ...partOfSpeechSchema.options];
 const GENDERS = [null, ...genderSchema.options];
 
-function encodeLexeme({ lemma, partOfSpeech, gender, pronunciation, commonness, isPinned }: Lexeme): string {
-  return [
-    lemma,
-    PARTS_OF_SPEECH.indexOf(partOfSpeech),
-    GENDERS.indexOf(gender),
-    pronunciation,
-    Math.round(commonness * NUMBER_SCALE),
-    Number(isPinned),
-  ].join(FIELD_SEPARATOR);
+function encodeNumber(value: number): number {
+  return Math.ceil(value * NUMBER_SCALE);
 }
 
-function encodeLink({ text, partOfSpeech, weight, ownRank, backTotal, evidence, frequency }: Link): string {
-  return [
-    text,
-    PARTS_OF_SPEECH.indexOf(partOfSpeech),
-    Math.round(weight * NUMBER_SCALE),
-    ownRank,
-    backTotal.toFixed(1),
-    evidence.toFixed(1),
-    frequency.toFixed(1),
-  ].join(FIELD_SEPARATOR);
+function encodeLexeme(lexeme: Lexeme): string {
+  const grammar = `${PARTS_OF_SPEECH.indexOf(lexeme.partOfSpeech)}|${GENDERS.indexOf(lexeme.gender)}`;
+  const scores = `${encodeNumber(lexeme.commonness)}|${encodeNumber(lexeme.exactMatchBonus)}`;
+  return `${lexeme.lemma}|${grammar}|${lexeme.pronunciation ?? ''}|${scores}`;
 }
 
-export function encodeWordRecord(lexemes: Lexeme[], getLinks: (language: Language) => Link[]): string {
-  const lines = [
-    lexemes.map(encodeLexeme),
-    ...LANGUAGES.map((language) => getLinks(language).map(encodeLink)),
-  ];
+function encodeLink({ text, partOfSpeech, weight, ownRank }: Link): string {
+  return `${text}|${PARTS_OF_SPEECH.indexOf(partOfSpeech)}|${encodeNumber(weight)}|${ownRank || ''}`;
+}
+
+export function encodeWordRecord(lexemes: Lexeme[], linksByLanguage: Link[][]): string {
+  const lines = [lexemes.map(encodeLexeme), ...linksByLanguage.map((links) => links.map(encodeLink))];
   return lines.map((items) => items.join(ITEM_SEPARATOR)).join('\n');
 }
 
@@ -91,33 +76,40 @@ export function splitWordRecord(value: string | null): WordRecord {
   return value?.split('\n') ?? [];
 }
 
-function splitItems(line: string | undefined, maxCount?: number): string[][] {
-  return line ? line.split(ITEM_SEPARATOR, maxCount).map((item) => item.split(FIELD_SEPARATOR)) : [];
+function splitItems(line: string | undefined, maxCount?: number): string[] {
+  return line ? line.split(ITEM_SEPARATOR, maxCount) : [];
 }
 
 export function decodeLexemes(record: WordRecord): Lexeme[] {
-  return splitItems(record[0]).map(
-    ([lemma = '', partOfSpeech, gender, pronunciation, commonness, isPinned]) => ({
+  return splitItems(record[0]).map((item) => {
+    const [lemma = '', partOfSpeech, gender, pronunciation, commonness, exactMatchBonus] = item.split('|');
+    return {
       lemma,
       partOfSpeech: PARTS_OF_SPEECH[Number(partOfSpeech)] ?? null,
       gender: GENDERS[Number(gender)] ?? null,
       pronunciation: pronunciation || null,
       commonness: Number(commonness) / NUMBER_SCALE,
-      isPinned: isPinned === '1',
-    }),
-  );
+      exactMatchBonus: Number(exactMatchBonus) / NUMBER_SCALE,
+    };
+  });
 }
 
-export function decodeLinks(record: WordRecord, language: Language, maxCount?: number): Link[] {
-  return splitItems(record[LANGUAGES.indexOf(language) + 1], maxCount).map(
-    ([text = '', partOfSpeech, weight, ownRank, backTotal, evidence, frequency]) => ({
-      text,
-      partOfSpeech: PARTS_OF_SPEECH[Number(partOfSpeech)] ?? null,
-      weight: Number(weight) / NUMBER_SCALE,
-      ownRank: Number(ownRank),
-      backTotal: Number(backTotal),
-      evidence: Number(evidence),
-      frequency: Number(frequency),
-    }),
-  );
+const LINK_PATTERN = /([^|]*)\|(\d+)\|(\d+)\|(\d*)\t?/y;
+
+/** Ranking one headword decodes about 100 links, and a sticky pattern does that faster than `split`. */
+export function decodeLinks(record: WordRecord, language: Language, maxCount = Infinity): Link[] {
+  const line = record[LANGUAGES.indexOf(language) + 1] ?? '';
+  const links: Link[] = [];
+  LINK_PATTERN.lastIndex = 0;
+  while (links.length < maxCount) {
+    const match = LINK_PATTERN.exec(line);
+    if (!match) break;
+    links.push({
+      text: match[1] ?? '',
+      partOfSpeech: PARTS_OF_SPEECH[Number(match[2])] ?? null,
+      weight: Number(match[3]) / NUMBER_SCALE,
+      ownRank: Number(match[4]),
+    });
+  }
+  return links;
 }

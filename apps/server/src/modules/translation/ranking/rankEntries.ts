@@ -1,8 +1,18 @@
 import type { LanguagePair, PartOfSpeech } from '@glosa/domain';
 import type { RankedEntry } from '@glosa/translator';
 import { decodeLexemes, decodeLinks, type Lexeme } from '../lexicon/lexiconFormat';
-import { P, scoreCandidates, type WordReader } from './scoreCandidates';
+import { scoreCandidates, type WordReader } from './scoreCandidates';
 
+const MAX_TRANSLATION_COUNT = 6;
+/** Relative to the entry's best candidate. Weaker candidates mostly come from a pivot's other senses. */
+const MIN_TRANSLATION_SCORE_SHARE = 0.04;
+/** Relative to the headword's best candidate. */
+const MIN_ENTRY_SCORE_SHARE = 0.04;
+const OWN_ENTRY_BONUS = 0.3;
+/** How much an entry loses for each factor of e between the headword's best candidate and its own. */
+const WEAK_ENTRY_PENALTY = 0.5;
+
+/** Returns the entries of the headword `key`, best first. Own rows lead each entry, then the scored candidates. */
 export function rankEntries(readWord: WordReader, pair: LanguagePair, key: string): RankedEntry[] {
   const record = readWord(pair.source, key);
   const lexemes = decodeLexemes(record);
@@ -13,26 +23,36 @@ export function rankEntries(readWord: WordReader, pair: LanguagePair, key: strin
     .filter(({ ownRank }) => ownRank > 0)
     .sort((left, right) => left.ownRank - right.ownRank);
   const candidates = scoreCandidates(readWord, pair, key, record);
-  const bestScore = candidates[0]?.score ?? 1;
-  return lexemes
-    .flatMap((lexeme) => {
-      const own = ownLinks.filter((link) => findLexeme(link.partOfSpeech) === lexeme);
-      const scored = candidates.filter((candidate) => findLexeme(candidate.partOfSpeech) === lexeme);
-      const topScore = scored[0]?.score ?? 0;
-      if (own.length === 0 && topScore < bestScore * P.minE) return [];
-      const translations = [
-        ...new Set(
-          [...own, ...scored.filter(({ score }) => score >= topScore * P.minT)].map(({ text }) => text),
-        ),
-      ].slice(0, 6);
-      const { commonness, isPinned, ...grammar } = lexeme;
-      const score = commonness + (own.length > 0 ? P.own : P.top * Math.log(topScore / bestScore));
-      return {
-        ...grammar,
-        translations,
-        exactScore: score + (isPinned ? 20 : P.exact),
-        inflectedScore: score,
-      };
-    })
-    .sort((left, right) => right.exactScore - left.exactScore);
+  const headwordScore = candidates[0]?.score ?? 1;
+
+  const entries = lexemes.flatMap((lexeme) => {
+    const lexemeOwnLinks = ownLinks.filter((link) => findLexeme(link.partOfSpeech) === lexeme);
+    const lexemeCandidates = candidates.filter((candidate) => findLexeme(candidate.partOfSpeech) === lexeme);
+    const bestScore = lexemeCandidates[0]?.score ?? 0;
+    const isOwn = lexemeOwnLinks.length > 0;
+    if (!isOwn && bestScore < headwordScore * MIN_ENTRY_SCORE_SHARE) return [];
+
+    const strongCandidates = lexemeCandidates.filter(
+      ({ score }) => score >= bestScore * MIN_TRANSLATION_SCORE_SHARE,
+    );
+    const translations = new Set([...lexemeOwnLinks, ...strongCandidates].map(({ text }) => text));
+    const score =
+      lexeme.commonness +
+      (isOwn ? OWN_ENTRY_BONUS : WEAK_ENTRY_PENALTY * Math.log(bestScore / headwordScore));
+    return {
+      lemma: lexeme.lemma,
+      partOfSpeech: lexeme.partOfSpeech,
+      gender: lexeme.gender,
+      pronunciation: lexeme.pronunciation,
+      translations: [...translations].slice(0, MAX_TRANSLATION_COUNT),
+      exactScore: roundScore(score + lexeme.exactMatchBonus),
+      inflectedScore: roundScore(score),
+    };
+  });
+  return entries.sort((left, right) => right.exactScore - left.exactScore);
+}
+
+/** Further digits would only enlarge an offline dictionary. */
+function roundScore(score: number): number {
+  return Math.round(score * 10) / 10;
 }

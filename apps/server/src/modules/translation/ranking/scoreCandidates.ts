@@ -2,107 +2,123 @@ import { LANGUAGES, type Language, type LanguagePair, type PartOfSpeech } from '
 import { decodeLinks, type Link, type WordRecord } from '../lexicon/lexiconFormat';
 import { calculateSimilarity, foldSpelling, isSlavic } from './spellingSimilarity';
 
-export const P = {
-  fw: 0.5,
-  bw: 0.3,
-  sm: 1,
-  direct: 2,
-  hop2: 0.3,
-  mismatch: 0.1,
-  ev: 0.2,
-  fr: 0.15,
-  simS: 6,
-  sim: 1,
-  simP: 3,
-  multi: 0.6,
-  expand: 4,
-  pivots: 12,
-  per: 4,
-  per2: 2,
-  tl: 8,
-  exact: 1.5,
-  own: 1,
-  top: 0.3,
-  minE: 0.08,
-  minT: 0.03,
-  wp: 1,
-};
+const DIRECT_VOTE_FACTOR = 2;
+const SECOND_PIVOT_VOTE_FACTOR = 0.3;
+const PART_OF_SPEECH_MISMATCH_FACTOR = 0.1;
+const MULTI_WORD_FACTOR = 0.6;
+/** A reflexive verb counts as one word. */
+const MULTI_WORD_PATTERN = /(?<!^sich|^se) (?!się$|s[ei]$)/;
+const SPELLING_BONUS = 1;
+const SLAVIC_SPELLING_BONUS = 6;
+/** Keeps the bonus near 0 for all but close spellings. */
+const SIMILARITY_EXPONENT = 4;
+
+// These limits bound a headword's cost to 20 reads.
+const MAX_PIVOT_COUNT = 8;
+const PIVOTS_PER_LANGUAGE = 4;
+const EXPANDED_PIVOT_COUNT = 3;
+const SECOND_PIVOTS_PER_LANGUAGE = 2;
+const LINKS_PER_PIVOT = 7;
+const MAX_CANDIDATE_COUNT = 20;
 
 export type WordReader = (language: Language, key: string) => WordRecord;
 
 export interface Candidate {
+  language: Language;
   text: string;
   /** The headword's part of speech on the paths that reach `text`. */
   partOfSpeech: PartOfSpeech | null;
-  language: Language;
   score: number;
 }
 
-function addVotes(
-  candidates: Map<string, Candidate>,
-  language: Language,
-  links: Link[],
-  score: number,
-  sourcePartOfSpeech: PartOfSpeech | null,
-): void {
-  const total = links.reduce((sum, { weight }) => sum + weight, P.sm);
-  for (const link of links) {
-    if (link.weight === 0) continue;
-    const partOfSpeech = sourcePartOfSpeech ?? link.partOfSpeech;
-    const agreement = link.partOfSpeech === null || link.partOfSpeech === partOfSpeech ? 1 : P.mismatch;
-    const vote =
-      ((score * agreement * link.weight ** P.wp) / total ** P.fw / (link.backTotal + P.sm) ** P.bw) *
-      (link.evidence / 10) ** P.ev *
-      Math.exp(P.fr * (link.frequency - 1));
-    const id = `${language}|${partOfSpeech}|${link.text}`;
-    const candidate = candidates.get(id);
-    if (candidate) candidate.score += vote;
-    else candidates.set(id, { text: link.text, partOfSpeech, language, score: vote });
+type Voter = Pick<Candidate, 'partOfSpeech' | 'score'>;
+
+function addVotes(candidates: Candidate[], voter: Voter, language: Language, links: Link[]): void {
+  for (const { text, weight, partOfSpeech: linkPartOfSpeech } of links) {
+    if (weight === 0) continue;
+    const partOfSpeech = voter.partOfSpeech ?? linkPartOfSpeech;
+    const isMismatch = linkPartOfSpeech !== null && linkPartOfSpeech !== partOfSpeech;
+    const score = voter.score * weight * (isMismatch ? PART_OF_SPEECH_MISMATCH_FACTOR : 1);
+    const candidate = candidates.find(
+      (other) => other.language === language && other.partOfSpeech === partOfSpeech && other.text === text,
+    );
+    if (candidate) candidate.score += score;
+    else candidates.push({ language, text, partOfSpeech, score });
   }
 }
 
-function selectBest(candidates: Map<string, Candidate>, count: number): Candidate[] {
-  return [...candidates.values()].sort((left, right) => right.score - left.score).slice(0, count);
+function selectBest(candidates: Candidate[], count: number): Candidate[] {
+  return candidates.sort((left, right) => right.score - left.score).slice(0, count);
 }
 
+/** Returns the headword's best translations into third languages. */
+function findPivots(readWord: WordReader, { source, target }: LanguagePair, record: WordRecord): Candidate[] {
+  const languages = LANGUAGES.filter((language) => language !== source && language !== target);
+  const pivots: Candidate[] = [];
+  for (const language of languages) {
+    addVotes(
+      pivots,
+      { partOfSpeech: null, score: 1 },
+      language,
+      decodeLinks(record, language, PIVOTS_PER_LANGUAGE),
+    );
+  }
+  // Open data links Czech to English only, and rare words to few languages. Their paths need a second pivot.
+  if (pivots.length <= MAX_PIVOT_COUNT || target === 'cs') {
+    for (const pivot of selectBest(pivots, EXPANDED_PIVOT_COUNT)) {
+      const pivotRecord = readWord(pivot.language, pivot.text.toLowerCase());
+      const voter = { partOfSpeech: pivot.partOfSpeech, score: pivot.score * SECOND_PIVOT_VOTE_FACTOR };
+      for (const language of languages)
+        addVotes(pivots, voter, language, decodeLinks(pivotRecord, language, SECOND_PIVOTS_PER_LANGUAGE));
+    }
+  }
+  return selectBest(pivots, 2 * MAX_PIVOT_COUNT);
+}
+
+function addPivotVotes(
+  candidates: Candidate[],
+  readWord: WordReader,
+  pair: LanguagePair,
+  record: WordRecord,
+): void {
+  let voterCount = 0;
+  for (const pivot of findPivots(readWord, pair, record)) {
+    const links = decodeLinks(
+      readWord(pivot.language, pivot.text.toLowerCase()),
+      pair.target,
+      LINKS_PER_PIVOT,
+    );
+    addVotes(candidates, pivot, pair.target, links);
+    if (links.length > 0 && ++voterCount === MAX_PIVOT_COUNT) return;
+  }
+}
+
+/** Returns the translations of the headword `key`, best first, from its direct links and its pivots' votes. */
 export function scoreCandidates(
   readWord: WordReader,
-  { source, target }: LanguagePair,
+  pair: LanguagePair,
   key: string,
   record: WordRecord,
 ): Candidate[] {
-  const candidates = new Map<string, Candidate>();
-  addVotes(candidates, target, decodeLinks(record, target), P.direct, null);
-  const pivotLanguages = LANGUAGES.filter((language) => language !== source && language !== target);
-  const pivots = new Map<string, Candidate>();
-  if (!key.includes(' ') || candidates.size === 0)
-    for (const language of pivotLanguages)
-      addVotes(pivots, language, decodeLinks(record, language, P.per), 1, null);
-  for (const { text, language: l, score, partOfSpeech } of selectBest(pivots, P.expand).map((p) => ({
-    ...p,
-  }))) {
-    const pivotRecord = readWord(l, text.toLowerCase());
-    for (const language of pivotLanguages)
-      addVotes(pivots, language, decodeLinks(pivotRecord, language, P.per2), score * P.hop2, partOfSpeech);
-  }
-  for (const { text, language, score, partOfSpeech } of selectBest(pivots, P.pivots)) {
-    addVotes(
-      candidates,
-      target,
-      decodeLinks(readWord(language, text.toLowerCase()), target, P.tl),
-      score,
-      partOfSpeech,
-    );
-  }
+  const { source, target } = pair;
+  const candidates: Candidate[] = [];
+  addVotes(
+    candidates,
+    { partOfSpeech: null, score: DIRECT_VOTE_FACTOR },
+    target,
+    decodeLinks(record, target),
+  );
+  // A phrase's pivots are mostly single words with other senses.
+  if (key.includes(' ') && candidates.length > 0) return candidates;
+  addPivotVotes(candidates, readWord, pair, record);
+
   const foldedKey = foldSpelling(key, source);
-  const bonus = isSlavic(source) && isSlavic(target) ? P.simS : P.sim;
-  return selectBest(candidates, 30)
-    .map((c) => ({
-      ...c,
-      score:
-        c.score *
-        (c.text.includes(' ') ? P.multi : 1) *
-        (1 + bonus * calculateSimilarity(foldedKey, foldSpelling(c.text, target)) ** P.simP),
-    }))
-    .sort((left, right) => right.score - left.score);
+  const spellingBonus = isSlavic(source) && isSlavic(target) ? SLAVIC_SPELLING_BONUS : SPELLING_BONUS;
+  const bestCandidates = selectBest(candidates, MAX_CANDIDATE_COUNT);
+  for (const candidate of bestCandidates) {
+    const similarity = calculateSimilarity(foldedKey, foldSpelling(candidate.text, target));
+    candidate.score *= 1 + spellingBonus * similarity ** SIMILARITY_EXPONENT;
+    if (MULTI_WORD_PATTERN.test(candidate.text)) candidate.score *= MULTI_WORD_FACTOR;
+  }
+  return selectBest(bestCandidates, MAX_CANDIDATE_COUNT);
 }
