@@ -12,6 +12,8 @@ export interface ElementStyle extends SelectorTarget {
   /** An inline element that CSS puts on a line of its own. */
   isLine: boolean;
   isHidden: boolean;
+  /** The element is marked as a printed page or line number. */
+  isMarginNumber: boolean;
   isStanza: boolean;
   isNote: boolean;
   isNoteReference: boolean;
@@ -50,6 +52,7 @@ const VERSE = /poem|poetry|(?<![a-z])(?:verse|song|hymn|lyrics)(?![a-z])/i;
 const QUOTE = /epigraph|blockquot|(?<![a-z])extract(?![a-z])/i;
 const PAGE_OR_LINE_NUMBER = /pagenum|pageno\b|pagebreak|linenum|\s(?:lnum|pb)$/i;
 const NOTE = /(?:foot|end|rear)note\b|(?:^|\s)note(?:\s|$)/;
+const NOTE_CONTENT = /notes?\b/i;
 const NOTE_REFERENCE = /noteref|fnanchor|footnote-?(?:link|ref)/i;
 
 /** Bounds the cost of selector matching. */
@@ -65,6 +68,7 @@ export function createRootStyle(): ElementStyle {
     isBlock: true,
     isLine: false,
     isHidden: false,
+    isMarginNumber: false,
     isStanza: false,
     isNote: false,
     isNoteReference: false,
@@ -130,10 +134,9 @@ function computeStyle(
   const format = isBlock ? getBlockFormat(name, semantics, parent.format) : parent.format;
   if (isBlock && declarations.align && declarations.align !== 'left') format.align = declarations.align;
 
-  const isNote = NOTE.test(role);
   // Books hide notes that they expect the reading system to show in a pop-up.
-  const isHiddenByBook = (declarations.display === 'none' || attributes.hidden !== undefined) && !isNote;
-  const isMarginNumber = (name === 'span' || name === 'a') && PAGE_OR_LINE_NUMBER.test(semantics);
+  const isHiddenByBook =
+    (declarations.display === 'none' || attributes.hidden !== undefined) && !NOTE_CONTENT.test(semantics);
   return {
     tokens,
     parent,
@@ -142,9 +145,10 @@ function computeStyle(
     inlineStyle: getInlineStyle(declarations, format),
     isBlock,
     isLine: isBlock && !isBlockByDefault,
-    isHidden: parent.isHidden || defaults?.display === 'none' || isHiddenByBook || isMarginNumber,
+    isHidden: parent.isHidden || defaults?.display === 'none' || isHiddenByBook,
+    isMarginNumber: !isBlockByDefault && (parent.isMarginNumber || PAGE_OR_LINE_NUMBER.test(semantics)),
     isStanza: STANZA.test(semantics),
-    isNote,
+    isNote: NOTE.test(role),
     isNoteReference: NOTE_REFERENCE.test(semantics),
     childStyles: new Map(),
   };

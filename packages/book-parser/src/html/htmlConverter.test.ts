@@ -30,6 +30,7 @@ describe('HTML text', () => {
     ],
     ['reads past a self-closing title or script', '<title/><script src="a.js"/><p>a</p>', 'a'],
     ['drops hidden elements', '<p>a<span style="display: none">b</span><span hidden="">c</span></p>', 'a'],
+    ['keeps words inside a page marker', '<p>a <span epub:type="pagebreak">word</span></p>', 'a word'],
     ['drops printed page numbers', '<p>a <span class="pagenum">[12]</span>b</p>', 'a b'],
   ])('%s', async (_behavior, html, expected) => {
     expect(describeBlocks(await parseHtml(html))).toEqual([`paragraph: ${expected}`]);
@@ -147,7 +148,7 @@ describe('HTML links', () => {
 
   it('keeps a footnote that the book hides', async () => {
     const book = await parseHtml(
-      '<p><a href="#n">see</a></p><aside id="n" epub:type="footnote" hidden="">A note.</aside>',
+      '<p><a href="#n">see</a></p><div class="notes" hidden=""><aside id="n" epub:type="footnote">A note.</aside></div>',
     );
     expect(listNoteTexts(book)).toEqual(['A note.']);
   });

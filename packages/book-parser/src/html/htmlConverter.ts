@@ -42,6 +42,8 @@ interface OpenElement {
 }
 
 const EXTERNAL_URL = /^(?:https?:\/\/|mailto:)/i;
+/** "12", "[Pg 12]" or "xii". A page marker can also enclose the page's first words, which must be kept. */
+const MARGIN_NUMBER_TEXT = /^[\s[({]*(?:(?:\p{L}{1,5}\.?\s*)?\d+|(?:[Pp]\w{0,3}\.? )?[ivxlc]+)[\s\])}.]*$/u;
 const DROP_CAP_DESCRIPTION = /^["“‘«]?\p{Lu}$/u;
 /** Bounds the cost of styling an element. Later stylesheets of a document are ignored. */
 const MAX_STYLESHEET_COUNT = 16;
@@ -92,7 +94,7 @@ export class HtmlConverter implements MarkupHandler {
   appendText(text: string): void {
     const { name, style } = this.element;
     if (name === 'style') this.addStylesheet(parseStylesheet(text));
-    if (style.isHidden) return;
+    if (style.isHidden || (style.isMarginNumber && MARGIN_NUMBER_TEXT.test(text))) return;
     if (!style.declarations.isPreformatted) {
       this.appendLineText(text);
       return;

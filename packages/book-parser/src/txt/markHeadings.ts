@@ -6,11 +6,16 @@ import type { Paragraph } from './splitParagraphs';
 
 const MAX_HEADING_LINE_COUNT = 3;
 const MAX_TITLE_LENGTH = 70;
+const MAX_UPPER_CASE_TITLE_LENGTH = 140;
 /** Less text than this after an unlabelled title means that it is a line of a title page. */
 const MIN_BODY_LENGTH = 120;
 /** With this many labelled headings, the file's other short lines are headings only in upper case. */
 const MIN_LABELLED_HEADING_COUNT = 3;
 const MAX_TITLE_LOWER_CASE_RATIO = 0.5;
+
+const UPPER_CASE_TITLE = /^["“'‘«_]?[\p{L}\d].*[^,;:]$/u;
+const CAPITALIZED_PHRASE = /^(?=.*\p{L}{2})_?[\p{Lu}\d]/u;
+const UNPUNCTUATED_END = /[\p{L}\d]_?$/u;
 
 function joinLines({ lines }: Paragraph): string {
   return lines.map((line) => line.text).join(' ');
@@ -20,13 +25,13 @@ function getBlankCount(paragraph: Paragraph | undefined): number {
   return paragraph?.lines[0]?.precedingBlankCount ?? 0;
 }
 
+/** Accepts upper case, a short phrase without final punctuation, and Title Case with it. */
 function isTitleText(text: string): boolean {
-  if (isUpperCase(text))
-    return text.length <= 2 * MAX_TITLE_LENGTH && /^["“'‘«_]?[\p{L}\d].*[^,;:]$/u.test(text);
-  if (text.length > MAX_TITLE_LENGTH || !/^_?[\p{Lu}\d]/u.test(text) || !/\p{L}{2}/u.test(text)) return false;
-  if (/[\p{L}\d]_?$/u.test(text)) return true;
-  const words = text.split(' ');
-  return /[.?]$/.test(text) && getMatchRatio(words, startsInLowerCase) < MAX_TITLE_LOWER_CASE_RATIO;
+  if (text.length > MAX_UPPER_CASE_TITLE_LENGTH) return false;
+  if (isUpperCase(text)) return UPPER_CASE_TITLE.test(text);
+  if (text.length > MAX_TITLE_LENGTH || !CAPITALIZED_PHRASE.test(text)) return false;
+  if (UNPUNCTUATED_END.test(text)) return true;
+  return /[.?]$/.test(text) && getMatchRatio(text.split(' '), startsInLowerCase) < MAX_TITLE_LOWER_CASE_RATIO;
 }
 
 function isTitle(paragraph: Paragraph): boolean {
