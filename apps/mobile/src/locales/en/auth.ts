@@ -22,7 +22,7 @@ export const auth = {
   reset: {
     title: 'Reset password',
     requestHeading: 'Forgot your password?',
-    requestMessage: 'Enter your e-mail and we will send you an %{length}-digit code.',
+    requestMessage: 'Enter your e-mail and we will send you an %{length}\u2011digit code.',
     sendCode: 'Send code',
     confirmHeading: 'Check your e-mail',
     confirmMessage: 'If %{email} has an account, a code is on its way. Enter it and choose a new password.',

@@ -24,7 +24,7 @@ export const auth: Messages['auth'] = {
   reset: {
     title: 'Zresetuj hasło',
     requestHeading: 'Nie pamiętasz hasła?',
-    requestMessage: 'Podaj swój e-mail, a wyślemy ci %{length}-cyfrowy kod.',
+    requestMessage: 'Podaj swój e-mail, a wyślemy ci %{length}\u2011cyfrowy kod.',
     sendCode: 'Wyślij kod',
     confirmHeading: 'Sprawdź pocztę',
     confirmMessage: 'Jeśli konto %{email} istnieje, kod jest już w drodze. Wpisz go i ustaw nowe hasło.',

@@ -24,7 +24,7 @@ export const auth: Messages['auth'] = {
   reset: {
     title: 'Скинути пароль',
     requestHeading: 'Забули пароль?',
-    requestMessage: 'Введіть електронну адресу, і ми надішлемо вам %{length}-значний код.',
+    requestMessage: 'Введіть електронну адресу, і ми надішлемо вам %{length}\u2011значний код.',
     sendCode: 'Надіслати код',
     confirmHeading: 'Перевірте пошту',
     confirmMessage: 'Якщо акаунт %{email} існує, код уже надіслано. Введіть його та придумайте новий пароль.',

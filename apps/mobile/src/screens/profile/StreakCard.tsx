@@ -102,5 +102,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   readMarker: { backgroundColor: colors.highlight },
   // The Polish "niedz." is wider than its marker.
-  weekday: { marginHorizontal: -SPACING.xs },
+  weekday: { minWidth: MAX_MARKER_SIZE + SPACING.xs, alignSelf: 'center' },
 }));

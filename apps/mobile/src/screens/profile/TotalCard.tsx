@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { useLocalization } from '../../hooks/contexts';
+import { SPACING } from '../../theme/tokens';
 
 interface TotalCardProps {
   label: string;
@@ -28,7 +29,7 @@ export function TotalCard({ label, value, icon, testID }: TotalCardProps): React
         </AppText>
         <Icon name={icon} size={22} color="accent" />
       </View>
-      <AppText variant="label" color="textMuted">
+      <AppText variant="label" color="textMuted" style={styles.label}>
         {label}
       </AppText>
     </Card>
@@ -39,4 +40,6 @@ const styles = StyleSheet.create({
   card: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   value: { flex: 1, fontSize: 28, lineHeight: 34 },
+  // The Polish "Przetłumaczone" needs part of the card's padding on a 320 pt phone.
+  label: { marginRight: -SPACING.md },
 });

@@ -1,0 +1,55 @@
+import {
+  updateSavedWord,
+  type AuthResponse,
+  type RecordsByType,
+  type RecordType,
+  type SavedWord,
+} from '@glosa/domain';
+import type { AppDependencies } from '../../../apps/mobile/src/services/dependencies';
+import { updateRecord } from '../../../apps/mobile/src/services/records/updateRecord';
+import type { UserSession } from '../../../apps/mobile/src/services/session/userSession';
+import { createSyncEngine, type SyncEngine } from '../../../apps/mobile/src/services/sync/syncEngine';
+import { createTestDependencies, createTestSession } from '../../../apps/mobile/test/testDependencies';
+import { createTestWord } from '../../test/recordFactories';
+
+/** The app's session and sync engine on in-memory storage. It syncs only on request. */
+export interface TestDevice {
+  session: UserSession;
+  engine: SyncEngine;
+}
+
+/** Passing another device's `session.dependencies` as `overrides` is equivalent to restarting that device. */
+export async function startDevice(
+  apiUrl: string,
+  account: AuthResponse,
+  overrides: Partial<AppDependencies> = {},
+): Promise<TestDevice> {
+  const session = await createTestSession(createTestDependencies({ apiUrl, fetch, ...overrides }), account);
+  return { session, engine: createSyncEngine(session) };
+}
+
+/** Runs a full sync on each device in turn, and rejects if one fails. */
+export async function syncDevices(...devices: TestDevice[]): Promise<void> {
+  for (const { engine } of devices) {
+    await engine.requestSync();
+    const { failure } = engine.store.getState();
+    if (failure) throw failure.error;
+  }
+}
+
+export function editRecord<Type extends RecordType>(
+  { session }: TestDevice,
+  type: Type,
+  id: string,
+  applyChange: (record: RecordsByType[Type], now: number) => RecordsByType[Type],
+): Promise<void> {
+  const record = session.tables[type].getRecord(id);
+  if (!record) throw new Error(`the device has no ${type} with id ${id}`);
+  return updateRecord(session, type, applyChange(record, session.dependencies.getCurrentTime()));
+}
+
+/** Sync does not look up a word that has a translation. */
+export function createTranslatedWord(userId: string, text = 'house'): SavedWord {
+  const word = createTestWord(userId, text);
+  return updateSavedWord(word, { lookupStatus: 'found', translation: 'dom' }, word.createdAt);
+}
