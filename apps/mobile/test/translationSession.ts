@@ -5,8 +5,9 @@ import { createTranslateResponse } from './translationFixtures';
 
 export interface TestNetwork {
   isOnline: boolean;
-  /** The look-ups of these texts get no response. */
-  stalledTexts: string[];
+  /** The look-up of this text gets no response until `resumeLookup` is called. */
+  stalledText?: string;
+  resumeLookup?: () => void;
   requestedTexts: string[];
 }
 
@@ -14,13 +15,17 @@ export interface TestNetwork {
 export async function createTranslationSession(
   overrides: Partial<AppDependencies> = {},
 ): Promise<{ session: UserSession; network: TestNetwork }> {
-  const network: TestNetwork = { isOnline: true, stalledTexts: [], requestedTexts: [] };
+  const network: TestNetwork = { isOnline: true, requestedTexts: [] };
   const fetch: AppDependencies['fetch'] = async (url, init) => {
     if (!network.isOnline || !url.endsWith('/translate')) throw new TypeError('Network request failed');
     const { text } = JSON.parse(String(init.body));
     network.requestedTexts.push(text);
-    if (network.stalledTexts.includes(text))
-      await new Promise((_resolve, reject) => init.signal?.addEventListener('abort', reject));
+    if (text === network.stalledText) {
+      await new Promise<void>((resolve, reject) => {
+        network.resumeLookup = resolve;
+        init.signal?.addEventListener('abort', reject);
+      });
+    }
     return createTranslateResponse(text);
   };
   return { session: await createTestSession(createTestDependencies({ fetch, ...overrides })), network };

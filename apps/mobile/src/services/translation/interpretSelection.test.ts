@@ -33,7 +33,7 @@ describe('interpretSelection', () => {
   it('returns the tapped word when the look-up of a neighbour stalls', async () => {
     vi.useFakeTimers();
     const { session, network } = await createTranslationSession();
-    network.stalledTexts = ['gave'];
+    network.stalledText = 'gave';
 
     const interpretations = interpretSelection(
       session,

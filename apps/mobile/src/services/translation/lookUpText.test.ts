@@ -81,7 +81,7 @@ describe('lookUpText', () => {
   it('rejects when the API does not answer in time', async () => {
     vi.useFakeTimers();
     const { session, network } = await createTranslationSession();
-    network.stalledTexts = ['house'];
+    network.stalledText = 'house';
 
     const outcome = lookUpText(session, ENGLISH_TO_POLISH, 'house').catch((error: unknown) => error);
     await vi.advanceTimersByTimeAsync(LOOKUP_TIMEOUT_MS);
