@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { parseApiUrl } from '../services/api/parseApiUrl';
 import type { AppDependencies } from '../services/dependencies';
 import { logError } from '../services/logError';
 import { createId, hashBytes } from './cryptography';
@@ -13,11 +14,8 @@ import { createRecordStorage } from './recordStorage';
 import { createSpeech } from './speech';
 
 export function createPhoneDependencies(): AppDependencies {
-  const apiUrl: unknown = process.env.EXPO_PUBLIC_API_URL;
-  if (typeof apiUrl !== 'string')
-    throw new Error('EXPO_PUBLIC_API_URL must be set to the address of the API');
   return {
-    apiUrl,
+    apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL, { isRelease: !__DEV__ }),
     fetch: (url, init) => fetch(url, init),
     fileStorage,
     recordStorage: createRecordStorage(),
