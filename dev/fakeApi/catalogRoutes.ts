@@ -58,8 +58,12 @@ export function createCatalogRouter(editions: Edition[]): Router {
       response.json(searchEntries(editions, parseRequest(catalogQuerySchema, request.query))),
     )
     .get('/subjects', (_request, response) => response.json(listSubjects(editions)))
-    .get('/:id/epub', (request, response) => response.type('epub').send(getEdition(editions, request).epub))
-    .get('/:id/cover', (request, response) =>
-      response.type('jpeg').send(getEdition(editions, request).cover),
-    );
+    .get('/:id/epub', (request, response) => {
+      const { epub } = getEdition(editions, request);
+      response.type('epub').send(epub);
+    })
+    .get('/:id/cover', (request, response) => {
+      const { cover } = getEdition(editions, request);
+      response.type('jpeg').send(cover);
+    });
 }

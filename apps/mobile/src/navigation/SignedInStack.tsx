@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useSettings } from '../hooks/useRecords';
 import { AboutScreen } from '../screens/about/AboutScreen';
+import { BookDetailScreen } from '../screens/bookDetail/BookDetailScreen';
 import { LanguageChoiceScreen } from '../screens/languageChoice/LanguageChoiceScreen';
 import { ReaderScreen } from '../screens/reader/ReaderScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
@@ -20,6 +21,7 @@ export function SignedInStack(): ReactNode {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={HomeTabs} />
       <Stack.Screen name="ShelfManager" component={ShelfManagerScreen} />
+      <Stack.Screen name="BookDetail" component={BookDetailScreen} />
       {/* The iOS back swipe would compete with the page swipe. */}
       <Stack.Screen name="Reader" component={ReaderScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="Settings" component={SettingsScreen} />

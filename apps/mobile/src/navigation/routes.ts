@@ -1,9 +1,11 @@
+import type { CatalogEntry } from '@glosa/domain';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabRoutes = {
   Bookshelf: undefined;
-  Catalog: undefined;
+  /** A new `sourceRouteKey` clears the search, also when `subject` is the same as before. */
+  Catalog: { subject: string; sourceRouteKey: string } | undefined;
   Dictionary: undefined;
   Profile: undefined;
 };
@@ -11,6 +13,7 @@ export type TabRoutes = {
 export type SignedInRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ShelfManager: undefined;
+  BookDetail: { entry: CatalogEntry };
   /** With `previewLocator`, the Reader opens at that page and leaves the reading position as it is. */
   Reader: { bookId: string; previewLocator?: string };
   Settings: undefined;
