@@ -92,6 +92,9 @@ export function getParagraphStyle(
       if (block.align) return style;
       return { ...style, align: 'left', left: indent / 2, width: width - indent / 2, hangingIndent: indent };
     case 'quote':
+      // A quotation with forced line breaks is usually verse.
+      if (block.text.includes('\n'))
+        return getParagraphStyle({ ...block, type: 'verse' }, previousBlock, options);
       return { ...style, left: indent, width: width - 2 * indent };
     case 'listItem': {
       const left = (Math.min(block.level ?? 1, MAX_LIST_DEPTH) + 0.25) * indent;

@@ -64,6 +64,11 @@ export function isOffsetOnPage(page: Page, offset: number): boolean {
   return page.start <= offset && offset < page.end;
 }
 
+/** There is nothing to go back to on the page that holds `returnOffset`. */
+function resolveReturnOffset(page: Page, returnOffset: number | null): number | null {
+  return returnOffset === null || isOffsetOnPage(page, returnOffset) ? null : returnOffset;
+}
+
 export function createReaderStore(options: ReaderStoreOptions): ReaderStore {
   const { source } = options.openedBook;
   let { layoutOptions } = options;
@@ -95,7 +100,7 @@ export function createReaderStore(options: ReaderStoreOptions): ReaderStore {
     slot: 0,
     isPastEnd: false,
     slideRequest: null,
-    returnOffset: isOffsetOnPage(initialPages.page, options.storedOffset) ? null : options.storedOffset,
+    returnOffset: resolveReturnOffset(initialPages.page, options.storedOffset),
   }));
   const { getState, setState } = store;
 
@@ -133,7 +138,10 @@ export function createReaderStore(options: ReaderStoreOptions): ReaderStore {
     setState(({ page, slot, returnOffset }) => ({
       ...pages,
       ...(isForward ? { previousPage: page, slot: slot + 1 } : { nextPage: page, slot: slot - 1 }),
-      returnOffset: turnCountSinceJump < MAX_TURNS_WITH_RETURN_OFFER ? returnOffset : null,
+      returnOffset:
+        turnCountSinceJump < MAX_TURNS_WITH_RETURN_OFFER
+          ? resolveReturnOffset(pages.page, returnOffset)
+          : null,
     }));
   }
 
@@ -157,11 +165,10 @@ export function createReaderStore(options: ReaderStoreOptions): ReaderStore {
     canFinishBook: boolean,
   ): Promise<void> {
     const pages = moveAnchor(await source.loadSectionAt(offset), offset);
-    const isReturnNeeded = returnOffset !== null && !isOffsetOnPage(pages.page, returnOffset);
     turnCountSinceJump = 0;
     setState({
       ...(pages.page === getState().page ? {} : pages),
-      returnOffset: isReturnNeeded ? returnOffset : null,
+      returnOffset: resolveReturnOffset(pages.page, returnOffset),
       ...(getState().isPastEnd && { isPastEnd: false, slot: getVisibleSlot(getState()) }),
     });
     reportPosition(canFinishBook);

@@ -1,6 +1,7 @@
 import type { Rectangle } from '@glosa/page-layout';
 import { useMemo } from 'react';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 
 export const BAR_HEIGHT = MIN_TOUCH_SIZE;
@@ -11,16 +12,19 @@ export interface PageFrame {
   /** The size of the area between the two bars. */
   width: number;
   height: number;
+  /** The distance from the bottom of that area to the bottom of the screen. */
+  footerHeight: number;
   /** Relative to that area. */
   textArea: Rectangle;
 }
 
 /** Derived from the window, so that the first page does not wait for a layout event. */
 export function usePageFrame(): PageFrame {
-  const { width, height: windowHeight } = useSafeAreaFrame();
+  const { width, height: windowHeight } = useWindowDimensions();
   const { top, right, bottom, left } = useSafeAreaInsets();
   return useMemo(() => {
-    const height = windowHeight - top - bottom - 2 * BAR_HEIGHT;
+    const footerHeight = BAR_HEIGHT + Math.max(bottom, SPACING.sm);
+    const height = windowHeight - top - BAR_HEIGHT - footerHeight;
     const margin = Math.round(
       Math.max(
         width * SIDE_MARGIN_WIDTH_SHARE,
@@ -34,6 +38,6 @@ export function usePageFrame(): PageFrame {
       width: width - 2 * margin,
       height: height - 2 * VERTICAL_MARGIN,
     };
-    return { width, height, textArea };
+    return { width, height, footerHeight, textArea };
   }, [bottom, left, right, top, width, windowHeight]);
 }

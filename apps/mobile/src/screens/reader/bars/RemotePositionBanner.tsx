@@ -1,7 +1,6 @@
 import { resolveLocator, type Book } from '@glosa/domain';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
@@ -10,21 +9,21 @@ import { isOffsetOnPage } from '../../../stores/readerStore';
 import { RADII, SPACING } from '../../../theme/tokens';
 import { createStylesHook } from '../../../theme/useTheme';
 import { useReader, useReaderState } from '../readerContext';
-import { BAR_HEIGHT, usePageFrame } from '../usePageFrame';
+import { usePageFrame } from '../usePageFrame';
 
 /** Offers the position of `book`, which another device has stored. The page moves only if the user accepts. */
 export function RemotePositionBanner({ book }: { book: Book }): ReactNode {
   const styles = useStyles();
   const { getText, formatPercent } = useLocalization();
   const { source, readerStore } = useReader();
-  const bottom = useSafeAreaInsets().bottom + BAR_HEIGHT;
-  const sideMargin = usePageFrame().textArea.left - SPACING.md;
+  const { footerHeight, textArea } = usePageFrame();
+  const sideMargin = textArea.left - SPACING.md;
   const offset = resolveLocator(book.positionLocator, source.charCount);
   const isOnPage = useReaderState(({ page }) => isOffsetOnPage(page, offset));
   const [isDismissed, setIsDismissed] = useState(false);
   if (isOnPage || isDismissed) return null;
   return (
-    <View style={[styles.banner, { bottom, left: sideMargin, right: sideMargin }]}>
+    <View style={[styles.banner, { bottom: footerHeight, left: sideMargin, right: sideMargin }]}>
       <AppText role="alert" variant="labelMedium" style={styles.message}>
         {getText('reader.position.otherDevice', { percent: formatPercent(book.progressPercent) })}
       </AppText>

@@ -1,10 +1,9 @@
 import { getRangeRectangles } from '@glosa/page-layout';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { shiftRange } from '../../../services/reader/selectWords';
 import { SPACING } from '../../../theme/tokens';
 import { useReader, useReaderState } from '../readerContext';
-import { BAR_HEIGHT, usePageFrame } from '../usePageFrame';
+import { usePageFrame } from '../usePageFrame';
 
 const SELECTION_CLEARANCE = SPACING.xl;
 
@@ -12,15 +11,14 @@ const SELECTION_CLEARANCE = SPACING.xl;
 export function usePageShift(sheetHeight: number): number {
   const page = useReaderState((state) => state.page);
   const selection = useStore(useReader().selectionStore, (state) => state.selection);
-  const { height, textArea } = usePageFrame();
-  const { bottom } = useSafeAreaInsets();
+  const { height, footerHeight, textArea } = usePageFrame();
   const rectangles = selection
     ? getRangeRectangles(page, shiftRange(selection.range, selection.blockOffset))
     : [];
   const firstRectangle = rectangles[0];
   const lastRectangle = rectangles.at(-1);
   if (!firstRectangle || !lastRectangle) return 0;
-  const sheetTop = height + BAR_HEIGHT + bottom - sheetHeight - textArea.top;
+  const sheetTop = height + footerHeight - sheetHeight - textArea.top;
   const overlap = lastRectangle.top + lastRectangle.height + SELECTION_CLEARANCE - sheetTop;
   return Math.max(0, Math.min(overlap, firstRectangle.top));
 }

@@ -1,0 +1,138 @@
+import { expect, test } from './test/fixtures';
+import {
+  chooseMenuItem,
+  closeSheet,
+  dragSlider,
+  getPageWord,
+  openChapter,
+  searchInBook,
+  selectPhrase,
+  startReading,
+  swipePage,
+  tapWord,
+  waitForSheetToClose,
+} from './test/reader';
+import { READER_BOOK_TITLE } from './test/readerBook';
+
+test('acceptance 5: reopens the app at the middle of the book, with about 50% on the shelf', async ({
+  app,
+  page,
+}) => {
+  const { token } = await startReading(app);
+  for (let swipeIndex = 0; swipeIndex < 6; swipeIndex += 1) await swipePage(app);
+  // A position reaches the server after it has been stored on the device.
+  await expect
+    .poll(async () => (await app.api.sendRequest('GET', '/books', { token })).body)
+    .toMatchObject({ items: [{ progressPercent: 47.3 }] });
+
+  await page.reload();
+  await expect(page.getByTestId('shelf-book')).toContainText('47');
+  await app.openBook(READER_BOOK_TITLE);
+
+  await expect(getPageWord(app, 'logbook')).toBeInViewport();
+});
+
+test('turns the page on a tap in the side margin', async ({ app, page }) => {
+  await startReading(app);
+
+  await page.touchscreen.tap(380, 400);
+
+  await expect(page.getByTestId('reader-page-number')).toHaveText('Page 2 of 6');
+  await expect(page.getByTestId('reader-page')).toBeInViewport({ ratio: 1 });
+});
+
+test('selects at most 8 words across lines with a long-press and drag', async ({ app, page }) => {
+  await startReading(app);
+
+  await selectPhrase(app, 'rain', 'weathered');
+
+  await expect(page.getByTestId('translation-source')).toHaveText(
+    /^rain had thinned to a mist\.? Above the$/,
+  );
+});
+
+test('shifts the page to keep a word on its last lines above the Translation Sheet', async ({
+  app,
+  page,
+}) => {
+  await startReading(app);
+
+  await tapWord(app, 'kitchen');
+
+  await expect(page.getByTestId('translation-sheet')).toBeInViewport({ ratio: 1 });
+  await expect(async () => {
+    const highlight = await page.getByTestId('reader-highlight').boundingBox();
+    const sheet = await page.getByTestId('translation-sheet').boundingBox();
+    expect(highlight && highlight.y + highlight.height).toBeLessThan(sheet?.y ?? 0);
+  }).toPass();
+});
+
+test('keeps the position on screen after a font change and a rotation', async ({ app, page }) => {
+  await startReading(app);
+  await searchInBook(app, 'saw the lighthouse');
+  await page.getByTestId('reader-excerpt').tap();
+  await waitForSheetToClose(app);
+
+  await app.tapButton('reader.appearance.title');
+  await dragSlider(app, 'reader.appearance.fontSize', 0.99);
+  await page.getByText('32 pt').waitFor();
+  await closeSheet(app);
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await expect(page.getByTestId('reader-page')).toHaveCSS('width', '844px');
+  await expect(getPageWord(app, 'saw')).toBeInViewport();
+});
+
+test('goes back after a jump with the slider', async ({ app, page }) => {
+  await startReading(app);
+  await page.getByTestId('reader-footer').tap();
+  await dragSlider(app, 'reader.position.slider', 0.75);
+  await closeSheet(app);
+  await expect(page.getByTestId('reader-chapter')).toHaveText('IV. The Island');
+
+  await app.tapButton('reader.backTo', { percent: '0%' });
+
+  await expect(page.getByTestId('reader-chapter')).toHaveText('I. The Harbour');
+});
+
+test('returns to a bookmarked page', async ({ app, page }) => {
+  await startReading(app);
+  await swipePage(app);
+  await chooseMenuItem(app, 'reader.bookmarks.add');
+  await waitForSheetToClose(app);
+  await openChapter(app, 'III. The Chart');
+
+  await app.tapButton('reader.contents.title');
+  await page.getByRole('radio', { name: 'Bookmarks' }).tap();
+  await page.getByTestId('reader-excerpt').tap();
+
+  await expect(page.getByTestId('reader-page-number')).toHaveText('Page 2 of 6');
+});
+
+test('shows a note in a sheet', async ({ app, page }) => {
+  await startReading(app);
+  await openChapter(app, 'II. The Logbook');
+
+  await tapWord(app, '1');
+
+  await expect(page.getByRole('dialog')).toContainText('Kept by the harbourmaster since 1871.');
+});
+
+test('asks before it opens an external link', async ({ app, page }) => {
+  await startReading(app);
+  await openChapter(app, 'II. The Logbook');
+
+  await tapWord(app, 'almanac');
+
+  await expect(page.getByRole('dialog')).toContainText('Open this link?https://example.com/almanac');
+});
+
+test('pauses reading aloud on a tap on a word', async ({ app, page }) => {
+  await startReading(app);
+  await chooseMenuItem(app, 'reader.readAloud.start');
+  await page.getByRole('button', { name: 'Pause' }).waitFor();
+
+  await tapWord(app, 'house');
+
+  await expect(page.getByRole('button', { name: 'Play', exact: true })).toBeAttached();
+});
