@@ -22,7 +22,9 @@ export function listExpressions(store: LexiconStore, headKeys: string[]): Expres
   );
   return [...indexedKeys].slice(0, MAX_EXPRESSION_COUNT).flatMap((indexedKey) => {
     const key = indexedKey.replace(SEPARABLE_MARK, '');
-    const [entry] = readEntries(store, key);
+    const entries = readEntries(store, key);
+    // A German verb shares its key with a noun: `aufsehen`, `das Aufsehen`.
+    const entry = entries.find(({ partOfSpeech }) => partOfSpeech === 'verb') ?? entries[0];
     if (!entry) return [];
     const { lemma, partOfSpeech, gender, pronunciation, translations } = entry;
     const forms = listExpressionForms(store, key);

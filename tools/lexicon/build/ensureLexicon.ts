@@ -11,6 +11,7 @@ import { writeLexicon } from './writeLexicon';
 
 const CODE_DIRECTORIES = [
   'tools/lexicon',
+  'packages/translator/src/context',
   'apps/server/src/modules/translation/lexicon',
   'apps/server/src/modules/translation/ranking',
 ];

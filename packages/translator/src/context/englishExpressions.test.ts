@@ -47,7 +47,7 @@ const LEXICON: TestLexicon = {
       'at all',
       'a little',
       'by and by',
-      'in the end',
+      'by oneself',
     ].map((lemma) => createEntry(lemma, 'idiom')),
   ],
 };
@@ -66,6 +66,7 @@ describe('English expressions', () => {
     ['*In spite of the rain, we went.', 'In spite of = in spite of'],
     ['We went in spite *of the rain.', 'in spite of = in spite of'],
     ['By *and by it grew dark.', 'By and by = by and by'],
+    ['She lives by *herself.', 'by herself = by oneself'],
     ['We used *to swim here.', 'used to = used to'],
     ['You *had better go.', 'had better = had better'],
     ['I would *rather stay.', 'would rather = would rather'],

@@ -104,6 +104,8 @@ function listHeadIndexes(clause: Clause): number[] {
     ...precedingIndexes.slice(-1),
     ...headIndexes.filter((index) => index > tappedIndex).slice(0, 1),
     ...verbIndexes,
+    // `by oneself` has only dependent words, and is indexed under `by`.
+    ...(REFLEXIVE_PRONOUNS.has(getKey(clause, tappedIndex)) && tappedIndex > 0 ? [tappedIndex - 1] : []),
   ];
 }
 

@@ -8,7 +8,7 @@ const LEXICON: TestLexicon = {
   entries: [
     createEntry('laden', 'verb', 'lädt'),
     createEntry('gehen', 'verb', 'ging'),
-    createEntry('machen', 'verb', 'machte'),
+    createEntry('machen', 'verb', 'machte gemachte'),
     createEntry('sehen', 'verb', 'sah sieht'),
   ],
   expressions: ['einladen', 'aufladen', 'aufgehen', 'aufmachen', 'aussehen'].map((lemma) =>
@@ -32,6 +32,7 @@ describe('German separable verbs', () => {
     'Er *ging auf den Berg.',
     'Er *ging zur Tür und machte sie auf.',
     'Er *ging auf und ab.',
+    'Er hob das *gemachte Bett auf.',
     'Man *sah es vom Fenster aus.',
     'Er lädt seine *Freunde ein.',
   ])('finds no verb in "%s"', (text) => {

@@ -60,6 +60,10 @@ function findVerbBracket(clause: Clause): { prefixIndex: number; verbIndexes: nu
   return { prefixIndex, verbIndexes };
 }
 
+function isPastParticiple(key: string, lemma: string): boolean {
+  return key.startsWith('ge') && !lemma.startsWith('ge');
+}
+
 function listHeadIndexes(clause: Clause): number[] {
   const bracket = findVerbBracket(clause);
   return bracket?.prefixIndex === clause.tappedIndex ? bracket.verbIndexes : [];
@@ -70,10 +74,11 @@ function findMatches(clause: Clause, responses: ResponsesByKey): ClauseMatch[] {
   if (!bracket) return [];
   const prefix = getKey(clause, bracket.prefixIndex);
   return bracket.verbIndexes.flatMap((verbIndex) => {
-    const response = responses.get(getKey(clause, verbIndex));
+    const verbKey = getKey(clause, verbIndex);
+    const response = responses.get(verbKey);
     if (!response) return [];
     return response.lexicalEntries
-      .filter(isVerb)
+      .filter((entry) => isVerb(entry) && !isPastParticiple(verbKey, entry.lemma))
       .flatMap(({ lemma }) =>
         response.expressions.filter((expression) => expression.lemma === prefix + lemma),
       )

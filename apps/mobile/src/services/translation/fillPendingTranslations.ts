@@ -1,4 +1,6 @@
 import { updateSavedWord, type SavedWord, type WordLookup } from '@glosa/domain';
+import { isApiError } from '../api/ApiError';
+import { logError } from '../logError';
 import { updateRecord } from '../records/updateRecord';
 import type { UserSession } from '../session/userSession';
 import { interpretResponse } from './interpretSelection';
@@ -21,20 +23,24 @@ async function lookUpWord(session: UserSession, word: SavedWord): Promise<WordLo
     : { lookupStatus: 'notFound', translation: '', grammar: null };
 }
 
-/** Translates the words that were saved without a translation. Reads every word, and rejects at the first failure. */
+async function fillTranslation(session: UserSession, pendingWord: SavedWord): Promise<void> {
+  const lookup = await lookUpWord(session, pendingWord);
+  // The user can edit, delete or save the word again during the look-up.
+  const word = session.tables.word.getRecord(pendingWord.id);
+  if (word && isPending(word) && !session.signal.aborted) {
+    await updateRecord(session, 'word', updateSavedWord(word, lookup, session.dependencies.getCurrentTime()));
+  }
+}
+
+/** Translates the words that were saved without a translation. It scans the whole dictionary. */
 export async function fillPendingTranslations(session: UserSession): Promise<void> {
   const table = session.tables.word;
   await table.loadRecords();
-  for (const pendingWord of table.listRecords().filter(isPending).slice(0, MAX_WORDS_PER_RUN)) {
-    const lookup = await lookUpWord(session, pendingWord);
-    // The user can edit, delete or save the word again during the look-up.
-    const word = table.getRecord(pendingWord.id);
-    if (word && isPending(word) && !session.signal.aborted) {
-      await updateRecord(
-        session,
-        'word',
-        updateSavedWord(word, lookup, session.dependencies.getCurrentTime()),
-      );
-    }
+  for (const word of table.listRecords().filter(isPending).slice(0, MAX_WORDS_PER_RUN)) {
+    await fillTranslation(session, word).catch((error: unknown) => {
+      // A server error can be specific to this word, and must not block the others.
+      if (!isApiError(error, 'internal_error')) throw error;
+      logError(error);
+    });
   }
 }

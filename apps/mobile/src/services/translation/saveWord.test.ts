@@ -1,5 +1,5 @@
 import { reviewWord, savedWordSchema, updateSavedWord, type SavedWord } from '@glosa/domain';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createTestSession } from '../../../test/testDependencies';
 import {
   createSelection,
@@ -8,6 +8,7 @@ import {
   saveSelection,
 } from '../../../test/translationFixtures';
 import { createTranslationSession } from '../../../test/translationSession';
+import { ApiError } from '../api/ApiError';
 import type { UserSession } from '../session/userSession';
 import { fillPendingTranslations } from './fillPendingTranslations';
 import { findDefaultInterpretation, findSavedWords } from './findSavedWords';
@@ -135,6 +136,23 @@ describe('fillPendingTranslations', () => {
     await expect(fillPendingTranslations(session)).rejects.toMatchObject({ code: 'unreachable' });
 
     expect(session.tables.word.listRecords()).toMatchObject([{ lookupStatus: 'pending' }]);
+  });
+
+  it('continues after a server error for one word', async () => {
+    const { session } = await createTranslationSession();
+    await saveSelection(session, 'Green [moss].');
+    await saveSelection(session, 'A [house].');
+    vi.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+    vi.spyOn(session.api, 'requestJson').mockRejectedValueOnce(
+      new ApiError('internal_error', 'look-up failed'),
+    );
+
+    await fillPendingTranslations(session);
+
+    expect(session.tables.word.listRecords()).toMatchObject([
+      { lookupStatus: 'pending' },
+      { translation: 'dom' },
+    ]);
   });
 
   it('keeps a translation that the user saves during the look-up', async () => {

@@ -1,8 +1,7 @@
 import { formatLocator, type Book } from '@glosa/domain';
 import type { TextRange } from '@glosa/text';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { InlineSheet } from '../../../components/sheet/InlineSheet';
 import { useLocalization } from '../../../hooks/contexts';
@@ -22,8 +21,8 @@ import { WordHeader } from './WordHeader';
 
 /** Every state fills this height, so that the sheet does not move when a result arrives. */
 const RESULT_HEIGHT = 94;
-/** On a lower screen, such as a phone in landscape, the button moves up beside the word. */
-const MIN_REGULAR_SCREEN_HEIGHT = 480;
+/** In a window that is lower and wider than this, such as a phone's in landscape, the button is beside the word. */
+const COMPACT_LAYOUT_BREAKPOINT = 480;
 
 export interface WordSelection extends TextSelection {
   /** The book offset of `blockText`. */
@@ -57,8 +56,8 @@ function SelectionSheet({
   onHighlightChange,
 }: SelectionSheetProps): ReactNode {
   const { getText } = useLocalization();
-  const frame = useSafeAreaFrame();
-  const isCompact = frame.height < MIN_REGULAR_SCREEN_HEIGHT && frame.width > MIN_REGULAR_SCREEN_HEIGHT;
+  const { width, height } = useWindowDimensions();
+  const isCompact = height < COMPACT_LAYOUT_BREAKPOINT && width > COMPACT_LAYOUT_BREAKPOINT;
   const fontScale = useFontScale();
   const pairSheet = useSheet();
   const meaningsSheet = useSheet();
@@ -98,7 +97,7 @@ function SelectionSheet({
   return (
     <>
       <InlineSheet isVisible={isVisible} onClose={onClose} onHeightChange={onHeightChange}>
-        <View testID="translation-sheet">
+        <View testID="translation-sheet" style={styles.content}>
           <WordHeader
             interpretation={choice.interpretation}
             bookPair={bookPair}
@@ -144,5 +143,6 @@ export function TranslationSheet({ selection, ...sheetProps }: TranslationSheetP
 }
 
 const styles = StyleSheet.create({
-  footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  content: { paddingBottom: SPACING.sm },
+  footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
 });
