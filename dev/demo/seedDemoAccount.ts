@@ -1,22 +1,46 @@
-import type { SignUpRequest } from '@glosa/domain';
+import { authResponseSchema, COLLECTION_PATHS, pullResponseSchema, type SignUpRequest } from '@glosa/domain';
+import { createApiClient } from '../test/apiClient';
+import { DEMO_LANGUAGE_PAIR, pushRecords, type DemoSession } from './demoApi';
+import { DEMO_BOOKS } from './demoLibrary';
+import { createDemoBook, createDemoReadingDays, createDemoShelves } from './demoRecords';
 
 const HTTP_CONFLICT = 409;
 
 export const DEMO_ACCOUNT: SignUpRequest = {
   email: 'demo@example.com',
   password: 'glosa-demo',
-  defaultSourceLang: 'en',
-  defaultTargetLang: 'pl',
+  defaultSourceLang: DEMO_LANGUAGE_PAIR.source,
+  defaultTargetLang: DEMO_LANGUAGE_PAIR.target,
 };
 
-/** Uses only the public routes, so that it seeds the real and the fake API. An existing account stays as it is. */
+async function seedLibrary(session: DemoSession): Promise<void> {
+  const shelves = createDemoShelves();
+  const demoBooks = await Promise.all(DEMO_BOOKS.map((book) => createDemoBook(session, book, shelves)));
+  const books = demoBooks.map(({ book }) => book);
+  const words = demoBooks.flatMap(({ savedWords }) => savedWords);
+  await pushRecords(session, 'shelf', shelves);
+  await pushRecords(session, 'book', books);
+  await pushRecords(session, 'word', words);
+  await pushRecords(session, 'readingDay', createDemoReadingDays(session.userId, words));
+}
+
+/**
+ * Uses only the public routes, so that it seeds the real and the fake API. An account that has ever had a book
+ * stays as it is.
+ */
 export async function seedDemoAccount(apiUrl: string): Promise<void> {
-  const response = await fetch(`${apiUrl}/auth/signup`, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify(DEMO_ACCOUNT),
-  });
-  if (!response.ok && response.status !== HTTP_CONFLICT) {
-    throw new Error(`POST /auth/signup answered ${response.status}: ${await response.text()}`);
+  const api = createApiClient(apiUrl);
+  let response = await api.sendRequest('POST', '/auth/signup', { body: DEMO_ACCOUNT });
+  if (response.status === HTTP_CONFLICT)
+    response = await api.sendRequest('POST', '/auth/signin', { body: DEMO_ACCOUNT });
+  const { data: credentials } = authResponseSchema.safeParse(response.body);
+  if (!credentials) {
+    // The developer may have reset the password.
+    console.warn(`Cannot sign in to the demo account: ${JSON.stringify(response.body)}`);
+    return;
   }
+
+  const { token, user } = credentials;
+  const { body } = await api.sendRequest('GET', COLLECTION_PATHS.book, { token });
+  if (pullResponseSchema.parse(body).items.length === 0) await seedLibrary({ api, token, userId: user.id });
 }
