@@ -3,7 +3,7 @@ import { tokenizeText } from '@glosa/text';
 
 const SEGMENT_WORD_COUNT = 2000;
 const MIN_MEDIUM_SCORE = 620;
-const MIN_HARD_SCORE = 740;
+const MIN_HARD_SCORE = 750;
 
 /**
  * Returns the mean number of distinct words in a segment of `SEGMENT_WORD_COUNT` words (the mean segmental
