@@ -15,8 +15,11 @@ export interface ServerProcess extends ApiClient {
 }
 
 /** Starts the real API as a child process. `createServerDependencies` provides `environment`. */
-export async function startServerProcess(environment: Record<string, string>): Promise<ServerProcess> {
-  const child = spawn(process.execPath, SERVER_ARGUMENTS, {
+export async function startServerProcess(
+  environment: Record<string, string>,
+  nodeArguments = SERVER_ARGUMENTS,
+): Promise<ServerProcess> {
+  const child = spawn(process.execPath, nodeArguments, {
     cwd: ROOT_DIRECTORY,
     env: { ...process.env, ...environment, LOG_LEVEL: 'log' },
   });
