@@ -4,7 +4,7 @@ import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import type { LocalBook } from '../services/books/bookFiles';
 import type { Unsubscribe } from '../services/dependencies';
-import type { RecordTable } from '../services/records/recordTable';
+import type { RecordTable, RecordTableState } from '../services/records/recordTable';
 import { useSession } from './contexts';
 import { useThrowToBoundary } from './useThrowToBoundary';
 
@@ -36,9 +36,13 @@ export function useRecord<Type extends RecordType>(
 }
 
 /** Follows changes only while the screen is focused, so that a page turn does not render the screens below it. */
-export function useRecordList<Type extends RecordType>(type: Type): RecordList<RecordsByType[Type]> {
+export function useTableState<Type extends RecordType>(type: Type): RecordTableState<RecordsByType[Type]> {
   const { store } = useLoadedTable(type);
-  const state = useSyncExternalStore(useIsFocused() ? store.subscribe : skipSubscription, store.getState);
+  return useSyncExternalStore(useIsFocused() ? store.subscribe : skipSubscription, store.getState);
+}
+
+export function useRecordList<Type extends RecordType>(type: Type): RecordList<RecordsByType[Type]> {
+  const state = useTableState(type);
   return useMemo(() => ({ records: [...state.recordsById.values()], isLoaded: state.isLoaded }), [state]);
 }
 

@@ -1,6 +1,7 @@
 import type { CatalogEntry } from '@glosa/domain';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { WordFilter } from '../services/dictionary/wordFilter';
 
 export type TabRoutes = {
   Bookshelf: undefined;
@@ -16,6 +17,8 @@ export type SignedInRoutes = {
   BookDetail: { entry: CatalogEntry };
   /** With `previewLocator`, the Reader opens at that page and leaves the reading position as it is. */
   Reader: { bookId: string; previewLocator?: string };
+  WordDetail: { wordId: string };
+  Review: { filter: WordFilter };
   Settings: undefined;
   ReaderDefaults: undefined;
   About: undefined;

@@ -5,6 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { useLocalization } from '../../hooks/contexts';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useRecordList } from '../../hooks/useRecords';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import { useSignedInNavigation } from '../../navigation/routes';
@@ -15,7 +16,6 @@ import { PagesChart } from './PagesChart';
 import { SignOutButton } from './SignOutButton';
 import { StreakCard } from './StreakCard';
 import { TotalCard } from './TotalCard';
-import { useCurrentTime } from './useCurrentTime';
 
 const CHART_DAY_COUNT = 14;
 const STRIP_DAY_COUNT = 7;
