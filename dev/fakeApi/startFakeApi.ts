@@ -49,7 +49,7 @@ function convertToApiError(error: unknown): ApiError | null {
 
 const sendError: ErrorRequestHandler = (error: unknown, _request, response, next) => {
   const apiError = convertToApiError(error);
-  if (apiError) response.status(apiError.status).json(apiError.toBody());
+  if (apiError) response.status(apiError.status).type('json').json(apiError.toBody());
   else next(error);
 };
 
