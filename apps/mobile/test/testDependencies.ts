@@ -30,6 +30,7 @@ export function createTestDependencies(overrides: Partial<AppDependencies> = {})
     secureStorage: createMemoryKeyValueStorage(),
     documentPicker: { pickFiles: async () => [] },
     subscribeToIncomingFiles: () => () => undefined,
+    shareFile: async () => undefined,
     speech: { speakText: async () => 'finished', stopSpeaking: async () => undefined },
     notifications: {
       requestPermission: async () => true,

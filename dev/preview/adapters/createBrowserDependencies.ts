@@ -6,6 +6,7 @@ import { createFileStorage } from './fileStorage';
 import { notifications } from './notifications';
 import { subscribeToIncomingFiles } from './incomingFiles';
 import { createRecordStorage } from './recordStorage';
+import { shareFile } from './sharing';
 import { createSpeech } from './speech';
 
 /** End-to-end tests set the stored address, so that one export of the preview works with an API on any port. */
@@ -26,6 +27,7 @@ export async function createBrowserDependencies(): Promise<AppDependencies> {
     secureStorage: AsyncStorage,
     documentPicker,
     subscribeToIncomingFiles,
+    shareFile,
     speech: createSpeech(),
     notifications,
     getCurrentTime: () => Date.now(),

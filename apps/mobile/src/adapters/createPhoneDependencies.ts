@@ -11,6 +11,7 @@ import { createIncomingFileSubscriber } from './incomingFiles';
 import { subscribeToReconnect } from './network';
 import { notifications } from './notifications';
 import { createRecordStorage } from './recordStorage';
+import { shareFile } from './sharing';
 import { createSpeech } from './speech';
 
 export function createPhoneDependencies(): AppDependencies {
@@ -23,6 +24,7 @@ export function createPhoneDependencies(): AppDependencies {
     secureStorage: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
     documentPicker,
     subscribeToIncomingFiles: createIncomingFileSubscriber(),
+    shareFile,
     speech: createSpeech(),
     notifications,
     getCurrentTime: () => Date.now(),

@@ -13,7 +13,7 @@ export interface CatalogDownload {
    * Downloads the book unless it is on this device, then opens the Reader if the screen is still focused.
    * A failure is shown as a toast. A repeated call is ignored, and a call for another book replaces the download.
    */
-  openCatalogBook: (catalogId: string) => void;
+  openCatalogBook: (catalogId: string, previewLocator?: string) => void;
   cancelDownload: () => void;
 }
 
@@ -34,7 +34,7 @@ export function useCatalogDownload(): CatalogDownload {
   }, []);
 
   const openCatalogBook = useCallback(
-    (catalogId: string) => {
+    (catalogId: string, previewLocator?: string) => {
       if (activeDownloadRef.current?.catalogId === catalogId) return;
       cancelDownload();
       const abortController = new AbortController();
@@ -54,7 +54,7 @@ export function useCatalogDownload(): CatalogDownload {
       }
 
       function openReader(bookId: string): void {
-        if (navigation.isFocused()) navigation.navigate('Reader', { bookId });
+        if (navigation.isFocused()) navigation.navigate('Reader', { bookId, previewLocator });
       }
 
       downloadCatalogBook(session, catalogId, { signal, onProgress: showProgress }).then(

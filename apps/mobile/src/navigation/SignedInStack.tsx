@@ -6,10 +6,12 @@ import { AboutScreen } from '../screens/about/AboutScreen';
 import { BookDetailScreen } from '../screens/bookDetail/BookDetailScreen';
 import { LanguageChoiceScreen } from '../screens/languageChoice/LanguageChoiceScreen';
 import { ReaderScreen } from '../screens/reader/ReaderScreen';
+import { ReviewScreen } from '../screens/review/ReviewScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { ReaderDefaultsScreen } from '../screens/settings/ReaderDefaultsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ShelfManagerScreen } from '../screens/shelfManager/ShelfManagerScreen';
+import { WordDetailScreen } from '../screens/wordDetail/WordDetailScreen';
 import { HomeTabs } from './HomeTabs';
 import type { SignedInRoutes } from './routes';
 
@@ -24,6 +26,8 @@ export function SignedInStack(): ReactNode {
       <Stack.Screen name="BookDetail" component={BookDetailScreen} />
       {/* The iOS back swipe would compete with the page swipe. */}
       <Stack.Screen name="Reader" component={ReaderScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="WordDetail" component={WordDetailScreen} />
+      <Stack.Screen name="Review" component={ReviewScreen} options={{ animation: 'slide_from_bottom' }} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="ReaderDefaults" component={ReaderDefaultsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />

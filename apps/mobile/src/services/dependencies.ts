@@ -63,6 +63,13 @@ export interface IncomingFileListener {
   onError: (error: unknown) => void;
 }
 
+export interface SharedFile {
+  /** From `FileStorage.getUri`. */
+  uri: string;
+  fileName: string;
+  mimeType: string;
+}
+
 export type SpeechOutcome = 'finished' | 'stopped' | 'voiceMissing';
 
 export interface Speech {
@@ -104,6 +111,8 @@ export interface AppDependencies {
   documentPicker: DocumentPicker;
   /** "Open with Glosa". The first listener also receives the file that started the app. */
   subscribeToIncomingFiles: (listener: IncomingFileListener) => Unsubscribe;
+  /** Opens the share sheet, and resolves when it closes, also if the user cancels. */
+  shareFile: (file: SharedFile) => Promise<void>;
   speech: Speech;
   notifications: Notifications;
   /** Milliseconds since the Unix epoch. */

@@ -5,6 +5,7 @@ import type { KeyValueStorage, TimeOfDay } from '../services/dependencies';
 import { getDeviceKey } from '../services/storageKeys';
 
 export type PageThemeName = 'light' | 'sepia' | 'dark';
+export type ReviewDirection = 'wordToTranslation' | 'translationToWord' | 'cloze';
 
 /** The settings that belong to the device and do not sync. Null follows the system. */
 export interface Preferences {
@@ -18,6 +19,7 @@ export interface Preferences {
   typeface: 'serif' | 'sans';
   textAlignment: 'left' | 'justified';
   underlinesSavedWords: boolean;
+  reviewDirection: ReviewDirection;
   /** Null turns the daily reminder off. */
   reminderTime: TimeOfDay | null;
 }
@@ -33,6 +35,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   typeface: 'serif',
   textAlignment: 'justified',
   underlinesSavedWords: true,
+  reviewDirection: 'wordToTranslation',
   reminderTime: null,
 };
 

@@ -82,7 +82,6 @@ export const dictionary: Messages['dictionary'] = {
       cloze: 'Doplňte slovo',
     },
     nothingDue: 'Není co opakovat',
-    nothingDueMessage: 'Máte hotovo. Můžete si procvičit slova, která jste nejdéle neviděli.',
     nextReview: 'Další opakování: %{date}',
     practise: 'Procvičit',
     noCards: 'Zatím žádné kartičky',

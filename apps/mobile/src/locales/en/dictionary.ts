@@ -60,7 +60,6 @@ export const dictionary = {
       cloze: 'Fill the gap',
     },
     nothingDue: 'Nothing to review',
-    nothingDueMessage: 'You are up to date. You can still practise the words you have not seen for longest.',
     nextReview: 'Next review: %{date}',
     practise: 'Practise',
     noCards: 'No cards yet',

@@ -82,7 +82,6 @@ export const dictionary: Messages['dictionary'] = {
       cloze: 'Uzupełnij lukę',
     },
     nothingDue: 'Nic do powtórki',
-    nothingDueMessage: 'Jesteś na bieżąco. Możesz poćwiczyć najdawniej powtarzane słowa.',
     nextReview: 'Następna powtórka: %{date}',
     practise: 'Poćwicz',
     noCards: 'Nie ma jeszcze fiszek',

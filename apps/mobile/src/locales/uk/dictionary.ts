@@ -82,7 +82,6 @@ export const dictionary: Messages['dictionary'] = {
       cloze: 'Заповніть пропуск',
     },
     nothingDue: 'Усе повторено',
-    nothingDueMessage: 'Можете потренувати слова, яких найдовше не бачили.',
     nextReview: 'Наступне повторення: %{date}',
     practise: 'Тренувати',
     noCards: 'Карток ще немає',

@@ -14,6 +14,7 @@ import { useSignedInNavigation } from '../../navigation/routes';
 import { EMPTY_WORD_FILTER, filterWords, type WordFilter } from '../../services/dictionary/wordFilter';
 import { SCREEN_PADDING, SPACING } from '../../theme/tokens';
 import { DictionarySkeleton } from './DictionarySkeleton';
+import { ExportButton } from './ExportButton';
 import { ReviewBanner } from './ReviewBanner';
 import { useSavedWords } from './useSavedWords';
 import { WordFilterChips } from './WordFilterChips';
@@ -69,7 +70,9 @@ export function DictionaryScreen(): ReactNode {
 
   return (
     <Screen>
-      <TabHeader title={getText('common.tabs.dictionary')}></TabHeader>
+      <TabHeader title={getText('common.tabs.dictionary')}>
+        <ExportButton words={matchingWords} />
+      </TabHeader>
       <View style={styles.search}>
         <SearchField
           label={getText('dictionary.search')}

@@ -1,6 +1,6 @@
 import type { SavedWord } from '@glosa/domain';
 import { useCallback, useRef, useState, type ReactNode, type RefObject } from 'react';
-import { Keyboard, View, type FlatList } from 'react-native';
+import { FlatList, Keyboard, View } from 'react-native';
 import { SwipeListView } from 'react-native-swipe-list-view';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -67,7 +67,10 @@ export function WordList({ words, now, header, listRef }: WordListProps): ReactN
   return (
     <SwipeListView<SavedWord>
       ref={swipeListRef}
-      listViewRef={listRef}
+      // The library passes its FlatList here, although its types declare a SwipeListView.
+      listViewRef={(list: unknown) => {
+        listRef.current = list instanceof FlatList ? list : null;
+      }}
       testID="dictionary-list"
       data={words}
       keyExtractor={(word) => word.id}

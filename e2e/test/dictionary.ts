@@ -1,0 +1,63 @@
+import type { TestAccount } from '@glosa/dev/test/apiClient';
+import { MAX_PUSH_RECORD_COUNT } from '@glosa/domain';
+import { createDictionaryWord, type WordFields } from '@glosa/mobile/test/dictionaryFixtures';
+import type { Locator } from '@playwright/test';
+import type { AppDriver } from './appDriver';
+import { findTouchPoint, waitForSheetToClose } from './reader';
+
+/** Stores words on the server. Unless they have a `createdAt`, the Dictionary lists them in the given order. */
+export async function seedWords(
+  { api }: AppDriver,
+  { token, user }: TestAccount,
+  words: WordFields[],
+): Promise<void> {
+  const now = Date.now();
+  const records = words.map((fields, index) =>
+    createDictionaryWord({ createdAt: now - index, ...fields }, user.id),
+  );
+  for (let start = 0; start < records.length; start += MAX_PUSH_RECORD_COUNT) {
+    const items = records.slice(start, start + MAX_PUSH_RECORD_COUNT);
+    await api.sendRequest('PUT', '/words', { token, body: { items } });
+  }
+}
+
+export function getWordRows({ page }: AppDriver, text?: string): Locator {
+  return page.getByTestId('dictionary-word').filter({ hasText: text });
+}
+
+/** Signs in to an account that has `words`, and opens the Dictionary. */
+export async function startDictionary(
+  app: AppDriver,
+  words: WordFields[],
+  account?: TestAccount,
+): Promise<TestAccount> {
+  account ??= await app.createAccount();
+  await seedWords(app, account, words);
+  await app.startSignedIn(account);
+  await app.openTab('dictionary');
+  await getWordRows(app).first().waitFor();
+  return account;
+}
+
+export function searchDictionary(app: AppDriver, query: string): Promise<void> {
+  return app.page.getByLabel(app.getText('dictionary.search')).fill(query);
+}
+
+export async function swipeWordRow(app: AppDriver, text: string): Promise<void> {
+  const start = await findTouchPoint(getWordRows(app, text), 0.8);
+  await app.dragTouch(start, { x: start.x - 140, y: start.y });
+}
+
+export async function chooseOption(app: AppDriver, name: string): Promise<void> {
+  await app.page.getByRole('radio', { name }).tap();
+  await waitForSheetToClose(app);
+}
+
+export function getReviewCard({ page }: AppDriver): Locator {
+  return page.getByTestId('review-card');
+}
+
+export async function answerCard(app: AppDriver, answer: 'again' | 'knewIt'): Promise<void> {
+  await app.page.getByText(app.getText('dictionary.review.revealHint')).tap();
+  await app.tapButton(`dictionary.review.${answer}`);
+}
