@@ -52,15 +52,15 @@ export function readHunspellDictionary(language: Language): HunspellDictionary {
 }
 
 function createRule(id: number, kind: 'PFX' | 'SFX', strip: string, condition: string): AffixRule {
-  // A condition has only `.` and character classes, without ranges.
-  const patterns = Array.from(condition.matchAll(/\[[^\]]*\]|./g), ([pattern]) =>
-    pattern.replace(/[-()?*+|]/g, '\\$&'),
-  );
+  // A character class has no ranges.
+  const pattern = condition.replaceAll('-', '\\-');
+  // The Ukrainian conditions also use groups and `^`.
+  const letterPatterns = pattern.match(/\[[^\]]*\]|\\?[^()^|]/g) ?? [];
   return {
     id,
     strip: strip === '0' ? '' : strip,
-    condition: new RegExp(kind === 'PFX' ? `^${patterns.join('')}` : `${patterns.join('')}$`),
-    endingCondition: new RegExp(`${patterns.slice(-RULE_INDEX_ENDING_LENGTH).join('')}$`),
+    condition: new RegExp(kind === 'PFX' ? `^${pattern}` : `${pattern}$`),
+    endingCondition: new RegExp(`${letterPatterns.slice(-RULE_INDEX_ENDING_LENGTH).join('')}$`),
     affixes: [],
   };
 }

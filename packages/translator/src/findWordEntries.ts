@@ -6,7 +6,7 @@ import { REWRITE_RULES } from './rules/rewriteRules';
 const MAX_REWRITE_DEPTH = 2;
 /** Bounds the cost of a word that has no entry. */
 const MAX_REWRITE_COUNT = 60;
-const MAX_WORD_LENGTH = 45;
+export const MAX_WORD_LENGTH = 45;
 
 const NEGATION_PREFIXES: Record<Language, string> = {
   en: 'not ',
@@ -41,7 +41,7 @@ export function findFormEntries(store: LexiconStore, form: string): RankedEntry[
 function negateEntry({ pair }: LexiconStore, entry: RankedEntry): RankedEntry {
   return {
     ...entry,
-    lemma: NEGATION_PREFIXES[pair.source] + entry.lemma,
+    lemma: pair.source === 'en' ? `not ${entry.lemma}` : NEGATION_PREFIXES[pair.source].trim() + entry.lemma,
     pronunciation: null,
     translations: entry.translations
       .slice(0, 1)

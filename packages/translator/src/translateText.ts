@@ -1,4 +1,4 @@
-import type { LexicalEntry, TranslateResponse } from '@glosa/domain';
+import { MAX_LOOKUP_WORD_COUNT, type LexicalEntry, type TranslateResponse } from '@glosa/domain';
 import { normalizeLookupKey } from '@glosa/text';
 import { findPhraseEntries } from './findPhraseEntries';
 import { findWordEntries } from './findWordEntries';
@@ -11,6 +11,7 @@ const MAX_ENTRY_COUNT = 6;
 const MAX_ALTERNATIVE_COUNT = 8;
 /** In `alternatives`, an entry's first translation ranks with the previous entry's third. */
 const RANKS_PER_ENTRY = 2;
+const UNKNOWN_WORD_MARK = '…';
 
 function toLexicalEntry(entry: RankedEntry, forms: string[] = []): LexicalEntry {
   const { lemma, partOfSpeech, gender, pronunciation, translations } = entry;
@@ -58,36 +59,39 @@ function createResponse(store: LexiconStore, key: string, entries: RankedEntry[]
   };
 }
 
-/** Returns the best entry of `word`, or of each of its parts. Null stands for a part without an entry. */
-function glossWord(store: LexiconStore, word: string): (RankedEntry | null)[] {
+/** Returns the best entry of `word`, or of each of its parts. */
+function glossWord(store: LexiconStore, word: string): RankedEntry[] {
   const [entry] = findWordEntries(store, word);
   return entry ? [entry] : glossWordParts(store, word);
 }
 
-function glossWordParts(store: LexiconStore, word: string): (RankedEntry | null)[] {
-  if (word.includes('-')) return word.split('-').flatMap((part) => glossWord(store, part));
-  const parts = store.pair.source === 'de' ? splitCompound(store, word) : [];
-  return parts.length > 0 ? parts : [null];
+/** Returns no entries unless every part has one. */
+function glossWordParts(store: LexiconStore, word: string): RankedEntry[] {
+  if (!word.includes('-')) return store.pair.source === 'de' ? splitCompound(store, word) : [];
+  const parts = word.split('-');
+  if (parts.length > MAX_LOOKUP_WORD_COUNT) return [];
+  const glosses = parts.map((part) => glossWord(store, part));
+  return glosses.every((entries) => entries.length > 0) ? glosses.flat() : [];
 }
-
-const UNKNOWN_WORD_MARK = '…';
 
 /** A grammar note, such as `(rodzajnik określony)`, stands for a word that has no equivalent. */
 export function isGrammarNote(translation: string): boolean {
   return translation.startsWith('(');
 }
 
-function createWordByWordResponse(parts: (RankedEntry | null)[]): TranslateResponse | null {
-  const glosses = parts
-    .map((entry) => entry?.translations[0] ?? UNKNOWN_WORD_MARK)
+function createWordByWordResponse(entriesByWord: RankedEntry[][]): TranslateResponse | null {
+  const glosses = entriesByWord
+    .flatMap((entries) =>
+      entries.length > 0
+        ? entries.flatMap(({ translations }) => translations.slice(0, 1))
+        : UNKNOWN_WORD_MARK,
+    )
     .filter((gloss) => !isGrammarNote(gloss));
   if (glosses.every((gloss) => gloss === UNKNOWN_WORD_MARK)) return null;
   return {
     translation: glosses.join(' '),
     alternatives: [],
-    lexicalEntries: mergeEntries(parts.filter((entry) => entry !== null)).map((entry) =>
-      toLexicalEntry(entry),
-    ),
+    lexicalEntries: mergeEntries(entriesByWord.flat()).map((entry) => toLexicalEntry(entry)),
     expressions: [],
     isWordByWord: true,
   };
@@ -100,11 +104,11 @@ export function translateText(store: LexiconStore, text: string): TranslateRespo
   if (words.length === 1) {
     return (
       createResponse(store, key, findWordEntries(store, key)) ??
-      createWordByWordResponse(glossWordParts(store, key))
+      createWordByWordResponse([glossWordParts(store, key)])
     );
   }
   return (
     createResponse(store, key, findPhraseEntries(store, words)) ??
-    createWordByWordResponse(words.flatMap((word) => glossWord(store, word)))
+    createWordByWordResponse(words.map((word) => glossWord(store, word)))
   );
 }

@@ -2,7 +2,7 @@ import { isLanguage, LANGUAGES, type Language, type PartOfSpeech } from '@glosa/
 import { getOrCreate } from '../collections';
 import { PAIR_SOURCES, type TableLanguage } from '../sources';
 import { readPairTable } from '../tables';
-import { connectWords, type Edge, type Word, type WordGraph } from './wordGraph';
+import { connectWords, type Word, type WordGraph } from './wordGraph';
 
 const WEIGHT_DECAY_PER_RANK = 0.3;
 const BRIDGED_WEIGHT_FACTOR = 0.7;
@@ -10,10 +10,16 @@ const BRIDGED_WEIGHT_FACTOR = 0.7;
 /** The language that each bridge language connects to all the others. */
 const BRIDGED_LANGUAGES: Partial<Record<TableLanguage, Language>> = { ru: 'uk', ca: 'en' };
 
+interface BridgeEdge {
+  target: Word;
+  partOfSpeech: PartOfSpeech | null;
+  weight: number;
+}
+
 /** The translations of one Russian or Catalan word. */
 interface Bridge {
-  bridgedEdges: Edge[];
-  otherEdges: Edge[];
+  bridgedEdges: BridgeEdge[];
+  otherEdges: BridgeEdge[];
 }
 
 function isCompatible(left: PartOfSpeech | null, right: PartOfSpeech | null): boolean {
@@ -33,7 +39,7 @@ function connectBridge({ bridgedEdges, otherEdges }: Bridge): void {
 
 export function addOpenSources(graph: WordGraph): void {
   const bridges = new Map<string, Bridge>();
-  const addBridgeEdge = (language: TableLanguage, text: string, edge: Edge): void => {
+  const addBridgeEdge = (language: TableLanguage, text: string, edge: BridgeEdge): void => {
     const bridge = getOrCreate(bridges, text, () => ({ bridgedEdges: [], otherEdges: [] }));
     (LANGUAGES[edge.target.languageIndex] === BRIDGED_LANGUAGES[language]
       ? bridge.bridgedEdges
@@ -46,6 +52,9 @@ export function addOpenSources(graph: WordGraph): void {
   for (const { id, headwordLanguage, translationLanguage, weight: sourceWeight } of PAIR_SOURCES) {
     for (const row of readPairTable(id)) {
       const { partOfSpeech } = row;
+      // Mostly the names of villages.
+      if (partOfSpeech === 'properNoun' && row.headword === row.translation && headwordLanguage === 'fr')
+        continue;
       const weight = sourceWeight / (1 + WEIGHT_DECAY_PER_RANK * row.rank);
       const headword = findWord(headwordLanguage, row.headword);
       const translation = findWord(translationLanguage, row.translation);

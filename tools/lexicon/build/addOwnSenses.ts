@@ -1,7 +1,7 @@
 import type { PartOfSpeech } from '@glosa/domain';
 import { isGrammarNote } from '@glosa/translator';
 import type { OwnSense } from './ownEntries';
-import { connectWords, type WordGraph } from './wordGraph';
+import { addEdge, connectWords, type WordGraph } from './wordGraph';
 
 /** An own row outvotes one open dictionary, but not several that agree. */
 const OWN_WEIGHT = 2;
@@ -34,19 +34,13 @@ export function addOwnSenses(graph: WordGraph, senses: OwnSense[]): void {
         })),
     );
     if (!sense.isInvertible) {
-      headword.edges.push(
-        ...translations.map(({ word, share }) => ({
-          target: word,
-          partOfSpeech,
-          weight: senseWeight * share,
-        })),
-      );
+      for (const { word, share } of translations) addEdge(headword, word, partOfSpeech, senseWeight * share);
       continue;
     }
     translations.forEach(({ word, share }, index) => {
       connectWords(headword, word, partOfSpeech, senseWeight * share);
       for (const other of translations.slice(index + 1)) {
-        if (other.word.language === word.language) continue;
+        if (other.word.languageIndex === word.languageIndex) continue;
         connectWords(
           word,
           other.word,

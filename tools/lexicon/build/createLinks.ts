@@ -2,7 +2,7 @@ import { LANGUAGES, type PartOfSpeech } from '@glosa/domain';
 import type { Link } from '@glosa/server/modules/translation/lexicon/lexiconFormat';
 import { toEdgePartOfSpeech } from './addOwnSenses';
 import type { OwnSense } from './ownEntries';
-import type { Word } from './wordGraph';
+import { VOTES_PER_WEIGHT, type Word } from './wordGraph';
 
 const MAX_LINKS_PER_LANGUAGE = 14;
 /** A translation gains from being known to many dictionaries and from being frequent. */
@@ -12,11 +12,11 @@ const TYPICAL_EVIDENCE = 15;
 /** It loses when it also translates many other words of the headword's language. */
 const AMBIGUITY_EXPONENT = -0.45;
 
-function calculatePrior({ evidence, evidenceByLanguage, logFrequency }: Word, sourceIndex: number): number {
+function calculatePrior({ evidence, votesByLanguage, logFrequency }: Word, sourceIndex: number): number {
   return Math.exp(
     EVIDENCE_EXPONENT * Math.log((evidence + 1) / TYPICAL_EVIDENCE) +
       FREQUENCY_EXPONENT * logFrequency +
-      AMBIGUITY_EXPONENT * Math.log1p(evidenceByLanguage[sourceIndex] ?? 0),
+      AMBIGUITY_EXPONENT * Math.log1p((votesByLanguage[sourceIndex] ?? 0) / VOTES_PER_WEIGHT),
   );
 }
 
@@ -46,7 +46,8 @@ export function createLinks(words: Word[], ownSenses: OwnSense[]): Link[][] {
   }
 
   for (const word of words) {
-    for (const { target, partOfSpeech, weight } of word.edges) {
+    for (const { target, partOfSpeech, votes } of word.edges) {
+      const weight = votes / VOTES_PER_WEIGHT;
       const group = groups[target.languageIndex];
       if (!group) continue;
       group.evidence += weight;

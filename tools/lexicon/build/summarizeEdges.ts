@@ -1,10 +1,13 @@
 import { LANGUAGES, type PartOfSpeech } from '@glosa/domain';
-import type { Edge, Word, WordGraph } from './wordGraph';
+import { VOTES_PER_WEIGHT, type Edge, type Word, type WordGraph } from './wordGraph';
 
 const ENGLISH_INDEX = LANGUAGES.indexOf('en');
 
 export function sumWeights(edges: Edge[], partOfSpeech: PartOfSpeech | null): number {
-  return edges.reduce((sum, edge) => (edge.partOfSpeech === partOfSpeech ? sum + edge.weight : sum), 0);
+  return (
+    edges.reduce((sum, edge) => (edge.partOfSpeech === partOfSpeech ? sum + edge.votes : sum), 0) /
+    VOTES_PER_WEIGHT
+  );
 }
 
 function listPartsOfSpeech(edges: Edge[]): PartOfSpeech[] {
@@ -12,7 +15,8 @@ function listPartsOfSpeech(edges: Edge[]): PartOfSpeech[] {
   for (const { partOfSpeech } of edges) {
     if (partOfSpeech && !partsOfSpeech.includes(partOfSpeech)) partsOfSpeech.push(partOfSpeech);
   }
-  return partsOfSpeech.sort((left, right) => sumWeights(edges, right) - sumWeights(edges, left));
+  // The copy drops the spare capacity that `push` reserves.
+  return partsOfSpeech.toSorted((left, right) => sumWeights(edges, right) - sumWeights(edges, left));
 }
 
 /** An English word often has several parts of speech, so the other word decides. */
@@ -34,8 +38,8 @@ export function summarizeEdges(graph: WordGraph): void {
   for (const word of words) {
     for (const edge of word.edges) {
       const { languageIndex } = edge.target;
-      word.evidence += edge.weight;
-      word.evidenceByLanguage[languageIndex] = (word.evidenceByLanguage[languageIndex] ?? 0) + edge.weight;
+      word.evidence += edge.votes / VOTES_PER_WEIGHT;
+      word.votesByLanguage[languageIndex] = (word.votesByLanguage[languageIndex] ?? 0) + edge.votes;
       if (edge.partOfSpeech) continue;
       edge.partOfSpeech = inferPartOfSpeech(word, edge.target);
       changedWords.add(word);

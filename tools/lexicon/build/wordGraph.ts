@@ -2,11 +2,14 @@ import { LANGUAGES, type Gender, type Language, type PartOfSpeech } from '@glosa
 import { appendValue, getOrCreate } from '../collections';
 import type { OwnSense } from './ownEntries';
 
+export const VOTES_PER_WEIGHT = 100;
+
 /** One dictionary row's vote, seen from one of its two words. */
 export interface Edge {
   target: Word;
   partOfSpeech: PartOfSpeech | null;
-  weight: number;
+  /** In multiples of 1 / VOTES_PER_WEIGHT. V8 would allocate a fraction separately, for millions of edges. */
+  votes: number;
 }
 
 /** One spelling. `Essen` and `essen` are two words with one look-up key. */
@@ -22,7 +25,7 @@ export interface Word {
   partsOfSpeech: PartOfSpeech[];
   /** The summed weight of `edges`. */
   evidence: number;
-  evidenceByLanguage: number[];
+  votesByLanguage: number[];
   /** Set by `assignFrequencies`. */
   logFrequency: number;
 }
@@ -63,7 +66,7 @@ export class WordGraph {
       edges: [],
       partsOfSpeech: [],
       evidence: 0,
-      evidenceByLanguage: LANGUAGES.map(() => 0),
+      votesByLanguage: LANGUAGES.map(() => 0),
       logFrequency: 0,
     };
     if (words) words.push(word);
@@ -72,14 +75,18 @@ export class WordGraph {
   }
 }
 
+export function addEdge(source: Word, target: Word, partOfSpeech: PartOfSpeech | null, weight: number): void {
+  source.edges.push({ target, partOfSpeech, votes: Math.ceil(weight * VOTES_PER_WEIGHT) | 0 });
+}
+
 export function connectWords(
   left: Word,
   right: Word,
   partOfSpeech: PartOfSpeech | null,
   weight: number,
 ): void {
-  left.edges.push({ target: right, partOfSpeech, weight });
-  right.edges.push({ target: left, partOfSpeech, weight });
+  addEdge(left, right, partOfSpeech, weight);
+  addEdge(right, left, partOfSpeech, weight);
 }
 
 export function hasPartOfSpeech(words: Word[], partOfSpeech: PartOfSpeech): boolean {

@@ -15,7 +15,8 @@ export const POLISH_RULES: RewriteRule[] = [
   defineRule(/(?<=...)(?:eni(?:[eau]|em)|on(?:[yaeoą]|ego|ej|ych|ymi?))$/, 'yć|ić|ć|eć', 'verb'),
   // Adverbs, abstract nouns, comparatives and diminutives
   defineRule(/(?<=...)(?:o|ie|ość|ości|ością|(?:iej)?sz(?:[yaeą]|ego|ej|ych|ymi?)|iej)$/, 'y|i', 'adjective'),
-  defineRule(/(?<=...)(?:ecz)?(?:ek|ik|k[aoiuęą]|kiem|kami)$/, '|a|o', 'noun'),
+  defineRule(/(?<=...)(?:ecz)?(?:ek|[iy]k|k[aoiuęą]|kiem|kami)$/, '|a|o', 'noun'),
+  defineRule(/(?<=..)wszy$/, 'ć', 'verb'),
 ];
 
 const CZECH_ADJECTIVE_ENDING = '(?:[ýáéí]|ou|[éí]ho|[éí]mu?|[ýí]ch|[ýí]m[ia]?)';
@@ -25,7 +26,9 @@ export const CZECH_RULES: RewriteRule[] = [
   defineNegationRule(/^ne(?=..)/),
   // Old infinitives, colloquial endings and enclitics
   defineRule(/(?<=..)ti$/, 't', 'verb'),
-  defineRule(/(?<=...)ej$/, 'ý', 'adjective'),
+  defineRule(/(?<=[^n])ej/, 'ý'),
+  defineRule(/ý(?=ho$|mu$)/, 'é'),
+  defineRule(/^v(?=o..)/, ''),
   defineRule(/-li$|(?<=...)[sž]$/, ''),
   defineRule(/(?<=[aeiouy])s(?=[aeiouyáíém])/, 'z'),
   // Forms that the Hunspell list holds as separate stems
@@ -65,6 +68,9 @@ export const UKRAINIAN_RULES: RewriteRule[] = [
   defineRule(/сь$/, 'ся'),
   defineRule(/(?<=..)ть(ся)?$/, 'ти$1', 'verb'),
   defineRule(/ґ/g, 'г'),
+  defineRule(/(?<=..)ова(?=ти|в|л)/, 'ува'),
+  defineRule(/^[ій](?=д|ш)/, 'пі'),
+  defineRule(/(?<=...)іте(ся)?$/, 'іть$1', 'verb'),
   defineRule(/(?<=..)сти$/, 'сті'),
   defineRule(/ія(?=[лнт])/, 'іа'),
   defineRule(/ля(?=.)/, 'ла'),

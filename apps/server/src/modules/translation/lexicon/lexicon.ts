@@ -2,22 +2,28 @@ import type { Language, LanguagePair } from '@glosa/domain';
 import type { LexiconStore, LexiconTable } from '@glosa/translator';
 import { LRUCache } from 'lru-cache';
 import { rankEntries } from '../ranking/rankEntries';
+import type { WordReader } from '../ranking/scoreCandidates';
 import { LexiconFile } from './lexiconFile';
 import {
   createStorageKey,
   NOTICES_KEY,
   splitWordRecord,
   VERSION_KEY,
-  type WordRecord,
+  type StoredTable,
 } from './lexiconFormat';
 
-const MAX_CACHED_HEADWORD_COUNT = 10_000;
-const NO_ENTRIES = '[]';
+const MAX_CACHED_VALUE_COUNT = 30_000;
+const MAX_CACHED_CHAR_COUNT = 4_000_000;
 
 /** Serves a `LexiconStore` for each language pair, and ranks its entries when they are read. */
 export class Lexicon {
   private readonly file: LexiconFile;
-  private readonly entryCache = new LRUCache<string, string>({ max: MAX_CACHED_HEADWORD_COUNT });
+  /** False records that a key is absent, as most prefixes of a word are. */
+  private readonly cache = new LRUCache<string, string | false>({
+    max: MAX_CACHED_VALUE_COUNT,
+    maxSize: MAX_CACHED_CHAR_COUNT,
+    sizeCalculation: (value, key) => key.length + (value ? value.length : 0),
+  });
 
   constructor(path: string) {
     this.file = new LexiconFile(path);
@@ -27,9 +33,7 @@ export class Lexicon {
     return {
       pair,
       getValue: (table, key) =>
-        table === 'entries'
-          ? this.getEntries(pair, key)
-          : this.file.getValue(createStorageKey(table, pair.source, key)),
+        table === 'entries' ? this.getEntries(pair, key) : this.getStoredValue(table, pair.source, key),
     };
   }
 
@@ -51,14 +55,27 @@ export class Lexicon {
     this.file.close();
   }
 
-  private readonly readWord = (language: Language, key: string): WordRecord =>
+  private getCachedValue(cacheKey: string, loadValue: () => string | null): string | null {
+    let value = this.cache.get(cacheKey);
+    if (value === undefined) {
+      value = loadValue() ?? false;
+      this.cache.set(cacheKey, value);
+    }
+    return value === false ? null : value;
+  }
+
+  private getStoredValue(table: StoredTable, language: Language, key: string): string | null {
+    const storageKey = createStorageKey(table, language, key);
+    return this.getCachedValue(storageKey, () => this.file.getValue(storageKey));
+  }
+
+  private readonly readWord: WordReader = (language, key) =>
     splitWordRecord(this.file.getValue(createStorageKey('words', language, key)));
 
   private getEntries(pair: LanguagePair, key: string): string | null {
-    const cacheKey = `${pair.source}|${pair.target}|${key}`;
-    const value = this.entryCache.get(cacheKey) ?? JSON.stringify(rankEntries(this.readWord, pair, key));
-    if (value === NO_ENTRIES) return null;
-    this.entryCache.set(cacheKey, value);
-    return value;
+    return this.getCachedValue(`${pair.source}|${pair.target}|${key}`, () => {
+      const entries = rankEntries(this.readWord, pair, key);
+      return entries.length > 0 ? JSON.stringify(entries) : null;
+    });
   }
 }

@@ -4,6 +4,8 @@ import Database from 'libsql';
 import { z } from 'zod';
 
 const rowSchema = z.tuple([z.string()]);
+/** Holds the inner pages of the table and of its index. */
+const PAGE_CACHE_KIB = 12_000;
 const LAST_CODE_POINT = '\u{10FFFF}';
 
 /** Read-only access to the key-value table of a lexicon file. */
@@ -16,6 +18,7 @@ export class LexiconFile {
       throw new Error(`The lexicon file ${path} does not exist. Run "npm run lexicon:build".`);
     // libsql ignores its `readonly` option. `immutable` skips file locks: a build replaces the file, never edits it.
     this.database = new Database(`${pathToFileURL(path).href}?mode=ro&immutable=1`);
+    this.database.exec(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
     this.valueQuery = this.database.prepare('SELECT value FROM lexicon WHERE key = ?').raw();
   }
 

@@ -1,6 +1,6 @@
 import { LANGUAGES, type Language, type LanguagePair, type PartOfSpeech } from '@glosa/domain';
 import { decodeLinks, type Link, type WordRecord } from '../lexicon/lexiconFormat';
-import { calculateSimilarity, foldSpelling, isSlavic } from './spellingSimilarity';
+import { calculateSimilarity, foldSlavicSpelling, isSlavic } from './spellingSimilarity';
 
 const DIRECT_VOTE_FACTOR = 2;
 const SECOND_PIVOT_VOTE_FACTOR = 0.3;
@@ -13,13 +13,15 @@ const SLAVIC_SPELLING_BONUS = 6;
 /** Keeps the bonus near 0 for all but close spellings. */
 const SIMILARITY_EXPONENT = 4;
 
-// These limits bound a headword's cost to 20 reads.
+// These limits bound the cost of one headword.
+const MAX_READ_COUNT = 14;
 const MAX_PIVOT_COUNT = 8;
 const PIVOTS_PER_LANGUAGE = 4;
 const EXPANDED_PIVOT_COUNT = 3;
 const SECOND_PIVOTS_PER_LANGUAGE = 2;
 const LINKS_PER_PIVOT = 7;
 const MAX_CANDIDATE_COUNT = 20;
+const COMPARED_SPELLING_COUNT = 10;
 
 export type WordReader = (language: Language, key: string) => WordRecord;
 
@@ -29,6 +31,8 @@ export interface Candidate {
   /** The headword's part of speech on the paths that reach `text`. */
   partOfSpeech: PartOfSpeech | null;
   score: number;
+  /** The record of `text`, once it has been read as a pivot. */
+  record: WordRecord | null;
 }
 
 type Voter = Pick<Candidate, 'partOfSpeech' | 'score'>;
@@ -43,12 +47,16 @@ function addVotes(candidates: Candidate[], voter: Voter, language: Language, lin
       (other) => other.language === language && other.partOfSpeech === partOfSpeech && other.text === text,
     );
     if (candidate) candidate.score += score;
-    else candidates.push({ language, text, partOfSpeech, score });
+    else candidates.push({ language, text, partOfSpeech, score, record: null });
   }
 }
 
 function selectBest(candidates: Candidate[], count: number): Candidate[] {
   return candidates.sort((left, right) => right.score - left.score).slice(0, count);
+}
+
+function readPivot(readWord: WordReader, pivot: Candidate): WordRecord {
+  return (pivot.record ??= readWord(pivot.language, pivot.text.toLowerCase()));
 }
 
 /** Returns the headword's best translations into third languages. */
@@ -66,13 +74,13 @@ function findPivots(readWord: WordReader, { source, target }: LanguagePair, reco
   // Open data links Czech to English only, and rare words to few languages. Their paths need a second pivot.
   if (pivots.length <= MAX_PIVOT_COUNT || target === 'cs') {
     for (const pivot of selectBest(pivots, EXPANDED_PIVOT_COUNT)) {
-      const pivotRecord = readWord(pivot.language, pivot.text.toLowerCase());
+      const pivotRecord = readPivot(readWord, pivot);
       const voter = { partOfSpeech: pivot.partOfSpeech, score: pivot.score * SECOND_PIVOT_VOTE_FACTOR };
       for (const language of languages)
         addVotes(pivots, voter, language, decodeLinks(pivotRecord, language, SECOND_PIVOTS_PER_LANGUAGE));
     }
   }
-  return selectBest(pivots, 2 * MAX_PIVOT_COUNT);
+  return selectBest(pivots, MAX_READ_COUNT);
 }
 
 function addPivotVotes(
@@ -83,11 +91,7 @@ function addPivotVotes(
 ): void {
   let voterCount = 0;
   for (const pivot of findPivots(readWord, pair, record)) {
-    const links = decodeLinks(
-      readWord(pivot.language, pivot.text.toLowerCase()),
-      pair.target,
-      LINKS_PER_PIVOT,
-    );
+    const links = decodeLinks(readPivot(readWord, pivot), pair.target, LINKS_PER_PIVOT);
     addVotes(candidates, pivot, pair.target, links);
     if (links.length > 0 && ++voterCount === MAX_PIVOT_COUNT) return;
   }
@@ -112,13 +116,18 @@ export function scoreCandidates(
   if (key.includes(' ') && candidates.length > 0) return candidates;
   addPivotVotes(candidates, readWord, pair, record);
 
-  const foldedKey = foldSpelling(key, source);
-  const spellingBonus = isSlavic(source) && isSlavic(target) ? SLAVIC_SPELLING_BONUS : SPELLING_BONUS;
+  const isSlavicPair = isSlavic(source) && isSlavic(target);
+  const normalizeSpelling = (text: string): string =>
+    isSlavicPair ? foldSlavicSpelling(text) : text.toLowerCase();
+  const foldedKey = normalizeSpelling(key);
+  const spellingBonus = isSlavicPair ? SLAVIC_SPELLING_BONUS : SPELLING_BONUS;
   const bestCandidates = selectBest(candidates, MAX_CANDIDATE_COUNT);
   for (const candidate of bestCandidates) {
-    const similarity = calculateSimilarity(foldedKey, foldSpelling(candidate.text, target));
-    candidate.score *= 1 + spellingBonus * similarity ** SIMILARITY_EXPONENT;
     if (MULTI_WORD_PATTERN.test(candidate.text)) candidate.score *= MULTI_WORD_FACTOR;
+  }
+  for (const candidate of bestCandidates.slice(0, COMPARED_SPELLING_COUNT)) {
+    const similarity = calculateSimilarity(foldedKey, normalizeSpelling(candidate.text));
+    candidate.score *= 1 + spellingBonus * similarity ** SIMILARITY_EXPONENT;
   }
   return selectBest(bestCandidates, MAX_CANDIDATE_COUNT);
 }
