@@ -19,9 +19,8 @@ interface Candidate {
 }
 
 /** Returns the lemmas whose responses carry the headword `key`, or none when the device cannot match it. */
-function listHeadWords(graph: WordGraph, language: Language, { key, isOwn }: Candidate): string[] {
-  const isVerb = (verbKey: string): boolean =>
-    hasPartOfSpeech(graph.getVocabulary(language).get(verbKey) ?? [], 'verb');
+function listHeadWords(graph: WordGraph, { key, isOwn }: Candidate): string[] {
+  const isVerb = (verbKey: string): boolean => hasPartOfSpeech(graph.vocabulary.get(verbKey) ?? [], 'verb');
   // Most English phrases of the open dictionaries are literal: `walk up`, `it was`.
   if (language === 'en') return isOwn && key.includes(' ') ? listEnglishHeadWords(key) : [];
   if (language === 'de') return isVerb(key) ? listGermanBaseVerbs(key).filter(isVerb) : [];
@@ -29,17 +28,17 @@ function listHeadWords(graph: WordGraph, language: Language, { key, isOwn }: Can
 }
 
 /** Lists each expression under its head words: own entries first, then by the dictionaries' evidence. */
-export function* indexExpressions(graph: WordGraph, language: Language): Generator<StoredValue> {
+export function* indexExpressions(graph: WordGraph): Generator<StoredValue> {
   const expressionsByHeadWord = new Map<string, Candidate[]>();
-  for (const [key, [word]] of graph.getVocabulary(language)) {
-    const ownSenses = graph.getOwnSenses(language, key);
+  for (const [key, [word]] of graph.vocabulary) {
+    const ownSenses = graph.getOwnSenses(key);
     const candidate = {
       key,
       isOwn: ownSenses.length > 0,
       isSeparable: ownSenses.some((sense) => sense.isSeparable),
       evidence: word?.evidence ?? 0,
     };
-    for (const headWord of listHeadWords(graph, language, candidate))
+    for (const headWord of listHeadWords(graph, candidate))
       appendValue(expressionsByHeadWord, headWord, candidate);
   }
   for (const [headWord, expressions] of expressionsByHeadWord) {

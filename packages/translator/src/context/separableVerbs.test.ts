@@ -7,7 +7,7 @@ const LEXICON: TestLexicon = {
   listHeadWords: listGermanBaseVerbs,
   entries: [
     createEntry('laden', 'verb', 'lädt'),
-    createEntry('gehen', 'verb', 'ging'),
+    createEntry('gehen', 'verb', 'ging gehenden'),
     createEntry('machen', 'verb', 'machte gemachte'),
     createEntry('sehen', 'verb', 'sah sieht'),
   ],
@@ -32,6 +32,7 @@ describe('German separable verbs', () => {
     'Er *ging auf den Berg.',
     'Er *ging zur Tür und machte sie auf.',
     'Er *ging auf und ab.',
+    'Er hielt den *gehenden Mann auf.',
     'Er hob das *gemachte Bett auf.',
     'Man *sah es vom Fenster aus.',
     'Er lädt seine *Freunde ein.',

@@ -60,8 +60,8 @@ function findVerbBracket(clause: Clause): { prefixIndex: number; verbIndexes: nu
   return { prefixIndex, verbIndexes };
 }
 
-function isPastParticiple(key: string, lemma: string): boolean {
-  return key.startsWith('ge') && !lemma.startsWith('ge');
+function isParticiple(key: string, lemma: string): boolean {
+  return key.startsWith(`${lemma}d`) || (key.startsWith('ge') && !lemma.startsWith('ge'));
 }
 
 function listHeadIndexes(clause: Clause): number[] {
@@ -78,7 +78,7 @@ function findMatches(clause: Clause, responses: ResponsesByKey): ClauseMatch[] {
     const response = responses.get(verbKey);
     if (!response) return [];
     return response.lexicalEntries
-      .filter((entry) => isVerb(entry) && !isPastParticiple(verbKey, entry.lemma))
+      .filter((entry) => isVerb(entry) && !isParticiple(verbKey, entry.lemma))
       .flatMap(({ lemma }) =>
         response.expressions.filter((expression) => expression.lemma === prefix + lemma),
       )

@@ -52,6 +52,16 @@ it('sends a run of page turns in one push and pulls nothing', async () => {
   expect(requests).toEqual([{ route: 'PUT /stats', time: 2000 }]);
 });
 
+it('does not scan the dictionary after a page turn', async () => {
+  const { session } = await startEngine({ isOnline: true });
+  const listWords = vi.spyOn(session.tables.word, 'listRecords');
+
+  await recordPageTurn(session);
+  await vi.advanceTimersByTimeAsync(60_000);
+
+  expect(listWords).not.toHaveBeenCalled();
+});
+
 it('doubles the retry delay up to five minutes', async () => {
   const { requests } = await startEngine({ isOnline: false });
 
