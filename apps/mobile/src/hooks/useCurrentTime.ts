@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useDependencies } from '../../hooks/contexts';
+import { useDependencies } from './contexts';
 
 const UPDATE_INTERVAL_MS = 30_000;
 
