@@ -1,4 +1,4 @@
-import { test } from '../test/fixtures';
+import { expect, test } from '../test/fixtures';
 import {
   chooseMenuItem,
   closeSheet,
@@ -73,6 +73,29 @@ test('reader notes, links, tables and images', async ({ app, page, captureScreen
   await captureScreenshot('reader-image');
   await tapPageBlock(app, 'A chart of the coast');
   await captureScreenshot('reader-image-viewer');
+});
+
+test('reader saved words and landscape', async ({ app, page, viewport, captureScreenshot }) => {
+  await startReading(app);
+  await tapWord(app, 'shutters');
+  await app.tapButton('translation.save');
+  await app.tapButton('common.close');
+  await captureScreenshot('reader-saved-word');
+  if (viewport) await page.setViewportSize({ width: viewport.height, height: viewport.width });
+  await captureScreenshot('reader-landscape');
+  await tapWord(app, 'house');
+  await captureScreenshot('reader-landscape-word');
+});
+
+test('reader position from another device', async ({ app, otherApp, page, captureScreenshot }) => {
+  await startReading(otherApp, await startReading(app));
+  await openChapter(otherApp, 'IV. The Island');
+  await expect(async () => {
+    // The app syncs when it returns to the foreground.
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await page.getByRole('button', { name: app.getText('reader.position.jump') }).waitFor({ timeout: 2000 });
+  }).toPass();
+  await captureScreenshot('reader-other-device');
 });
 
 test('reader read aloud', async ({ app, captureScreenshot }) => {

@@ -57,7 +57,6 @@ export function extractFontMetrics(font: Font): FontMetrics {
   return {
     unitsPerEm: font.unitsPerEm,
     ascent: font.ascent,
-    descent: -font.descent,
     glyphs,
     advances,
     kerningRows: distinctRows.indexes,

@@ -16,8 +16,6 @@ export type FontFace = `${Typeface}_${FontVariant}`;
 export interface FontMetrics {
   unitsPerEm: number;
   ascent: number;
-  /** Positive below the baseline. */
-  descent: number;
   /** The text of each glyph: one character, or several for a ligature. Glyphs with kerning come first. */
   glyphs: string[];
   advances: number[];

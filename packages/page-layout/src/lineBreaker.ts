@@ -6,7 +6,7 @@ import { findCharacterBreaks, findDashBreaks, findHyphenationBreaks, type WordBr
 
 export const HYPHEN = '-';
 /** A justified line is hyphenated only if its gaps would otherwise be wider than this. */
-const MAX_UNHYPHENATED_GAP_EM = 0.45;
+const MAX_UNHYPHENATED_GAP_EM = 0.5;
 /** Bounds the characters measured per line, which keeps text without spaces linear in its length. */
 const MAX_WORD_LENGTH = 200;
 

@@ -36,6 +36,16 @@ describe('page turns', () => {
     expect(reader.getState().slideRequest).toEqual({ slot: -1 });
   });
 
+  it('mounts the first page of the next section as a neighbour', async () => {
+    const reader = await openReader();
+    await reader.actions.turnPage(1);
+    await reader.actions.loadNeighbors();
+    expect(reader.getState().neighbors).toMatchObject([
+      { slot: 0, page: { start: 0 } },
+      { slot: 2, page: { start: 8 } },
+    ]);
+  });
+
   it('reports the last page of the book', async () => {
     const reader = await openReader(8);
     await reader.actions.turnPage(1);

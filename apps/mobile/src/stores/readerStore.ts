@@ -7,14 +7,19 @@ import type { OpenedBook } from '../services/reader/openBook';
 /** After this many turns the user is reading on, and the offer to go back is withdrawn. */
 const MAX_TURNS_WITH_RETURN_OFFER = 10;
 
-export interface ReaderState {
+const PAGE_CONTAINER_COUNT = 3;
+
+export interface PageSlot {
   page: Page;
-  layout: SectionLayout;
   /** The position of `page` in the pager. A turn changes it by 1, and a jump keeps it. */
   slot: number;
-  /** Null until `loadNeighbors` has run, and at the ends of the book. */
-  previousPage: Page | null;
-  nextPage: Page | null;
+}
+
+export interface ReaderState extends PageSlot {
+  layout: SectionLayout;
+  /** The other mounted pages. They are the previous and the next one once `hasLoadedNeighbors` is true. */
+  neighbors: PageSlot[];
+  hasLoadedNeighbors: boolean;
   /** True while the pager shows the slot after the book's last page. */
   isPastEnd: boolean;
   /** A new object asks the pager to slide, for a move that no swipe has animated. */
@@ -52,7 +57,12 @@ export interface ReaderStoreOptions {
   onError: (error: unknown) => void;
 }
 
-export function getVisibleSlot({ slot, isPastEnd }: ReaderState): number {
+/** The pager reuses three containers in rotation, which is cheaper than mounting a page's words anew. */
+export function getContainerIndex(slot: number): number {
+  return ((slot % PAGE_CONTAINER_COUNT) + PAGE_CONTAINER_COUNT) % PAGE_CONTAINER_COUNT;
+}
+
+function getVisibleSlot({ slot, isPastEnd }: ReaderState): number {
   return isPastEnd ? slot + 1 : slot;
 }
 
@@ -87,11 +97,11 @@ export function createReaderStore(options: ReaderStoreOptions): ReaderStore {
   function moveAnchor(
     section: Section,
     offset: number,
-  ): Pick<ReaderState, 'layout' | 'page' | 'previousPage' | 'nextPage'> {
+  ): Pick<ReaderState, 'layout' | 'page' | 'neighbors' | 'hasLoadedNeighbors'> {
     currentSection = section;
     anchorOffset = offset;
     const layout = getLayout(section);
-    return { layout, page: layout.getPageAt(offset), previousPage: null, nextPage: null };
+    return { layout, page: layout.getPageAt(offset), neighbors: [], hasLoadedNeighbors: false };
   }
 
   const initialPages = moveAnchor(currentSection, anchorOffset);
@@ -132,17 +142,17 @@ export function createReaderStore(options: ReaderStoreOptions): ReaderStore {
   }
 
   function showAdjacentPage(section: Section, offset: number, isForward: boolean): void {
+    const previousState = getState();
     const pages = moveAnchor(section, offset);
+    const slot = previousState.slot + (isForward ? 1 : -1);
+    const neighbors = [
+      ...previousState.neighbors,
+      { page: previousState.page, slot: previousState.slot },
+    ].filter((neighbor) => getContainerIndex(neighbor.slot) !== getContainerIndex(slot));
     anchorOffset = pages.page.start;
     turnCountSinceJump += 1;
-    setState(({ page, slot, returnOffset }) => ({
-      ...pages,
-      ...(isForward ? { previousPage: page, slot: slot + 1 } : { nextPage: page, slot: slot - 1 }),
-      returnOffset:
-        turnCountSinceJump < MAX_TURNS_WITH_RETURN_OFFER
-          ? resolveReturnOffset(pages.page, returnOffset)
-          : null,
-    }));
+    const returnOffset = turnCountSinceJump < MAX_TURNS_WITH_RETURN_OFFER ? previousState.returnOffset : null;
+    setState({ ...pages, slot, neighbors, returnOffset: resolveReturnOffset(pages.page, returnOffset) });
   }
 
   function requestSlide(): void {
@@ -167,9 +177,10 @@ export function createReaderStore(options: ReaderStoreOptions): ReaderStore {
     const pages = moveAnchor(await source.loadSectionAt(offset), offset);
     turnCountSinceJump = 0;
     setState({
-      ...(pages.page === getState().page ? {} : pages),
+      ...pages,
       returnOffset: resolveReturnOffset(pages.page, returnOffset),
-      ...(getState().isPastEnd && { isPastEnd: false, slot: getVisibleSlot(getState()) }),
+      slot: getVisibleSlot(getState()),
+      isPastEnd: false,
     });
     reportPosition(canFinishBook);
   }
@@ -192,12 +203,15 @@ export function createReaderStore(options: ReaderStoreOptions): ReaderStore {
   }
 
   async function loadNeighbors(): Promise<void> {
-    const { page, previousPage, nextPage } = getState();
-    const neighbors = {
-      nextPage: nextPage ?? (await loadPageAt(page.end)),
-      previousPage: previousPage ?? (await loadPageAt(page.start - 1)),
-    };
-    if (getState().page === page) setState(neighbors);
+    const { page, slot, hasLoadedNeighbors } = getState();
+    if (hasLoadedNeighbors) return;
+    const [previousPage, nextPage] = await Promise.all([loadPageAt(page.start - 1), loadPageAt(page.end)]);
+    const neighbors = [
+      ...(previousPage ? [{ page: previousPage, slot: slot - 1 }] : []),
+      ...(nextPage ? [{ page: nextPage, slot: slot + 1 }] : []),
+    ];
+    // The layout options can have changed while the sections were loading.
+    if (getState().page === page) setState({ neighbors, hasLoadedNeighbors: true });
   }
 
   const actions: ReaderActions = {

@@ -32,8 +32,7 @@ export function ReaderView({ book, openedBook, onReadError }: ReaderViewProps): 
   const isPlayerOpen = useStore(model.readAloudStore, (state) => state.language !== null);
   const selection = useStore(model.selectionStore, (state) => state.selection);
   const { clearSelection, highlightSelectionParts } = model.selectionStore.getState();
-  /** Null until the Translation Sheet has first been shown. */
-  const [translationSheetHeight, setTranslationSheetHeight] = useState<number | null>(null);
+  const [translationSheetHeight, setTranslationSheetHeight] = useState(0);
 
   const sheetController = useSheet();
   const { openSheet } = sheetController;
@@ -50,7 +49,7 @@ export function ReaderView({ book, openedBook, onReadError }: ReaderViewProps): 
   return (
     <ReaderContext value={model}>
       <ReaderTopBar bookTitle={book.title} onShowSheet={showSheet} />
-      <Pager book={book} translationSheetHeight={translationSheetHeight ?? 0} onShowSheet={showSheet} />
+      <Pager book={book} translationSheetHeight={translationSheetHeight} onShowSheet={showSheet} />
       {isPlayerOpen ? (
         <ReadAloudPlayer />
       ) : (
@@ -60,16 +59,14 @@ export function ReaderView({ book, openedBook, onReadError }: ReaderViewProps): 
         {!model.localLocators.has(book.positionLocator) && (
           <RemotePositionBanner key={book.positionLocator} book={book} />
         )}
-        {(selection !== null || translationSheetHeight !== null) && (
-          <TranslationSheet
-            book={book}
-            charCount={model.source.charCount}
-            selection={selection}
-            onClose={clearSelection}
-            onHeightChange={setTranslationSheetHeight}
-            onHighlightChange={highlightSelectionParts}
-          />
-        )}
+        <TranslationSheet
+          book={book}
+          charCount={model.source.charCount}
+          selection={selection}
+          onClose={clearSelection}
+          onHeightChange={setTranslationSheetHeight}
+          onHighlightChange={highlightSelectionParts}
+        />
         {sheetRequest && (
           <ReaderSheetHost
             book={book}

@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { useBookLanguagePair } from '../../../hooks/useBookLanguagePair';
+import { getContainerIndex } from '../../../stores/readerStore';
 import { useReader } from '../readerContext';
 import type { ShowSheet } from '../sheets/sheetRequest';
 import { usePageFrame } from '../usePageFrame';
@@ -59,7 +60,7 @@ interface PagerProps {
 
 export function Pager({ book, translationSheetHeight, onShowSheet }: PagerProps): ReactNode {
   const { source, readerStore } = useReader();
-  const { page, previousPage, nextPage, slot, isPastEnd } = useStore(readerStore);
+  const { page, slot, neighbors, isPastEnd } = useStore(readerStore);
   const { width, height, textArea } = usePageFrame();
   const sourceLanguage = useBookLanguagePair(book).source;
   const savedWordIndex = useSavedWordIndex(sourceLanguage);
@@ -74,30 +75,30 @@ export function Pager({ book, translationSheetHeight, onShowSheet }: PagerProps)
   const touchGestures = usePageTouch(sourceLanguage ?? book.language, pageShift, onShowSheet, isRightToLeft);
   const gesture = useMemo(() => Gesture.Race(swipeGesture, ...touchGestures), [swipeGesture, touchGestures]);
 
+  const pageSlots = [{ page, slot }, ...neighbors].sort(
+    (first, second) => getContainerIndex(first.slot) - getContainerIndex(second.slot),
+  );
   const slideProps = { slotWidth, position, shift };
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={[styles.viewport, { height }]}>
-        {[previousPage, page, nextPage].map(
-          (slidePage, index) =>
-            slidePage && (
-              <Slide
-                key={slot + index - 1}
-                {...slideProps}
-                slot={slot + index - 1}
-                isCurrent={slidePage === page && !isPastEnd}
-              >
-                <View style={[styles.textArea, textArea]}>
-                  {slidePage === page && <PageHighlights page={page} />}
-                  {slidePage === page && <AccessibleParagraphs page={page} />}
-                  {savedWordIndex && <SavedWordUnderlines page={slidePage} index={savedWordIndex} />}
-                  <PageContent page={slidePage} />
-                </View>
-              </Slide>
-            ),
-        )}
+        {pageSlots.map((pageSlot) => (
+          <Slide
+            key={getContainerIndex(pageSlot.slot)}
+            {...slideProps}
+            slot={pageSlot.slot}
+            isCurrent={pageSlot.slot === slot && !isPastEnd}
+          >
+            <View style={[styles.textArea, textArea]}>
+              {pageSlot.slot === slot && <PageHighlights page={page} />}
+              {pageSlot.slot === slot && <AccessibleParagraphs page={page} />}
+              {savedWordIndex && <SavedWordUnderlines page={pageSlot.page} index={savedWordIndex} />}
+              <PageContent page={pageSlot.page} />
+            </View>
+          </Slide>
+        ))}
         {page.end >= source.charCount && (
-          <Slide key={slot + 1} {...slideProps} slot={slot + 1} isCurrent={isPastEnd}>
+          <Slide {...slideProps} slot={slot + 1} isCurrent={isPastEnd}>
             <FinishedPage book={book} />
           </Slide>
         )}

@@ -45,11 +45,12 @@ export function usePageSwipe(slotWidth: number): PageSwipe {
   );
 
   // Mounting a page during the slide would drop frames.
-  const page = useReaderState((state) => state.page);
+  const pageWithoutNeighbors = useReaderState((state) => (state.hasLoadedNeighbors ? null : state.page));
   useEffect(() => {
+    if (!pageWithoutNeighbors) return;
     const timeoutId = setTimeout(() => void actions.loadNeighbors(), MOTION_DURATION_MS);
     return () => clearTimeout(timeoutId);
-  }, [actions, page]);
+  }, [actions, pageWithoutNeighbors]);
 
   const swipeGesture = useMemo(() => {
     const { loadNeighbors, turnToSlot } = actions;
@@ -72,7 +73,7 @@ export function usePageSwipe(slotWidth: number): PageSwipe {
         position.set(clampedPosition + (draggedPosition - clampedPosition) * OVERSCROLL_RESISTANCE);
       })
       .onEnd(({ translationX, velocityX }, isCompleted) => {
-        const direction = Math.sign(-translationX / slotWidth);
+        const direction = Math.sign(-(translationX || velocityX) / slotWidth);
         const projectedDistance = (-(translationX + velocityX * FLING_SECONDS) / slotWidth) * direction;
         const isTurn = isCompleted && projectedDistance > TURN_THRESHOLD;
         const slot = clampSlot(targetSlot.get() + (isTurn ? direction : 0));
