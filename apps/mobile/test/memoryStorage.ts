@@ -25,12 +25,11 @@ export function createMemoryRecordStorage(): RecordStorage {
   }
 
   return {
-    readRecords: async (scope, afterId, limit) =>
-      [...getTable(scope)]
-        .filter(([id]) => id > afterId)
-        .sort(([leftId], [rightId]) => (leftId < rightId ? -1 : 1))
-        .slice(0, limit)
-        .map(([, json]) => json),
+    async readRecords(scope, afterId, limit) {
+      const table = getTable(scope);
+      const ids = [...table.keys()].filter((id) => id > afterId).sort();
+      return ids.slice(0, limit).flatMap((id) => table.get(id) ?? []);
+    },
     writeRecords: async (scope, records) =>
       records.forEach((record) => getTable(scope).set(record.id, JSON.stringify(record))),
     deleteRecord: async (scope, id) => void getTable(scope).delete(id),
