@@ -8,6 +8,9 @@ import { AvailabilityCover } from './AvailabilityCover';
 import { BookPercent, BookProgressBar, BookStatusBadge } from './BookStatus';
 import { BookTouchable, type BookHandlers } from './BookTouchable';
 
+/** Fits the longest status badge beside the percentage. In a narrower cell the percentage joins the bar. */
+const MIN_WIDE_CELL_WIDTH = 110;
+
 interface BookGridCellProps extends BookHandlers {
   book: Book;
   width: number;
@@ -19,10 +22,14 @@ export const BookGridCell = memo(function BookGridCell({
   ...handlers
 }: BookGridCellProps): ReactNode {
   const { getText } = useLocalization();
+  const isWide = width >= MIN_WIDE_CELL_WIDTH;
   return (
     <BookTouchable book={book} style={{ width }} {...handlers}>
       <AvailabilityCover book={book} width={width} />
-      <BookProgressBar book={book} style={styles.progressBar} />
+      <View style={styles.progress}>
+        <BookProgressBar book={book} style={styles.progressBar} />
+        {!isWide && <BookPercent book={book} />}
+      </View>
       <AppText variant="labelStrong" numberOfLines={1}>
         {book.title}
       </AppText>
@@ -31,14 +38,21 @@ export const BookGridCell = memo(function BookGridCell({
       </AppText>
       <View style={styles.status}>
         <BookStatusBadge book={book} />
-        <BookPercent book={book} />
+        {isWide && <BookPercent book={book} />}
       </View>
     </BookTouchable>
   );
 });
 
 const styles = StyleSheet.create({
-  progressBar: { marginTop: SPACING.sm, marginBottom: SPACING.xs },
+  progress: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    marginTop: SPACING.sm,
+    marginBottom: SPACING.xs,
+  },
+  progressBar: { flex: 1 },
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',

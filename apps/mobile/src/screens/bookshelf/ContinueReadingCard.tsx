@@ -7,7 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import { useLocalization } from '../../hooks/contexts';
 import { joinDetails } from '../../locales/formatWord';
 import type { Localization } from '../../locales/localization';
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADII, SCREEN_PADDING, SPACING } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, RADII, SCREEN_PADDING, SPACING } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useTheme';
 import { AvailabilityCover } from './AvailabilityCover';
 import { BookPercent, BookProgressBar } from './BookStatus';
@@ -58,7 +58,7 @@ export function ContinueReadingCard({ book, onOpenBook }: ContinueReadingCardPro
           <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.subtitle}>
             {subtitle}
           </AppText>
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="caption" color="textMuted" style={styles.remainingTime}>
             {subtitle && remainingTime ? DETAIL_SEPARATOR + remainingTime : remainingTime}
           </AppText>
         </View>
@@ -76,7 +76,6 @@ export function ContinueReadingCard({ book, onOpenBook }: ContinueReadingCardPro
 
 const useStyles = createStylesHook(({ colors }) => ({
   card: {
-    maxWidth: MAX_CONTENT_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
@@ -89,6 +88,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   texts: { flex: 1, gap: 3 },
   details: { flexDirection: 'row' },
   subtitle: { flexShrink: 1 },
+  remainingTime: { flexShrink: 0 },
   progress: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   progressBar: { flex: 1 },
   openIcon: {

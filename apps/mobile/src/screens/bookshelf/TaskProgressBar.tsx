@@ -35,4 +35,4 @@ export function TaskProgressBar({ title, subject, percent, onCancel }: TaskProgr
   );
 }
 
-const styles = StyleSheet.create({ progressBar: { marginTop: 6 } });
+const styles = StyleSheet.create({ progressBar: { marginTop: SPACING.sm } });

@@ -2,7 +2,7 @@ import { SCREEN_PADDING, SPACING } from '../../theme/tokens';
 
 export const GRID_GAP = SPACING.md;
 
-/** Fits a status badge beside a percentage, at a font scale of 1. */
+/** Gives three columns from a screen width of 360, at a font scale of 1. */
 const MIN_PHONE_CELL_WIDTH = 100;
 const MIN_TABLET_CELL_WIDTH = 120;
 const MIN_TABLET_WIDTH = 600;

@@ -31,7 +31,8 @@ export function ImportSummaryBar({
   const totals = joinDetails(
     STATUSES.map((status) => {
       const total = outcomes.filter((outcome) => outcome.status === status).length;
-      return total > 0 && getText(`bookshelf.summary.${status}`, { total });
+      // No-break spaces keep each total on one line.
+      return total > 0 && getText(`bookshelf.summary.${status}`, { total }).replace(/ /g, '\u00A0');
     }),
   );
 

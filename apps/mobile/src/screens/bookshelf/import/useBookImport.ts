@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { useStore, type StoreApi } from 'zustand';
+import type { StoreApi } from 'zustand';
 import { useAppStores, useLocalization, useSession } from '../../../hooks/contexts';
 import { useShowBookError } from '../../../hooks/useShowBookError';
 import { useSignedInNavigation } from '../../../navigation/routes';
@@ -7,6 +7,7 @@ import { deleteOrphanedBookFiles } from '../../../services/books/bookFiles';
 import type { PickedFile } from '../../../services/dependencies';
 import { logError } from '../../../services/logError';
 import { createImportStore, type ImportReport, type ImportState } from '../../../stores/importStore';
+import { consumeIncomingFiles } from '../../../stores/incomingFilesStore';
 import { getImportFeedback } from './getImportFeedback';
 
 export interface BookImport {
@@ -57,14 +58,11 @@ export function useBookImport(onStart: () => void): BookImport {
       .catch(showBookError);
   }
 
-  const hasIncomingFiles = useStore(stores.incomingFiles, ({ files }) => files.length > 0);
-  const importIncomingFiles = useEffectEvent(() => {
+  const importIncomingFile = useEffectEvent((file: PickedFile) => {
     if (!navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Bookshelf' });
-    importFiles(stores.incomingFiles.getState().dequeueFiles()).catch(showBookError);
+    importFiles([file]).catch(showBookError);
   });
-  useEffect(() => {
-    if (hasIncomingFiles) importIncomingFiles();
-  }, [hasIncomingFiles]);
+  useEffect(() => consumeIncomingFiles(stores.incomingFiles, (file) => importIncomingFile(file)), [stores]);
 
   useEffect(() => void deleteOrphanedBookFiles(session).catch(logError), [session]);
 
