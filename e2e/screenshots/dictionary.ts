@@ -42,6 +42,8 @@ async function startSampleDictionary(app: AppDriver): Promise<void> {
     { text: 'harbour', translation: 'port', createdAt: now - 3 * DAY_MS, knownAt: now },
     { text: 'bolt', translation: 'zasuwa', createdAt: now - 400 * DAY_MS, knownAt: now },
   ];
+  // Keeps `lantern` waiting for its translation.
+  await app.page.route('**/translate', (route) => route.abort());
   await startDictionary(app, words, account);
 }
 

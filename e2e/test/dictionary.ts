@@ -2,6 +2,7 @@ import type { TestAccount } from '@glosa/dev/test/apiClient';
 import { MAX_PUSH_RECORD_COUNT } from '@glosa/domain';
 import { createDictionaryWord, type WordFields } from '@glosa/mobile/test/dictionaryFixtures';
 import type { Locator } from '@playwright/test';
+import { selectOption } from './account';
 import type { AppDriver } from './appDriver';
 import { findTouchPoint, waitForSheetToClose } from './reader';
 
@@ -49,7 +50,7 @@ export async function swipeWordRow(app: AppDriver, text: string): Promise<void> 
 }
 
 export async function chooseOption(app: AppDriver, name: string): Promise<void> {
-  await app.page.getByRole('radio', { name }).tap();
+  await selectOption(app, name);
   await waitForSheetToClose(app);
 }
 

@@ -1,6 +1,6 @@
 import { getWordTranslation, type SavedWord } from '@glosa/domain';
 import { memo, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Animated, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
@@ -26,6 +26,8 @@ interface WordRowProps {
   height: number;
   onOpen: (word: SavedWord) => void;
   onDelete: (word: SavedWord) => void;
+  /** The row's horizontal offset, which the swipe list passes in. */
+  swipeAnimatedValue?: Animated.Value;
 }
 
 export const WordRow = memo(function WordRow({
@@ -34,6 +36,7 @@ export const WordRow = memo(function WordRow({
   height,
   onOpen,
   onDelete,
+  swipeAnimatedValue,
 }: WordRowProps): ReactNode {
   const styles = useStyles();
   const localization = useLocalization();
@@ -45,6 +48,10 @@ export const WordRow = memo(function WordRow({
     getText(isPending ? 'dictionary.translationPending' : 'dictionary.translationMissing');
   const pair = formatLanguagePair({ source: word.sourceLang, target: word.targetLang });
   const date = formatRelativeDate(word.createdAt, now, localization);
+  // Cancels the swipe for the word and its translation, so that the user sees what Delete applies to.
+  const pinnedStyle = swipeAnimatedValue && {
+    transform: [{ translateX: Animated.multiply(swipeAnimatedValue, -1) }],
+  };
   return (
     // A pressed row is translucent, and would show the Delete button behind it without this background.
     <View style={styles.background}>
@@ -65,28 +72,36 @@ export const WordRow = memo(function WordRow({
         style={[styles.row, { height }]}
       >
         <View style={styles.line}>
-          <AppText variant="serifTitle" numberOfLines={1} style={styles.shrinkable}>
-            {word.text}
-          </AppText>
-          {isDue && (
-            <View>
-              <Badge label={getText('dictionary.reviewBadge')} tone="warning" />
-            </View>
-          )}
-          <AppText variant="captionStrong" color="textMuted" style={styles.trailing}>
-            {pair}
-          </AppText>
+          <Animated.View style={[styles.leading, pinnedStyle]}>
+            <AppText variant="serifTitle" numberOfLines={1} style={styles.shrinkable}>
+              {word.text}
+            </AppText>
+            {isDue && (
+              <View>
+                <Badge label={getText('dictionary.reviewBadge')} tone="warning" />
+              </View>
+            )}
+          </Animated.View>
+          <View style={styles.trailing}>
+            <AppText variant="captionStrong" color="textMuted">
+              {pair}
+            </AppText>
+          </View>
         </View>
         <View style={styles.line}>
-          {!hasTranslation(word) && (
-            <Icon name={isPending ? 'time-outline' : 'pencil-outline'} size={14} color="textMuted" />
-          )}
-          <AppText variant="label" color="textMuted" numberOfLines={1} style={styles.shrinkable}>
-            {translation}
-          </AppText>
-          <AppText variant="caption" color="textMuted" style={styles.trailing}>
-            {date}
-          </AppText>
+          <Animated.View style={[styles.leading, pinnedStyle]}>
+            {!hasTranslation(word) && (
+              <Icon name={isPending ? 'time-outline' : 'pencil-outline'} size={14} color="textMuted" />
+            )}
+            <AppText variant="label" color="textMuted" numberOfLines={1} style={styles.shrinkable}>
+              {translation}
+            </AppText>
+          </Animated.View>
+          <View style={styles.trailing}>
+            <AppText variant="caption" color="textMuted">
+              {date}
+            </AppText>
+          </View>
         </View>
       </Touchable>
     </View>
@@ -101,7 +116,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  line: { flexDirection: 'row', overflow: 'hidden' },
+  leading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   shrinkable: { flexShrink: 1 },
-  trailing: { flexShrink: 0, marginLeft: 'auto' },
+  trailing: { justifyContent: 'center', paddingLeft: SPACING.sm, backgroundColor: colors.background },
 }));

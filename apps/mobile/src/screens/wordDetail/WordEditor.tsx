@@ -1,5 +1,5 @@
 import { getWordTranslation, MAX_NOTE_LENGTH, MAX_TRANSLATION_LENGTH, type SavedWord } from '@glosa/domain';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type ScrollView, type TextInput } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -21,6 +21,8 @@ import { hasTranslation } from '../../services/dictionary/reviewDeck';
 import { SPACING } from '../../theme/tokens';
 import { SourceBookRow } from './SourceBookRow';
 import { useAutosavedText } from './useAutosavedText';
+
+const MAX_SINGLE_LINE_LENGTH = 28;
 
 function WordHeading({ word }: { word: SavedWord }): ReactNode {
   const { getText } = useLocalization();
@@ -67,6 +69,8 @@ export function WordEditor({ word, onDelete }: { word: SavedWord; onDelete: () =
     setWordTranslation(session, word.id, text),
   );
   const noteProps = useAutosavedText(word.note, (text) => setWordNote(session, word.id, text));
+  // Decided once, because switching `multiline` replaces the native input and drops its focus.
+  const [isTranslationMultiline] = useState(getWordTranslation(word).length > MAX_SINGLE_LINE_LENGTH);
   const scrollViewRef = useRef<ScrollView>(null);
   const translationInputRef = useRef<TextInput>(null);
   const noteInputRef = useRef<TextInput>(null);
@@ -94,6 +98,8 @@ export function WordEditor({ word, onDelete }: { word: SavedWord; onDelete: () =
           maxLength={MAX_TRANSLATION_LENGTH}
           autoCapitalize="none"
           enterKeyHint="done"
+          multiline={isTranslationMultiline}
+          submitBehavior="blurAndSubmit"
           accessory={
             <Pressable
               aria-hidden
