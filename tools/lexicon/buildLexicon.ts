@@ -13,7 +13,7 @@ if (values['open-data-only'] && !values.output) {
 }
 
 const outputPath = values.output ?? LEXICON_PATH;
-const wasBuilt = ensureLexicon({ outputPath, includesOwnEntries: !values['open-data-only'] });
+const wasBuilt = await ensureLexicon({ outputPath, includesOwnEntries: !values['open-data-only'] });
 console.log(
   wasBuilt ? `Built ${outputPath} in ${Math.round(process.uptime())} s` : `${outputPath} is up to date`,
 );

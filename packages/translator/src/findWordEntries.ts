@@ -8,6 +8,13 @@ const MAX_REWRITE_DEPTH = 2;
 const MAX_REWRITE_COUNT = 60;
 export const MAX_WORD_LENGTH = 45;
 
+const UNINFLECTED_PARTS_OF_SPEECH: (PartOfSpeech | null)[] = [
+  'preposition',
+  'conjunction',
+  'particle',
+  'interjection',
+];
+
 const NEGATION_PREFIXES: Record<Language, string> = {
   en: 'not ',
   pl: 'nie ',
@@ -31,6 +38,7 @@ export function findFormEntries(store: LexiconStore, form: string): RankedEntry[
   const inflectedMatches = findLemmas(store, form).flatMap(({ key, partOfSpeech }) =>
     readEntries(store, key)
       .filter((entry) => matchesPartOfSpeech(entry.partOfSpeech, partOfSpeech))
+      .filter((entry) => !UNINFLECTED_PARTS_OF_SPEECH.includes(entry.partOfSpeech))
       .map((entry) => ({ entry, score: entry.inflectedScore })),
   );
   return [...exactMatches, ...inflectedMatches]
@@ -82,10 +90,8 @@ export function findWordEntries(store: LexiconStore, word: string): RankedEntry[
   if (word.length > MAX_WORD_LENGTH) return [];
   let rewriteCount = 0;
   for (const { form, partOfSpeech, isNegation } of generateRewrites(store.pair.source, word)) {
-    const entries = findFormEntries(store, form).filter(
-      (entry) =>
-        partOfSpeech === null ||
-        (entry.partOfSpeech !== null && matchesPartOfSpeech(entry.partOfSpeech, partOfSpeech)),
+    const entries = findFormEntries(store, form).filter((entry) =>
+      matchesPartOfSpeech(entry.partOfSpeech, partOfSpeech),
     );
     if (entries[0]) return isNegation ? [negateEntry(store, entries[0]), ...entries] : entries;
     if (++rewriteCount > MAX_REWRITE_COUNT) break;

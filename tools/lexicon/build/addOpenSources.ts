@@ -1,75 +1,92 @@
-import { isLanguage, LANGUAGES, type Language, type PartOfSpeech } from '@glosa/domain';
-import { getOrCreate } from '../collections';
+import { isLanguage, type Language } from '@glosa/domain';
+import { appendValue } from '../collections';
 import { PAIR_SOURCES, type TableLanguage } from '../sources';
-import { readPairTable } from '../tables';
-import { connectWords, type Word, type WordGraph } from './wordGraph';
+import { readPairTable, type PairRow } from '../tables';
+import { addEdge, type Word, type WordGraph } from './wordGraph';
 
 const WEIGHT_DECAY_PER_RANK = 0.3;
 const BRIDGED_WEIGHT_FACTOR = 0.7;
 
-/** The language that each bridge language connects to all the others. */
-const BRIDGED_LANGUAGES: Partial<Record<TableLanguage, Language>> = { ru: 'uk', ca: 'en' };
+/** Russian connects Ukrainian, and Catalan connects English, to the other languages. */
+const BRIDGES: [bridge: TableLanguage, bridged: Language][] = [
+  ['ru', 'uk'],
+  ['ca', 'en'],
+];
 
-interface BridgeEdge {
-  target: Word;
-  partOfSpeech: PartOfSpeech | null;
+interface OrientedRow extends Omit<PairRow, 'rank' | 'translationGender'> {
+  translationLanguage: TableLanguage;
   weight: number;
 }
 
-/** The translations of one Russian or Catalan word. */
-interface Bridge {
-  bridgedEdges: BridgeEdge[];
-  otherEdges: BridgeEdge[];
+/** Yields the rows of the tables that pair `language` with an accepted language, inverted where needed. */
+function* readRows(
+  language: TableLanguage,
+  isAccepted: (other: TableLanguage) => boolean,
+): Generator<OrientedRow> {
+  for (const source of PAIR_SOURCES) {
+    const isInverted = source.translationLanguage === language;
+    const translationLanguage = isInverted ? source.headwordLanguage : source.translationLanguage;
+    if ((!isInverted && source.headwordLanguage !== language) || !isAccepted(translationLanguage)) continue;
+    for (const row of readPairTable(source.id)) {
+      yield {
+        headword: isInverted ? row.translation : row.headword,
+        partOfSpeech: row.partOfSpeech,
+        gender: isInverted ? row.translationGender : row.gender,
+        pronunciation: isInverted ? null : row.pronunciation,
+        translation: isInverted ? row.headword : row.translation,
+        translationLanguage,
+        weight: source.weight / (1 + WEIGHT_DECAY_PER_RANK * row.rank),
+      };
+    }
+  }
 }
 
-function isCompatible(left: PartOfSpeech | null, right: PartOfSpeech | null): boolean {
-  return left === null || right === null || left === right;
+function addHeadword(graph: WordGraph, row: OrientedRow): Word {
+  const word = graph.getWord(row.headword);
+  word.gender ??= row.gender;
+  word.pronunciation ??= row.pronunciation;
+  return word;
 }
 
-function connectBridge({ bridgedEdges, otherEdges }: Bridge): void {
-  for (const left of bridgedEdges) {
-    for (const right of otherEdges) {
-      if (!isCompatible(left.partOfSpeech, right.partOfSpeech)) continue;
-      // A bridge word with many translations is likely to have many senses.
-      const weight = (BRIDGED_WEIGHT_FACTOR * left.weight * right.weight) / Math.sqrt(bridgedEdges.length);
-      connectWords(left.target, right.target, right.partOfSpeech ?? left.partOfSpeech, weight);
+function addBridgedEdges(graph: WordGraph, bridge: TableLanguage, bridged: Language): void {
+  const isBridged = graph.language === bridged;
+  const inboundRows = new Map<string, OrientedRow[]>();
+  for (const row of readRows(graph.language, (other) => other === bridge))
+    appendValue(inboundRows, row.translation, row);
+  if (inboundRows.size === 0) return;
+  const outboundRows = new Map<string, OrientedRow[]>();
+  for (const row of readRows(bridge, (other) => (other === bridged) !== isBridged))
+    appendValue(outboundRows, row.headword, row);
+
+  for (const [bridgeWord, leftRows] of inboundRows) {
+    const rightRows = outboundRows.get(bridgeWord) ?? [];
+    // A bridge word with many translations is likely to have many senses.
+    const factor = BRIDGED_WEIGHT_FACTOR / Math.sqrt((isBridged ? leftRows : rightRows).length);
+    for (const left of leftRows) {
+      for (const right of rightRows) {
+        const isMismatch =
+          left.partOfSpeech && right.partOfSpeech && left.partOfSpeech !== right.partOfSpeech;
+        if (isMismatch || !isLanguage(right.translationLanguage)) continue;
+        addEdge(addHeadword(graph, left), {
+          target: graph.getTranslation(right.translationLanguage, right.translation),
+          partOfSpeech: left.partOfSpeech ?? right.partOfSpeech,
+          weight: factor * left.weight * right.weight,
+        });
+      }
     }
   }
 }
 
 export function addOpenSources(graph: WordGraph): void {
-  const bridges = new Map<string, Bridge>();
-  const addBridgeEdge = (language: TableLanguage, text: string, edge: BridgeEdge): void => {
-    const bridge = getOrCreate(bridges, text, () => ({ bridgedEdges: [], otherEdges: [] }));
-    (LANGUAGES[edge.target.languageIndex] === BRIDGED_LANGUAGES[language]
-      ? bridge.bridgedEdges
-      : bridge.otherEdges
-    ).push(edge);
-  };
-  const findWord = (language: TableLanguage, text: string): Word | null =>
-    isLanguage(language) ? graph.getWord(language, text) : null;
-
-  for (const { id, headwordLanguage, translationLanguage, weight: sourceWeight } of PAIR_SOURCES) {
-    for (const row of readPairTable(id)) {
-      const { partOfSpeech } = row;
-      // Mostly the names of villages.
-      if (partOfSpeech === 'properNoun' && row.headword === row.translation && headwordLanguage === 'fr')
-        continue;
-      const weight = sourceWeight / (1 + WEIGHT_DECAY_PER_RANK * row.rank);
-      const headword = findWord(headwordLanguage, row.headword);
-      const translation = findWord(translationLanguage, row.translation);
-      if (headword) {
-        headword.gender ??= row.gender;
-        headword.pronunciation ??= row.pronunciation;
-      }
-      if (translation) translation.gender ??= row.translationGender;
-
-      if (headword && translation) connectWords(headword, translation, partOfSpeech, weight);
-      else if (headword)
-        addBridgeEdge(translationLanguage, row.translation, { target: headword, partOfSpeech, weight });
-      else if (translation)
-        addBridgeEdge(headwordLanguage, row.headword, { target: translation, partOfSpeech, weight });
-    }
+  for (const row of readRows(graph.language, isLanguage)) {
+    const { translationLanguage, translation, partOfSpeech, weight } = row;
+    const isEchoedName = partOfSpeech === 'properNoun' && translation === row.headword;
+    if (isEchoedName || !isLanguage(translationLanguage)) continue;
+    addEdge(addHeadword(graph, row), {
+      target: graph.getTranslation(translationLanguage, translation),
+      partOfSpeech,
+      weight,
+    });
   }
-  for (const bridge of bridges.values()) connectBridge(bridge);
+  for (const [bridge, bridged] of BRIDGES) addBridgedEdges(graph, bridge, bridged);
 }

@@ -1,12 +1,13 @@
-import type { PartOfSpeech } from '@glosa/domain';
+import type { Language, PartOfSpeech } from '@glosa/domain';
 import { isGrammarNote } from '@glosa/translator';
+import { addWeight } from '../collections';
 import type { OwnSense } from './ownEntries';
-import { addEdge, connectWords, type WordGraph } from './wordGraph';
+import { addEdge, type WordGraph } from './wordGraph';
 
 /** An own row outvotes one open dictionary, but not several that agree. */
 const OWN_WEIGHT = 2;
-/** Two translations of one headword match each other less closely than they match it. */
-const PIVOTED_WEIGHT_FACTOR = 0.6;
+/** A row lists its headword's main senses, which need not be those of its translations. */
+const INVERTED_WEIGHT_FACTOR = 0.7;
 const WEIGHT_DECAY_PER_TRANSLATION = 0.7;
 const WEIGHT_DECAY_PER_SENSE = 0.25;
 
@@ -16,38 +17,53 @@ export function toEdgePartOfSpeech(partOfSpeech: PartOfSpeech): PartOfSpeech | n
   return partOfSpeech === 'phrasalVerb' ? 'verb' : partOfSpeech;
 }
 
-/** Connects every two words of a row that differ in language, since all its cells share a sense. */
-export function addOwnSenses(graph: WordGraph, senses: OwnSense[]): void {
-  for (const sense of senses) {
-    const headword = graph.getWord(sense.language, sense.headword);
-    const senseIndex = graph.getOwnSenses(sense.language, sense.headword.toLowerCase()).length;
-    const senseWeight = OWN_WEIGHT / (1 + WEIGHT_DECAY_PER_SENSE * senseIndex);
-    graph.addOwnSense(sense);
+interface Term {
+  language: Language;
+  text: string;
+  share: number;
+}
 
-    const partOfSpeech = toEdgePartOfSpeech(sense.partOfSpeech);
-    const translations = sense.cells.flatMap(({ language, translations: texts }) =>
-      texts
-        .filter((text) => !isGrammarNote(text))
-        .map((text, index) => ({
-          word: graph.getWord(language, text),
-          share: 1 / (1 + WEIGHT_DECAY_PER_TRANSLATION * index),
-        })),
-    );
-    if (!sense.isInvertible) {
-      for (const { word, share } of translations) addEdge(headword, word, partOfSpeech, senseWeight * share);
-      continue;
+function listTerms({ language, headword, cells }: OwnSense): Term[] {
+  const translations = cells.flatMap((cell) =>
+    cell.translations
+      .filter((text) => !isGrammarNote(text))
+      .map((text, index) => ({
+        language: cell.language,
+        text,
+        share: 1 / (1 + WEIGHT_DECAY_PER_TRANSLATION * index),
+      })),
+  );
+  return [{ language, text: headword, share: 1 }, ...translations];
+}
+
+/** All cells of a row share a sense, so each of the graph's words in it translates as every other cell. */
+function addSenseEdges(graph: WordGraph, sense: OwnSense, weight: number): void {
+  const partOfSpeech = toEdgePartOfSpeech(sense.partOfSpeech);
+  const terms = listTerms(sense);
+  for (const source of terms.filter(({ language }) => language === graph.language)) {
+    const word = graph.getWord(source.text);
+    for (const { language, text, share } of terms) {
+      if (language === graph.language) continue;
+      addEdge(word, {
+        target: graph.getTranslation(language, text),
+        partOfSpeech,
+        weight: weight * source.share * share,
+      });
     }
-    translations.forEach(({ word, share }, index) => {
-      connectWords(headword, word, partOfSpeech, senseWeight * share);
-      for (const other of translations.slice(index + 1)) {
-        if (other.word.languageIndex === word.languageIndex) continue;
-        connectWords(
-          word,
-          other.word,
-          partOfSpeech,
-          senseWeight * share * other.share * PIVOTED_WEIGHT_FACTOR,
-        );
-      }
-    });
+  }
+}
+
+export function addOwnSenses(graph: WordGraph, senses: OwnSense[]): void {
+  const senseCounts = new Map<string, number>();
+  for (const sense of senses) {
+    const headwordId = `${sense.language}|${sense.headword}`;
+    const weight = OWN_WEIGHT / (1 + WEIGHT_DECAY_PER_SENSE * (senseCounts.get(headwordId) ?? 0));
+    addWeight(senseCounts, headwordId, 1);
+    if (sense.language === graph.language) {
+      graph.addOwnSense(sense);
+      addSenseEdges(graph, sense, weight);
+    } else if (sense.isInvertible) {
+      addSenseEdges(graph, sense, weight * INVERTED_WEIGHT_FACTOR);
+    }
   }
 }

@@ -10,6 +10,10 @@ const MIN_AMBIGUOUS_FORM_SHARE = 0.05;
 /** A form with this share of a lemma's evidence is a word in its own right: `para` does not count for `parar`. */
 const MIN_HEADWORD_EVIDENCE_SHARE = 0.25;
 
+export function estimateFrequency(rankIndex: number): number {
+  return ZIPF_SCALE / (rankIndex + 1);
+}
+
 function findLemmaKeys(paradigmsByRoot: Map<string, LemmaParadigm[]>, form: string): string[] {
   const lemmas = new Set<string>();
   for (let rootLength = 1; rootLength <= form.length; rootLength++) {
@@ -30,7 +34,7 @@ export function assignFrequencies(
     (vocabulary.get(key) ?? []).reduce((sum, word) => sum + word.evidence, 0);
   const forms = frequentForms.map((form, index) => ({
     form,
-    frequency: ZIPF_SCALE / (index + 1),
+    frequency: estimateFrequency(index),
     lemmas: findLemmaKeys(paradigmsByRoot, form),
   }));
 

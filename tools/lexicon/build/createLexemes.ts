@@ -2,17 +2,19 @@ import type { PartOfSpeech } from '@glosa/domain';
 import type { Lexeme } from '@glosa/server/modules/translation/lexicon/lexiconFormat';
 import { toEdgePartOfSpeech } from './addOwnSenses';
 import type { OwnSense } from './ownEntries';
-import { sumWeights } from './summarizeEdges';
-import type { Word } from './wordGraph';
+import { sumWeights, type Word } from './wordGraph';
 
 const FREQUENCY_COMMONNESS_FACTOR = 0.5;
 /** A part of speech with a smaller share of a spelling's evidence is usually a labelling error. */
 const MIN_EVIDENCE_SHARE = 0.07;
+const MIN_ESTABLISHED_COMMONNESS = 2.8;
 const OWN_LEXEME_COMMONNESS_STEP = 0.1;
 
 const EXACT_MATCH_BONUSES = {
   /** A `*-function` or `*-archaic` row precedes every homograph. */
   pinned: 20,
+  /** A well-attested word is more than a form of another: `hija`, `vista`, `manners`. */
+  established: 3.4,
   regular: 2.2,
   /** In a narrative, `rose` and `bore` are mostly past tenses. */
   irregularVerbForm: 0.3,
@@ -28,12 +30,17 @@ export interface Headword {
 
 function selectExactMatchBonus(
   headword: Headword,
-  partOfSpeech: PartOfSpeech | null,
+  lexeme: Omit<Lexeme, 'exactMatchBonus'>,
   ownSense: OwnSense | undefined,
 ): number {
   if (ownSense?.isPinned) return EXACT_MATCH_BONUSES.pinned;
-  if (partOfSpeech === 'properNoun') return EXACT_MATCH_BONUSES.properNoun;
-  return headword.isIrregularVerbForm ? EXACT_MATCH_BONUSES.irregularVerbForm : EXACT_MATCH_BONUSES.regular;
+  if (lexeme.partOfSpeech === 'properNoun') return EXACT_MATCH_BONUSES.properNoun;
+  if (headword.isIrregularVerbForm) return EXACT_MATCH_BONUSES.irregularVerbForm;
+  // Dictionaries list a noun for most `-ing` forms, which in a text are usually participles.
+  const isGerund = lexeme.partOfSpeech === 'noun' && lexeme.lemma.endsWith('ing');
+  const isEstablished =
+    ownSense !== undefined || (lexeme.commonness >= MIN_ESTABLISHED_COMMONNESS && !isGerund);
+  return isEstablished ? EXACT_MATCH_BONUSES.established : EXACT_MATCH_BONUSES.regular;
 }
 
 function createLexeme(headword: Headword, partOfSpeech: PartOfSpeech | null): Lexeme {
@@ -43,15 +50,15 @@ function createLexeme(headword: Headword, partOfSpeech: PartOfSpeech | null): Le
   const ownSense = headword.ownSenses.find(
     (sense) => toEdgePartOfSpeech(sense.partOfSpeech) === partOfSpeech,
   );
-  return {
+  const lexeme = {
     lemma: ownSense?.lemma ?? ownSense?.headword ?? word.text,
     partOfSpeech: ownSense?.partOfSpeech ?? partOfSpeech,
     gender: partOfSpeech === 'noun' ? word.gender : null,
     pronunciation: word.pronunciation,
     commonness:
       Math.log1p(sumWeights(word.edges, partOfSpeech)) + FREQUENCY_COMMONNESS_FACTOR * word.logFrequency,
-    exactMatchBonus: selectExactMatchBonus(headword, partOfSpeech, ownSense),
   };
+  return Object.assign(lexeme, { exactMatchBonus: selectExactMatchBonus(headword, lexeme, ownSense) });
 }
 
 /** Returns one lexeme for each part of speech of a word, or one for a phrase. Own rows keep their order. */

@@ -2,23 +2,9 @@ import { LANGUAGES, type PartOfSpeech } from '@glosa/domain';
 import type { Link } from '@glosa/server/modules/translation/lexicon/lexiconFormat';
 import { toEdgePartOfSpeech } from './addOwnSenses';
 import type { OwnSense } from './ownEntries';
-import { VOTES_PER_WEIGHT, type Word } from './wordGraph';
+import type { Word } from './wordGraph';
 
 const MAX_LINKS_PER_LANGUAGE = 14;
-/** A translation gains from being known to many dictionaries and from being frequent. */
-const EVIDENCE_EXPONENT = 0.2;
-const FREQUENCY_EXPONENT = 0.1;
-const TYPICAL_EVIDENCE = 15;
-/** It loses when it also translates many other words of the headword's language. */
-const AMBIGUITY_EXPONENT = -0.45;
-
-function calculatePrior({ evidence, votesByLanguage, logFrequency }: Word, sourceIndex: number): number {
-  return Math.exp(
-    EVIDENCE_EXPONENT * Math.log((evidence + 1) / TYPICAL_EVIDENCE) +
-      FREQUENCY_EXPONENT * logFrequency +
-      AMBIGUITY_EXPONENT * Math.log1p((votesByLanguage[sourceIndex] ?? 0) / VOTES_PER_WEIGHT),
-  );
-}
 
 function getLink(links: Link[], text: string, partOfSpeech: PartOfSpeech | null): Link {
   const storedLink = links.find((link) => link.partOfSpeech === partOfSpeech && link.text === text);
@@ -46,13 +32,11 @@ export function createLinks(words: Word[], ownSenses: OwnSense[]): Link[][] {
   }
 
   for (const word of words) {
-    for (const { target, partOfSpeech, votes } of word.edges) {
-      const weight = votes / VOTES_PER_WEIGHT;
+    for (const { target, partOfSpeech, weight } of word.edges) {
       const group = groups[target.languageIndex];
       if (!group) continue;
       group.evidence += weight;
-      getLink(group.links, target.text, partOfSpeech).weight +=
-        weight * calculatePrior(target, word.languageIndex);
+      getLink(group.links, target.text, partOfSpeech).weight += weight * target.prior;
     }
   }
   return groups.map(({ links, evidence }) => {

@@ -6,12 +6,12 @@ import { LexiconFile } from '@glosa/server/modules/translation/lexicon/lexiconFi
 import { NOTICES_KEY, VERSION_KEY } from '@glosa/server/modules/translation/lexicon/lexiconFormat';
 import { getHunspellDirectory } from '../hunspell';
 import { DATA_DIRECTORY, ROOT_DIRECTORY } from '../paths';
-import { generateRows } from './generateRows';
+import { runLanguageProcesses } from './runLanguageProcesses';
 import { writeLexicon } from './writeLexicon';
 
 const CODE_DIRECTORIES = [
   'tools/lexicon',
-  'packages/translator/src/context',
+  'packages/translator/src',
   'apps/server/src/modules/translation/lexicon',
   'apps/server/src/modules/translation/ranking',
 ];
@@ -46,16 +46,14 @@ function readStoredVersion(path: string): string | null {
   return version;
 }
 
-function* generateFileRows(version: string, includesOwnEntries: boolean): Generator<[string, string]> {
-  yield [VERSION_KEY, version];
-  yield [NOTICES_KEY, readFileSync(join(DATA_DIRECTORY, 'NOTICE.md'), 'utf8')];
-  yield* generateRows(includesOwnEntries ? join(DATA_DIRECTORY, 'glosa') : null);
-}
-
 /** Builds the lexicon unless `outputPath` was built from the same inputs. Returns true when it built. */
-export function ensureLexicon({ outputPath, includesOwnEntries }: BuildOptions): boolean {
+export async function ensureLexicon({ outputPath, includesOwnEntries }: BuildOptions): Promise<boolean> {
   const version = calculateVersion(includesOwnEntries);
   if (readStoredVersion(outputPath) === version) return false;
-  writeLexicon(outputPath, generateFileRows(version, includesOwnEntries));
+  const notices = readFileSync(join(DATA_DIRECTORY, 'NOTICE.md'), 'utf8');
+  await writeLexicon(outputPath, async (insertBatch) => {
+    insertBatch(JSON.stringify({ [VERSION_KEY]: version, [NOTICES_KEY]: notices }));
+    await runLanguageProcesses(includesOwnEntries, insertBatch);
+  });
   return true;
 }

@@ -1,11 +1,13 @@
-import { LANGUAGES, type Language } from '@glosa/domain';
-import { createStorageKey, encodeWordRecord } from '@glosa/server/modules/translation/lexicon/lexiconFormat';
+import type { Language } from '@glosa/domain';
+import { encodeWordRecord } from '@glosa/server/modules/translation/lexicon/lexiconFormat';
 import { appendValue } from '../collections';
 import { FORM_SOURCES } from '../sources';
 import { readFormTable, readFrequencyTable, type FormRow } from '../tables';
 import { addOpenSources } from './addOpenSources';
 import { addOwnSenses } from './addOwnSenses';
 import { assignFrequencies } from './assignFrequencies';
+import { assignPartsOfSpeech } from './assignPartsOfSpeech';
+import { assignPriors } from './assignPriors';
 import { collectParadigms } from './collectParadigms';
 import { createLexemes } from './createLexemes';
 import { createLinks } from './createLinks';
@@ -13,61 +15,41 @@ import { encodeMorphology, type StoredValue } from './encodeMorphology';
 import { indexExpressions } from './indexExpressions';
 import type { LemmaParadigm } from './inflectWord';
 import { readOwnForms, readOwnSenses } from './ownEntries';
-import { summarizeEdges } from './summarizeEdges';
 import { WordGraph } from './wordGraph';
 
-function* addStorageKeys(language: Language, values: Iterable<StoredValue>): Generator<[string, string]> {
-  for (const [table, key, value] of values) yield [createStorageKey(table, language, key), value];
+const REGULAR_ENGLISH_VERB_ENDING = /(?:..ed|ing|s)$/;
+
+function listIrregularVerbForms(englishRows: FormRow[]): string[] {
+  return englishRows
+    .filter((row) => row.partOfSpeech === 'verb')
+    .flatMap(({ lemma, forms }) =>
+      forms.filter((form) => form !== lemma && !REGULAR_ENGLISH_VERB_ENDING.test(form)),
+    );
 }
 
-function readIrregularRows(language: Language, ownDirectory: string | null): FormRow[] {
-  return FORM_SOURCES.filter((source) => source.language === language)
-    .flatMap(({ id }) => readFormTable(id))
-    .concat(ownDirectory ? readOwnForms(ownDirectory, language) : []);
-}
-
-function listEnglishIrregularVerbForms(ownDirectory: string | null): Set<string> {
-  const verbRows = readIrregularRows('en', ownDirectory).filter((row) => row.partOfSpeech === 'verb');
-  return new Set(
-    verbRows.flatMap(({ lemma, forms }) =>
-      forms.filter((form) => form !== lemma && !/(?:..ed|ing|s)$/.test(form)),
-    ),
-  );
-}
-
-/** Yields the lexicon's keys and values. With a null `ownDirectory` they hold open data only. */
-export function* generateRows(ownDirectory: string | null): Generator<[string, string]> {
-  const graph = new WordGraph();
+/** Yields the lexicon's rows for one source language. With a null `ownDirectory` they hold open data only. */
+export function* generateRows(language: Language, ownDirectory: string | null): Generator<StoredValue> {
+  const graph = new WordGraph(language);
   // First, so that a malformed row fails the build at once.
   if (ownDirectory) addOwnSenses(graph, readOwnSenses(ownDirectory));
   addOpenSources(graph);
-  summarizeEdges(graph);
+  assignPartsOfSpeech(graph);
+  assignPriors(graph);
 
-  for (const language of LANGUAGES) {
-    const vocabulary = graph.getVocabulary(language);
-    const irregularRows = readIrregularRows(language, ownDirectory);
-    const paradigmsByRoot = new Map<string, LemmaParadigm[]>();
-    for (const paradigm of collectParadigms(language, vocabulary, irregularRows))
-      appendValue(paradigmsByRoot, paradigm.root, paradigm);
-    assignFrequencies(vocabulary, paradigmsByRoot, readFrequencyTable(language));
-    yield* addStorageKeys(language, encodeMorphology(paradigmsByRoot));
-  }
+  const irregularRows = FORM_SOURCES.filter((source) => source.language === language)
+    .flatMap(({ id }) => readFormTable(id))
+    .concat(ownDirectory ? readOwnForms(ownDirectory, language) : []);
+  const paradigmsByRoot = new Map<string, LemmaParadigm[]>();
+  for (const paradigm of collectParadigms(language, graph.vocabulary, irregularRows))
+    appendValue(paradigmsByRoot, paradigm.root, paradigm);
+  assignFrequencies(graph.vocabulary, paradigmsByRoot, readFrequencyTable(language));
+  yield* encodeMorphology(paradigmsByRoot);
 
-  const irregularVerbForms = listEnglishIrregularVerbForms(ownDirectory);
-  // A link's weight depends on its target's frequency, so every language needs its frequencies by now.
-  for (const language of LANGUAGES) {
-    for (const [key, words] of graph.getVocabulary(language)) {
-      const ownSenses = graph.getOwnSenses(language, key);
-      const lexemes = createLexemes({
-        words,
-        ownSenses,
-        isIrregularVerbForm: language === 'en' && irregularVerbForms.has(key),
-      });
-      yield [
-        createStorageKey('words', language, key),
-        encodeWordRecord(lexemes, createLinks(words, ownSenses)),
-      ];
-    }
-    yield* addStorageKeys(language, indexExpressions(graph, language));
+  const irregularVerbForms = new Set(language === 'en' ? listIrregularVerbForms(irregularRows) : []);
+  for (const [key, words] of graph.vocabulary) {
+    const ownSenses = graph.getOwnSenses(key);
+    const lexemes = createLexemes({ words, ownSenses, isIrregularVerbForm: irregularVerbForms.has(key) });
+    yield ['words', key, encodeWordRecord(lexemes, createLinks(words, ownSenses))];
   }
+  yield* indexExpressions(graph);
 }

@@ -22,8 +22,8 @@ interface Candidate {
 function listHeadWords(graph: WordGraph, { key, isOwn }: Candidate): string[] {
   const isVerb = (verbKey: string): boolean => hasPartOfSpeech(graph.vocabulary.get(verbKey) ?? [], 'verb');
   // Most English phrases of the open dictionaries are literal: `walk up`, `it was`.
-  if (language === 'en') return isOwn && key.includes(' ') ? listEnglishHeadWords(key) : [];
-  if (language === 'de') return isVerb(key) ? listGermanBaseVerbs(key).filter(isVerb) : [];
+  if (graph.language === 'en') return isOwn && key.includes(' ') ? listEnglishHeadWords(key) : [];
+  if (graph.language === 'de') return isVerb(key) ? listGermanBaseVerbs(key).filter(isVerb) : [];
   return REFLEXIVE_VERB_KEY.test(key) ? key.split(' ', 1) : [];
 }
 

@@ -15,9 +15,9 @@ function readFiles(files: Record<string, string>) {
 }
 
 function listPolishEdges(text: string): string[] {
-  const graph = new WordGraph();
+  const graph = new WordGraph('pl');
   addOwnSenses(graph, readFiles({ 'en-core.tsv': text }));
-  const words = [...graph.getVocabulary('pl').values()].flat();
+  const words = [...graph.vocabulary.values()].flat();
   return words.flatMap((word) => word.edges.map(({ target }) => `${word.text} ${target.text}`));
 }
 

@@ -2,91 +2,103 @@ import { LANGUAGES, type Gender, type Language, type PartOfSpeech } from '@glosa
 import { appendValue, getOrCreate } from '../collections';
 import type { OwnSense } from './ownEntries';
 
-export const VOTES_PER_WEIGHT = 100;
+/** A word of another language. */
+export interface Translation {
+  /** An index into `LANGUAGES`. */
+  languageIndex: number;
+  text: string;
+  partsOfSpeech: PartOfSpeech[];
+  /** The summed weight of the edges that lead to it. */
+  evidence: number;
+  /** The factor by which it is likelier than its edges' weights say. Set by `assignPriors`. */
+  prior: number;
+}
 
-/** One dictionary row's vote, seen from one of its two words. */
+/** One dictionary row's vote. */
 export interface Edge {
-  target: Word;
+  target: Translation;
   partOfSpeech: PartOfSpeech | null;
-  /** In multiples of 1 / VOTES_PER_WEIGHT. V8 would allocate a fraction separately, for millions of edges. */
-  votes: number;
+  weight: number;
 }
 
 /** One spelling. `Essen` and `essen` are two words with one look-up key. */
 export interface Word {
-  /** An index into `LANGUAGES`. */
-  languageIndex: number;
   key: string;
   text: string;
   gender: Gender | null;
   pronunciation: string | null;
   edges: Edge[];
-  /** Those of `edges`, the heaviest first. Set by `summarizeEdges`, as are the two fields below. */
-  partsOfSpeech: PartOfSpeech[];
   /** The summed weight of `edges`. */
   evidence: number;
-  votesByLanguage: number[];
+  /** Those of `edges`, the heaviest first. Set by `assignPartsOfSpeech`. */
+  partsOfSpeech: PartOfSpeech[];
   /** Set by `assignFrequencies`. */
   logFrequency: number;
 }
 
-/** One language's words by look-up key. */
+/** Words by look-up key. */
 export type Vocabulary = Map<string, Word[]>;
 
+/** The words of `language`, with their edges into all other languages. */
 export class WordGraph {
-  private readonly ownSenses = new Map<Language, Map<string, OwnSense[]>>();
-  private readonly vocabularies = new Map<Language, Vocabulary>();
+  readonly vocabulary: Vocabulary = new Map();
+  readonly translations = new Map<Language, Map<string, Translation>>();
+  private readonly ownSenses = new Map<string, OwnSense[]>();
 
-  getVocabulary(language: Language): Vocabulary {
-    return getOrCreate(this.vocabularies, language, () => new Map());
-  }
+  constructor(readonly language: Language) {}
 
   addOwnSense(sense: OwnSense): void {
-    const sensesByKey = getOrCreate(this.ownSenses, sense.language, () => new Map());
-    appendValue(sensesByKey, sense.headword.toLowerCase(), sense);
+    appendValue(this.ownSenses, sense.headword.toLowerCase(), sense);
   }
 
   /** Returns the own rows whose headword has the look-up key `key`, in rank order. */
-  getOwnSenses(language: Language, key: string): OwnSense[] {
-    return this.ownSenses.get(language)?.get(key) ?? [];
+  getOwnSenses(key: string): OwnSense[] {
+    return this.ownSenses.get(key) ?? [];
   }
 
-  getWord(language: Language, text: string): Word {
-    const vocabulary = this.getVocabulary(language);
+  getWord(text: string): Word {
     const key = text.toLowerCase();
-    const words = vocabulary.get(key);
+    const words = this.vocabulary.get(key);
     const storedWord = words?.find((word) => word.text === text);
     if (storedWord) return storedWord;
     const word: Word = {
-      languageIndex: LANGUAGES.indexOf(language),
       key,
       text,
       gender: null,
       pronunciation: null,
       edges: [],
-      partsOfSpeech: [],
       evidence: 0,
-      votesByLanguage: LANGUAGES.map(() => 0),
+      partsOfSpeech: [],
       logFrequency: 0,
     };
     if (words) words.push(word);
-    else vocabulary.set(key, [word]);
+    else this.vocabulary.set(key, [word]);
     return word;
+  }
+
+  getTranslation(language: Language, text: string): Translation {
+    const translations = getOrCreate(this.translations, language, () => new Map());
+    return getOrCreate(translations, text, () => ({
+      languageIndex: LANGUAGES.indexOf(language),
+      text,
+      partsOfSpeech: [],
+      evidence: 0,
+      prior: 1,
+    }));
   }
 }
 
-export function addEdge(source: Word, target: Word, partOfSpeech: PartOfSpeech | null, weight: number): void {
-  source.edges.push({ target, partOfSpeech, votes: Math.ceil(weight * VOTES_PER_WEIGHT) | 0 });
+export function addEdge(word: Word, edge: Edge): void {
+  const { target, partOfSpeech, weight } = edge;
+  word.edges.push(edge);
+  word.evidence += weight;
+  target.evidence += weight;
+  if (partOfSpeech && !target.partsOfSpeech.includes(partOfSpeech))
+    target.partsOfSpeech = [...target.partsOfSpeech, partOfSpeech];
 }
 
-export function connectWords(
-  left: Word,
-  right: Word,
-  partOfSpeech: PartOfSpeech | null,
-  weight: number,
-): void {
-  addEdge(left, right, partOfSpeech, weight);
-  addEdge(right, left, partOfSpeech, weight);
+export function sumWeights(edges: Edge[], partOfSpeech: PartOfSpeech | null): number {
+  return edges.reduce((sum, edge) => (edge.partOfSpeech === partOfSpeech ? sum + edge.weight : sum), 0);
 }
 
 export function hasPartOfSpeech(words: Word[], partOfSpeech: PartOfSpeech): boolean {

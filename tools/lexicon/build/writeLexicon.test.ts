@@ -17,21 +17,20 @@ function readValue(path: string, key: string): string | null {
   return file.getValue(key);
 }
 
-function* generateFailingRows(): Generator<[string, string]> {
-  yield ['version', '2'];
-  throw new Error('Malformed row');
-}
-
-it('stores keys and values unchanged', () => {
+it('stores keys and values unchanged', async () => {
   const path = createLexiconPath();
-  writeLexicon(path, [["сім'я", '["a"]\t1\n']]);
+  await writeLexicon(path, async (insertBatch) => insertBatch(JSON.stringify({ "сім'я": '["a"]\t1\n' })));
   expect(readValue(path, "сім'я")).toBe('["a"]\t1\n');
 });
 
-it('leaves only the previous file after a failed build', () => {
+it('leaves only the previous file after a failed build', async () => {
   const path = createLexiconPath();
-  writeLexicon(path, [['version', '1']]);
-  expect(() => writeLexicon(path, generateFailingRows())).toThrow('Malformed row');
+  await writeLexicon(path, async (insertBatch) => insertBatch('{"version":"1"}'));
+  const build = writeLexicon(path, async (insertBatch) => {
+    insertBatch('{"version":"2"}');
+    throw new Error('Malformed row');
+  });
+  await expect(build).rejects.toThrow('Malformed row');
   expect(readValue(path, 'version')).toBe('1');
   expect(readdirSync(dirname(path))).toEqual(['lexicon.sqlite']);
 });

@@ -2,26 +2,17 @@ import { mkdirSync, renameSync, rmSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Database from 'libsql';
 
-/** One statement inserts this many rows, because each call into libsql has a fixed cost. */
-const BATCH_ROW_COUNT = 2000;
+/** `batch` is a JSON object of keys and values, because each call into libsql has a fixed cost. */
+type RowProducer = (insertBatch: (batch: string) => void) => Promise<void>;
 
-function writeDatabase(path: string, rows: Iterable<[key: string, value: string]>): void {
+async function writeDatabase(path: string, produceRows: RowProducer): Promise<void> {
   const database = new Database(path);
   try {
     database.exec(
       'PRAGMA journal_mode = OFF; BEGIN; CREATE TABLE lexicon (key TEXT NOT NULL, value TEXT NOT NULL)',
     );
     const insertion = database.prepare('INSERT INTO lexicon SELECT key, value FROM json_each(?)');
-    let members: string[] = [];
-    const flushBatch = (): void => {
-      insertion.run([`{${members.join(',')}}`]);
-      members = [];
-    };
-    for (const [key, value] of rows) {
-      members.push(`${JSON.stringify(key)}:${JSON.stringify(value)}`);
-      if (members.length === BATCH_ROW_COUNT) flushBatch();
-    }
-    flushBatch();
+    await produceRows((batch) => insertion.run([batch]));
     database.exec('CREATE UNIQUE INDEX lexicon_key ON lexicon (key); COMMIT');
   } finally {
     database.close();
@@ -29,11 +20,11 @@ function writeDatabase(path: string, rows: Iterable<[key: string, value: string]
 }
 
 /** Replaces `outputPath` atomically: a reader sees the previous file or the complete new one. */
-export function writeLexicon(outputPath: string, rows: Iterable<[key: string, value: string]>): void {
+export async function writeLexicon(outputPath: string, produceRows: RowProducer): Promise<void> {
   mkdirSync(dirname(outputPath), { recursive: true });
   const temporaryPath = `${outputPath}.${process.pid}.tmp`;
   try {
-    writeDatabase(temporaryPath, rows);
+    await writeDatabase(temporaryPath, produceRows);
     renameSync(temporaryPath, outputPath);
   } finally {
     rmSync(temporaryPath, { force: true });

@@ -16,6 +16,9 @@ const SIMILARITY_EXPONENT = 4;
 // These limits bound the cost of one headword.
 const MAX_READ_COUNT = 14;
 const MAX_PIVOT_COUNT = 8;
+/** With this many direct translations, pivots only reorder them, and fewer are enough. */
+const SUFFICIENT_DIRECT_LINK_COUNT = 3;
+const REORDERING_PIVOT_COUNT = 4;
 const PIVOTS_PER_LANGUAGE = 4;
 const EXPANDED_PIVOT_COUNT = 3;
 const SECOND_PIVOTS_PER_LANGUAGE = 2;
@@ -72,7 +75,7 @@ function findPivots(readWord: WordReader, { source, target }: LanguagePair, reco
     );
   }
   // Open data links Czech to English only, and rare words to few languages. Their paths need a second pivot.
-  if (pivots.length <= MAX_PIVOT_COUNT || target === 'cs') {
+  if (pivots.length <= MAX_PIVOT_COUNT || (target === 'cs' && decodeLinks(record, target, 1).length === 0)) {
     for (const pivot of selectBest(pivots, EXPANDED_PIVOT_COUNT)) {
       const pivotRecord = readPivot(readWord, pivot);
       const voter = { partOfSpeech: pivot.partOfSpeech, score: pivot.score * SECOND_PIVOT_VOTE_FACTOR };
@@ -89,11 +92,13 @@ function addPivotVotes(
   pair: LanguagePair,
   record: WordRecord,
 ): void {
+  const maxVoterCount =
+    candidates.length >= SUFFICIENT_DIRECT_LINK_COUNT ? REORDERING_PIVOT_COUNT : MAX_PIVOT_COUNT;
   let voterCount = 0;
   for (const pivot of findPivots(readWord, pair, record)) {
     const links = decodeLinks(readPivot(readWord, pivot), pair.target, LINKS_PER_PIVOT);
     addVotes(candidates, pivot, pair.target, links);
-    if (links.length > 0 && ++voterCount === MAX_PIVOT_COUNT) return;
+    if (links.length > 0 && ++voterCount === maxVoterCount) return;
   }
 }
 
