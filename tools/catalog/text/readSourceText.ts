@@ -7,7 +7,7 @@ export function readSourceText(source: BookSource): string {
   if (source.type === 'sonnets') {
     return shakespeare.sonnets
       .all()
-      .map(({ number, lines }) => `Sonnet ${number}\n\n${lines.join('\n')}`)
+      .map(({ number, lines }) => `Sonnet ${String(number)}\n\n${lines.join('\n')}`)
       .join('\n\n\n');
   }
   return readFileSync(createRequire(import.meta.url).resolve(source.path), source.encoding)

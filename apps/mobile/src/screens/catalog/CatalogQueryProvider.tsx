@@ -7,9 +7,17 @@ import { useDependencies } from '../../hooks/contexts';
 const STALE_TIME_MS = 60_000;
 
 function createQueryClient(): QueryClient {
-  // The default network mode pauses a query while offline, and retries would delay the offline message.
   return new QueryClient({
-    defaultOptions: { queries: { networkMode: 'always', retry: false, staleTime: STALE_TIME_MS } },
+    defaultOptions: {
+      queries: {
+        // The default mode pauses a query while offline, and retries would delay the offline message.
+        networkMode: 'always',
+        retry: false,
+        staleTime: STALE_TIME_MS,
+        // The cache is released with the screen. A finite time would leave timers running after that.
+        gcTime: Infinity,
+      },
+    },
   });
 }
 

@@ -31,7 +31,7 @@ export class CatalogController {
   }
 
   @Get('subjects')
-  @Header('Cache-Control', 'no-cache')
+  @Header('Cache-Control', 'public, max-age=60')
   @ApiOkResponse({ standardSchema: catalogSubjectsSchema })
   listSubjects(): Promise<CatalogSubjects> {
     return this.catalog.listSubjects();
