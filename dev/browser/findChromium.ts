@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell is first, because it opens a page with a fraction of the full browser's CPU time. */
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns `CHROMIUM_PATH`, or else the first Chromium on `PATH`. */
 export function findChromium(): string {
