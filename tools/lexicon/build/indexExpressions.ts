@@ -1,4 +1,3 @@
-import type { Language } from '@glosa/domain';
 import {
   listEnglishHeadWords,
   listGermanBaseVerbs,

@@ -63,13 +63,24 @@ const canFollowDeterminer: EntryFilter = (entry) =>
 /** An adverb or a quantifier can precede the verb: `she still hoped`, `they all left`. */
 const canFollowSubject: EntryFilter = (entry) => !isNoun(entry) && !isAdjective(entry);
 
+/** `to bed`, `to Doctor Livesey`, `from group to group` */
+function followsPrepositionTo(clause: Clause): boolean {
+  const { words, tappedIndex } = clause;
+  return (
+    words[tappedIndex]?.isCapitalized ||
+    ENGLISH_BARE_NOUNS.has(getKey(clause, tappedIndex)) ||
+    getKey(clause, tappedIndex - 3) === 'from'
+  );
+}
+
 function listEnglishFilters(clause: Clause): EntryFilter[] {
   const key = getKey(clause, clause.tappedIndex);
   const previousKey = getKey(clause, clause.tappedIndex - 1);
   const isInfinitive: EntryFilter = (entry) => isVerb(entry) && entry.lemma === key;
   const isInflectedVerb: EntryFilter = (entry) => isVerb(entry) && entry.lemma !== key;
 
-  if (previousKey === 'to') return ENGLISH_BARE_NOUNS.has(key) ? [] : [isInfinitive];
+  if (MODAL_VERBS.has(key)) return [];
+  if (previousKey === 'to') return followsPrepositionTo(clause) ? [] : [isInfinitive];
   if (MODAL_VERBS.has(previousKey)) return [(entry) => canFollowSubject(entry) && !isInflectedVerb(entry)];
   if (/^s?he$/.test(previousKey)) return [(entry) => !isInfinitive(entry)];
   if (HAVE_FORMS.has(previousKey) && !key.endsWith('s')) return [isInflectedVerb];
@@ -96,7 +107,9 @@ function listFilters(clause: Clause, language: Language): EntryFilter[] {
   // The first word of a clause can be capitalized because it starts the sentence.
   if (tappedIndex > 0 || !isCapitalized)
     filters.push(({ lemma }) => /^\p{Lu}/u.test(lemma) === isCapitalized);
-  if (beforeNominal.has(previousKey)) filters.push(canFollowDeterminer);
+  // A participle can follow a determiner: `a covered wagon`.
+  const isParticiple = language === 'en' && /..[^e]ed$/.test(getKey(clause, tappedIndex));
+  if (beforeNominal.has(previousKey) && !isParticiple) filters.push(canFollowDeterminer);
   if (beforeVerb?.has(previousKey)) filters.push(canFollowSubject);
   return language === 'en' ? [...filters, ...listEnglishFilters(clause)] : filters;
 }
