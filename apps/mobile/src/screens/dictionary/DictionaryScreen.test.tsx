@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { createBookRecord } from '../../../test/bookImport';
 import {
   createDictionarySession,
@@ -16,6 +16,7 @@ async function renderDictionary(...words: WordFields[]): Promise<void> {
   await tables.book.putRecords([DELETED_BOOK]);
   await renderSignedInApp(dependencies);
   fireEvent.press(screen.getByLabelText('Dictionary'));
+  await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
 }
 
 it('explains how to save a word when there are none', async () => {

@@ -1,10 +1,11 @@
 import type { SavedWord } from '@glosa/domain';
-import { useMemo, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { Chip, ChipRow } from '../../components/Chip';
 import { OptionSheet } from '../../components/sheet/OptionSheet';
 import { useLocalization } from '../../hooks/contexts';
 import { useTableState } from '../../hooks/useRecords';
-import { useSheet } from '../../hooks/useSheet';
+import { useSheet, type SheetController } from '../../hooks/useSheet';
 import { formatLanguagePair } from '../../locales/formatWord';
 import { listFilterValues, type WordFilter } from '../../services/dictionary/wordFilter';
 
@@ -21,7 +22,14 @@ export function WordFilterChips({ words, filter, onChange }: WordFilterChipsProp
   const bookSheet = useSheet();
   // Includes deleted books, whose words stay in the dictionary.
   const booksById = useTableState('book').recordsById;
-  const { pairs, bookIds } = useMemo(() => listFilterValues(words), [words]);
+  const [{ pairs, bookIds }, setFilterValues] = useState(() => listFilterValues([]));
+
+  /** Collects the options now, instead of on every change to `words`. */
+  function openMenu(sheet: SheetController): void {
+    Keyboard.dismiss();
+    setFilterValues(listFilterValues(words));
+    sheet.openSheet();
+  }
 
   const selectedPairLabel = filter.pair && formatLanguagePair(filter.pair);
   const selectedBook = filter.bookId === null ? undefined : booksById.get(filter.bookId);
@@ -45,13 +53,13 @@ export function WordFilterChips({ words, filter, onChange }: WordFilterChipsProp
           hasMenu
           label={selectedPairLabel ?? getText('dictionary.filters.pair')}
           isSelected={filter.pair !== null}
-          onPress={pairSheet.openSheet}
+          onPress={() => openMenu(pairSheet)}
         />
         <Chip
           hasMenu
           label={selectedBook?.title ?? getText('dictionary.filters.book')}
           isSelected={filter.bookId !== null}
-          onPress={bookSheet.openSheet}
+          onPress={() => openMenu(bookSheet)}
         />
       </ChipRow>
       <OptionSheet

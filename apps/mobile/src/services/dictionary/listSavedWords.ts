@@ -1,32 +1,59 @@
 import type { SavedWord } from '@glosa/domain';
 import type { RecordTableState } from '../records/recordTable';
 
-type WordsById = ReadonlyMap<string, SavedWord>;
+/** Above this number of changed records, sorting again is faster than moving each one. */
+const MAX_INCREMENTAL_CHANGE_COUNT = 1000;
 
-/** Each table's last result, tombstones included, so that Undo needs no sort either. */
-const sortedWordsByTable = new WeakMap<WordsById, SavedWord[]>();
+interface Snapshot {
+  /** In the table's order, tombstones included. */
+  records: SavedWord[];
+  sortedWords: SavedWord[];
+}
+
+const snapshotsByTable = new WeakMap<ReadonlyMap<string, SavedWord>, Snapshot>();
 
 function compareByRecency(left: SavedWord, right: SavedWord): number {
-  return right.createdAt - left.createdAt;
+  return right.createdAt - left.createdAt || (left.id < right.id ? -1 : 1);
 }
 
-function findAddedWords(wordsById: WordsById, knownWords: SavedWord[]): SavedWord[] {
-  if (knownWords.length === wordsById.size) return [];
-  const knownWordSet = new Set(knownWords);
-  return [...wordsById.values()].filter((word) => !knownWordSet.has(word));
+function sortWords(records: SavedWord[]): SavedWord[] {
+  return records.filter((word) => word.deletedAt === null).sort(compareByRecency);
 }
 
-/**
- * Returns the words without tombstones, newest first. It starts from the previous order, which an edit, a review,
- * a deletion and a new word all preserve, so that those cost O(n) instead of a sort.
- */
+function findInsertionIndex(sortedWords: SavedWord[], word: SavedWord): number {
+  let lowIndex = 0;
+  let highIndex = sortedWords.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    const middleWord = sortedWords[middleIndex];
+    if (middleWord && compareByRecency(middleWord, word) < 0) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return lowIndex;
+}
+
+/** A write replaces a record at its index or appends one, so comparing references finds the changes. */
+function updateSortedWords(snapshot: Snapshot, records: SavedWord[]): SavedWord[] {
+  const removedRecords = snapshot.records.filter((record, index) => record !== records[index]);
+  const addedRecords = records.filter((record, index) => record !== snapshot.records[index]);
+  if (Math.max(removedRecords.length, addedRecords.length) > MAX_INCREMENTAL_CHANGE_COUNT)
+    return sortWords(records);
+
+  const words = snapshot.sortedWords.slice();
+  for (const record of removedRecords) {
+    if (record.deletedAt === null) words.splice(words.indexOf(record), 1);
+  }
+  for (const record of addedRecords) {
+    if (record.deletedAt === null) words.splice(findInsertionIndex(words, record), 0, record);
+  }
+  return words;
+}
+
+/** Returns the words without tombstones, newest first. It updates the table's previous result instead of sorting. */
 export function listSavedWords({ recordsById }: RecordTableState<SavedWord>): SavedWord[] {
-  const knownWords = (sortedWordsByTable.get(recordsById) ?? [])
-    .map((word) => recordsById.get(word.id))
-    .filter((word) => word !== undefined);
-  const words = findAddedWords(recordsById, knownWords).sort(compareByRecency).concat(knownWords);
-  const isSorted = words.every((word, index) => word.createdAt >= (words[index + 1]?.createdAt ?? 0));
-  if (!isSorted) words.sort(compareByRecency);
-  sortedWordsByTable.set(recordsById, words);
-  return words.filter((word) => word.deletedAt === null);
+  const records = [...recordsById.values()];
+  const snapshot = snapshotsByTable.get(recordsById);
+  const sortedWords = snapshot ? updateSortedWords(snapshot, records) : sortWords(records);
+  snapshotsByTable.set(recordsById, { records, sortedWords });
+  return sortedWords;
 }

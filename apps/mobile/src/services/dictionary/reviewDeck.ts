@@ -14,21 +14,24 @@ export function isDueForReview(word: SavedWord, now: number): boolean {
 
 /** Scheduled words come first, so that a backlog of new words cannot delay them. */
 export function buildReviewDeck(words: SavedWord[], now: number): SavedWord[] {
-  const dueWords = words.filter((word) => isDueForReview(word, now) && hasTranslation(word));
-  return dueWords.filter((word) => !word.needsReview).concat(dueWords.filter((word) => word.needsReview));
-}
-
-function getLastReviewTime(word: SavedWord): number {
-  return word.reviewEvents.at(-1)?.reviewedAt ?? 0;
+  const scheduledWords: SavedWord[] = [];
+  const flaggedWords: SavedWord[] = [];
+  words.forEach((word) => {
+    if (!isDueForReview(word, now) || !hasTranslation(word)) return;
+    (word.needsReview ? flaggedWords : scheduledWords).push(word);
+  });
+  return scheduledWords.concat(flaggedWords);
 }
 
 /** Returns the least recently reviewed words, so that consecutive practice rounds rotate through all of them. */
 export function buildPracticeDeck(words: SavedWord[]): SavedWord[] {
   const candidates = words.filter(hasTranslation);
+  const reviewTimes = candidates.map((word) => word.reviewEvents.at(-1)?.reviewedAt ?? 0);
   // A typed array sorts natively, without a comparator call for each pair.
-  const reviewTimes = new Float64Array(candidates.map(getLastReviewTime)).sort();
-  const maxReviewTime = reviewTimes[PRACTICE_DECK_SIZE - 1] ?? Infinity;
-  return candidates.filter((word) => getLastReviewTime(word) <= maxReviewTime).slice(0, PRACTICE_DECK_SIZE);
+  const maxReviewTime = new Float64Array(reviewTimes).sort()[PRACTICE_DECK_SIZE - 1] ?? Infinity;
+  return candidates
+    .filter((_, index) => (reviewTimes[index] ?? 0) <= maxReviewTime)
+    .slice(0, PRACTICE_DECK_SIZE);
 }
 
 /** Returns the earliest `dueAt`, or null when no word is scheduled. */

@@ -31,12 +31,12 @@ export function searchWords(words: SavedWord[], query: string): SavedWord[] {
   const exactMatches: SavedWord[] = [];
   const prefixMatches: SavedWord[] = [];
   const substringMatches: SavedWord[] = [];
-  for (const word of words) {
+  words.forEach((word) => {
     const searchText = getSearchText(word);
-    if (!searchText.includes(substring)) continue;
+    if (!searchText.includes(substring)) return;
     if (!searchText.includes(fieldPrefix)) substringMatches.push(word);
     else if (searchText.includes(wholeField)) exactMatches.push(word);
     else prefixMatches.push(word);
-  }
+  });
   return exactMatches.concat(prefixMatches, substringMatches);
 }

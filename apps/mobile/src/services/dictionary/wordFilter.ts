@@ -17,6 +17,7 @@ export function filterWords(
   { query, pair, bookId, isDueOnly }: WordFilter,
   now: number,
 ): SavedWord[] {
+  if (pair === null && bookId === null && !isDueOnly) return searchWords(words, query);
   const candidates = words.filter(
     (word) =>
       (pair === null || (word.sourceLang === pair.source && word.targetLang === pair.target)) &&
