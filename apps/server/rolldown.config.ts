@@ -5,7 +5,11 @@ import packageJson from './package.json' with { type: 'json' };
 const externalPackages = Object.keys(packageJson.dependencies).filter((name) => !name.startsWith('@glosa/'));
 
 export default defineConfig({
-  input: { main: 'src/main.ts', importCatalog: 'src/importCatalog.ts' },
+  input: {
+    main: 'src/main.ts',
+    importCatalog: 'src/importCatalog.ts',
+    dictionaryBuildProcess: 'src/dictionaryBuildProcess.ts',
+  },
   platform: 'node',
   tsconfig: '../../tsconfig.json',
   external: (id) => externalPackages.some((name) => id === name || id.startsWith(`${name}/`)),

@@ -15,6 +15,7 @@ import type { AccountStore } from './accountStore';
 import { createAuthRouter } from './authRoutes';
 import { createCatalogRouter } from './catalogRoutes';
 import { createFaultMiddleware, faultsSchema, type Faults } from './faults';
+import { createOfflineDictionaryRouter } from './offlineDictionaryRoutes';
 import { createSyncRouter } from './syncRoutes';
 import { createTranslationRouter } from './translationRoutes';
 
@@ -75,6 +76,7 @@ export async function startFakeApi({
   app.use('/account', createAccountRouter(accounts));
   app.use('/catalog', createCatalogRouter(editions));
   app.use('/translate', createTranslationRouter(accounts));
+  app.use('/offline-dictionaries', createOfflineDictionaryRouter(accounts));
   for (const type of COLLECTION_TYPES) app.use(COLLECTION_PATHS[type], createSyncRouter(accounts, type));
   app.use((request) => {
     throw new ApiError('not_found', `Cannot ${request.method} ${request.path}`);

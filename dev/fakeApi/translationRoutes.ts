@@ -10,7 +10,7 @@ import { normalizeLookupKey } from '@glosa/text';
 import { Router } from 'express';
 import { authenticateRequest, type AccountStore } from './accountStore';
 
-const NOUNS: Record<Language, string>[] = [
+export const NOUNS: Record<Language, string>[] = [
   { en: 'house', pl: 'dom', uk: 'будинок', cs: 'dům', de: 'Haus', es: 'casa', it: 'casa', fr: 'maison' },
   { en: 'river', pl: 'rzeka', uk: 'річка', cs: 'řeka', de: 'Fluss', es: 'río', it: 'fiume', fr: 'rivière' },
   { en: 'book', pl: 'książka', uk: 'книга', cs: 'kniha', de: 'Buch', es: 'libro', it: 'libro', fr: 'livre' },

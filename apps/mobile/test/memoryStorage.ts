@@ -48,6 +48,13 @@ export function createMemoryFileStorage(): FileStorage {
 
   return {
     readBytes,
+    async openFile(path) {
+      const bytes = await readBytes(path);
+      return {
+        readRange: (offset, byteCount) => bytes.subarray(offset, offset + byteCount),
+        close: () => undefined,
+      };
+    },
     hasFile: async (path) => files.has(path),
     readText: async (path) => Buffer.from(await readBytes(path)).toString(),
     writeFile: async (path, content) =>

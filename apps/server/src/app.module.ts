@@ -6,6 +6,7 @@ import { AccountModule } from './modules/account/account.module';
 import { AuthModule } from './modules/auth/auth.module';
 import { CatalogModule } from './modules/catalog/catalog.module';
 import { HealthModule } from './modules/health/health.module';
+import { OfflineDictionariesModule } from './modules/offlineDictionaries/offlineDictionaries.module';
 import { SyncModule } from './modules/sync/sync.module';
 import { TranslationModule } from './modules/translation/translation.module';
 
@@ -17,6 +18,7 @@ import { TranslationModule } from './modules/translation/translation.module';
     SyncModule,
     CatalogModule,
     TranslationModule,
+    OfflineDictionariesModule,
     HealthModule,
   ],
 })

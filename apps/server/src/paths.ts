@@ -1,4 +1,4 @@
-import { join } from 'node:path';
+import { extname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 // This file and the bundle in dist/ are at the same depth, so that these paths hold for both.
@@ -8,3 +8,10 @@ export const WORKERS_DIRECTORY = fileURLToPath(new URL('../workers', import.meta
 export const GENERATED_DIRECTORY = fileURLToPath(new URL('../../../.generated', import.meta.url));
 export const LEXICON_PATH = join(GENERATED_DIRECTORY, 'lexicon.sqlite');
 export const CATALOG_DIRECTORY = join(GENERATED_DIRECTORY, 'catalog');
+export const LEXICON_LICENCES_DIRECTORY = fileURLToPath(
+  new URL('../../../data/lexicon/licences', import.meta.url),
+);
+/** An entry point like main: `.ts` in the source, and `.js` in the bundle. */
+export const DICTIONARY_BUILD_PROCESS_PATH = fileURLToPath(
+  new URL(`dictionaryBuildProcess${extname(import.meta.url)}`, import.meta.url),
+);

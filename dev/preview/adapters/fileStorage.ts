@@ -28,6 +28,15 @@ export async function createFileStorage(): Promise<FileStorage> {
     readBytes: async (path) => new Uint8Array(await getBlob(path).arrayBuffer()),
     hasFile: (path) => Promise.resolve(blobsByPath.has(path)),
 
+    // A browser cannot read a part of a blob synchronously, so the whole file is loaded.
+    async openFile(path) {
+      const buffer = await getBlob(path).arrayBuffer();
+      return {
+        readRange: (offset, byteCount) => new Uint8Array(buffer.slice(offset, offset + byteCount)),
+        close: () => undefined,
+      };
+    },
+
     async writeFile(path, content) {
       // A browser detects the format of a raster image, but needs the type of an SVG one.
       const type = path.endsWith('.svg') ? 'image/svg+xml' : '';

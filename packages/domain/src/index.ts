@@ -1,6 +1,7 @@
 export * from './api/auth';
 export * from './api/catalog';
 export * from './api/errors';
+export * from './api/offlineDictionaries';
 export * from './api/sync';
 export * from './api/translation';
 export * from './languages';

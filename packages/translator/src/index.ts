@@ -13,4 +13,7 @@ export {
   type RankedEntry,
 } from './lexiconStore';
 export { MAX_EXPRESSION_COUNT, SEPARABLE_MARK } from './listExpressions';
+export { OfflineDictionaryError } from './offline/dictionaryFormat';
+export { encodeDictionary, type DictionarySource } from './offline/encodeDictionary';
+export { createOfflineStore, type RangeReader } from './offline/offlineStore';
 export { isGrammarNote, translateText } from './translateText';

@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { FileStorage } from '../services/dependencies';
 import { yieldThread } from '../services/yieldThread';
 
@@ -30,6 +30,18 @@ export const fileStorage: FileStorage = {
   readBytes: (path) => new File(Paths.document, path).bytes(),
   hasFile: (path) => runAsPromise(() => new File(Paths.document, path).exists),
   getUri: (path) => new File(Paths.document, path).uri,
+
+  openFile: (path) =>
+    runAsPromise(() => {
+      const handle = new File(Paths.document, path).open(FileMode.ReadOnly);
+      return {
+        readRange(offset, byteCount) {
+          handle.offset = offset;
+          return handle.readBytes(byteCount);
+        },
+        close: () => handle.close(),
+      };
+    }),
 
   async writeFile(path, content) {
     const file = new File(Paths.document, path);

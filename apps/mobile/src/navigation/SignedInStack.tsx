@@ -5,6 +5,7 @@ import { useSettings } from '../hooks/useRecords';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { BookDetailScreen } from '../screens/bookDetail/BookDetailScreen';
 import { LanguageChoiceScreen } from '../screens/languageChoice/LanguageChoiceScreen';
+import { OfflineDictionariesScreen } from '../screens/offlineDictionaries/OfflineDictionariesScreen';
 import { ReaderScreen } from '../screens/reader/ReaderScreen';
 import { ReviewScreen } from '../screens/review/ReviewScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
@@ -29,6 +30,7 @@ export function SignedInStack(): ReactNode {
       <Stack.Screen name="WordDetail" component={WordDetailScreen} />
       <Stack.Screen name="Review" component={ReviewScreen} options={{ animation: 'slide_from_bottom' }} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="OfflineDictionaries" component={OfflineDictionariesScreen} />
       <Stack.Screen name="ReaderDefaults" component={ReaderDefaultsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

@@ -20,6 +20,7 @@ export type SignedInRoutes = {
   WordDetail: { wordId: string };
   Review: { filter: WordFilter };
   Settings: undefined;
+  OfflineDictionaries: undefined;
   ReaderDefaults: undefined;
   About: undefined;
   DeleteAccount: undefined;

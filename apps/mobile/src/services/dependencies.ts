@@ -2,10 +2,17 @@ import type { Language } from '@glosa/domain';
 
 export type Unsubscribe = () => void;
 
+export interface ReadOnlyFile {
+  /** Synchronous. Returns fewer than `byteCount` bytes at the end of the file. */
+  readRange: (offset: number, byteCount: number) => Uint8Array;
+  close: () => void;
+}
+
 /** Paths are relative to the app's document directory, which an iOS update can move. */
 export interface FileStorage {
   readText: (path: string) => Promise<string>;
   readBytes: (path: string) => Promise<Uint8Array>;
+  openFile: (path: string) => Promise<ReadOnlyFile>;
   hasFile: (path: string) => Promise<boolean>;
   /** Creates missing parent directories. */
   writeFile: (path: string, content: string | Uint8Array) => Promise<void>;

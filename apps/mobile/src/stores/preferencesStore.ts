@@ -22,6 +22,8 @@ export interface Preferences {
   reviewDirection: ReviewDirection;
   /** Null turns the daily reminder off. */
   reminderTime: TimeOfDay | null;
+  /** The pairs whose offline dictionary the Translation Sheet has offered. */
+  offeredDictionaryPairIds: string[];
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
@@ -37,6 +39,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   underlinesSavedWords: true,
   reviewDirection: 'wordToTranslation',
   reminderTime: null,
+  offeredDictionaryPairIds: [],
 };
 
 export type PreferencesStore = Mutate<StoreApi<Preferences>, [['zustand/persist', unknown]]>;

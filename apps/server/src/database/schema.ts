@@ -1,4 +1,4 @@
-import type { CollectionType, RecordsByType, Settings } from '@glosa/domain';
+import type { CollectionType, Language, RecordsByType, Settings } from '@glosa/domain';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -10,6 +10,7 @@ import {
   primaryKey,
   text,
   timestamp,
+  unique,
   uuid,
 } from 'drizzle-orm/pg-core';
 
@@ -113,3 +114,20 @@ export const catalogEntries = pgTable(
   ],
 );
 export type CatalogEntryRow = typeof catalogEntries.$inferSelect;
+
+/** A cache: a missing row is built again from the lexicon. */
+export const offlineDictionaries = pgTable(
+  'offline_dictionaries',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    version: text('version').notNull(),
+    source: text('source').$type<Language>().notNull(),
+    target: text('target').$type<Language>().notNull(),
+    byteCount: integer('byte_count').notNull(),
+    sha256: text('sha256').notNull(),
+    downloadByteCount: integer('download_byte_count').notNull(),
+    gzipContent: bytea('gzip_content').notNull(),
+    createdAt: timestamp('created_at', { withTimezone: true }).notNull().defaultNow(),
+  },
+  (table) => [unique().on(table.version, table.source, table.target)],
+);

@@ -1,1 +1,35 @@
-export const offlineDictionaries = {};
+export const offlineDictionaries = {
+  title: 'Offline dictionaries',
+  introduction: 'Translate any word form or expression without a connection, on a train or a plane.',
+  installed: 'On this device',
+  available: 'Available to download',
+  listUnavailable: 'The list of dictionaries could not be loaded.',
+  licenses: 'Sources and licenses',
+  megabytes: '%{size} MB',
+  unknownSize: 'A few MB',
+  usedSpace: 'Uses %{size}',
+  preparing: 'Preparing…',
+  progress: '%{percent} of %{size}',
+  updateAvailable: 'Update available',
+  ready: '%{pair} now works offline',
+  actions: {
+    download: 'Download %{pair}',
+    update: 'Update %{pair}',
+    cancel: 'Cancel the download of %{pair}',
+    remove: 'Remove %{pair}',
+  },
+  removal: {
+    title: 'Remove %{pair}?',
+    message: 'Translating will need a connection again. Your saved words stay.',
+    confirm: 'Remove',
+  },
+  offer: {
+    title: 'Translate offline too',
+    message: 'Download the %{pair} dictionary',
+  },
+  errors: {
+    downloadFailed: 'Dictionary not downloaded. %{reason}',
+    damaged: 'The file arrived damaged. Try again.',
+    appOutdated: 'Update Glosa first.',
+  },
+};

@@ -4,6 +4,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { useLocalization } from '../../hooks/contexts';
+import { useInstalledDictionaries } from '../../hooks/useOfflineDictionary';
 import { usePreference } from '../../hooks/usePreference';
 import { usePageFontSize, usePageThemeName } from '../../hooks/useReaderAppearance';
 import { useUiLanguageChoice } from '../../hooks/useUiLanguageChoice';
@@ -19,6 +20,7 @@ export function SettingsScreen({ navigation }: SignedInScreenProps<'Settings'>):
   const [colorScheme, setColorScheme] = usePreference('colorScheme');
   const [fontSize] = usePageFontSize();
   const [pageThemeName] = usePageThemeName();
+  const dictionaryCount = useInstalledDictionaries().length;
   return (
     <Screen>
       <StackHeader title={getText('settings.title')} />
@@ -41,6 +43,13 @@ export function SettingsScreen({ navigation }: SignedInScreenProps<'Settings'>):
         <ListGroup title={getText('settings.groups.translation')}>
           <DefaultLanguageRow side="source" />
           <DefaultLanguageRow side="target" />
+          <ListRow
+            icon="cloud-download-outline"
+            label={getText('offlineDictionaries.title')}
+            value={dictionaryCount > 0 ? String(dictionaryCount) : undefined}
+            hasChevron
+            onPress={() => navigation.navigate('OfflineDictionaries')}
+          />
         </ListGroup>
         <ListGroup title={getText('settings.groups.reader')}>
           <ListRow

@@ -7,8 +7,10 @@ const IDLE_TIMEOUT_MS = 20_000;
 
 export interface DownloadOptions {
   maxByteCount: number;
+  /** The size of a compressed body after decoding, which Content-Length does not give. */
+  decodedByteCount?: number;
   signal?: AbortSignal;
-  /** Receives fractions from 0 to 1, if the response has a Content-Length. */
+  /** Receives fractions from 0 to 1, if the size of the body is known. */
   onProgress?: (fraction: number) => void;
 }
 
@@ -16,11 +18,11 @@ export interface DownloadOptions {
 export function downloadBytes(
   api: ApiClient,
   path: string,
-  { maxByteCount, signal, onProgress }: DownloadOptions,
+  { maxByteCount, decodedByteCount, signal, onProgress }: DownloadOptions,
 ): Promise<Uint8Array> {
   async function readBody(response: Response, restartTimeout: () => void): Promise<Uint8Array> {
     if (!response.body) throw new ApiError('invalid_response', `GET ${path} returned no body`);
-    const expectedByteCount = Number(response.headers.get('content-length'));
+    const expectedByteCount = decodedByteCount ?? Number(response.headers.get('content-length'));
     const reader: ReadableStreamDefaultReader<Uint8Array> = response.body.getReader();
     const chunks: Uint8Array[] = [];
     let byteCount = 0;

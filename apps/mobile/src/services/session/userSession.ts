@@ -3,6 +3,7 @@ import { settingsSchema } from '@glosa/domain';
 import { createApiClient, type ApiClient } from '../api/apiClient';
 import type { LocalBook } from '../books/bookFiles';
 import type { AppDependencies } from '../dependencies';
+import type { InstalledDictionary } from '../offlineDictionaries/installedDictionaries';
 import { createRecordTable, type RecordTable } from '../records/recordTable';
 import { loadSyncQueue, type SyncQueue } from '../records/syncQueue';
 import { getUserKeyPrefix } from '../storageKeys';
@@ -20,6 +21,7 @@ export interface UserSession {
   tables: RecordTables;
   /** The books whose files are on this device. */
   localBooks: RecordTable<LocalBook>;
+  offlineDictionaries: RecordTable<InstalledDictionary>;
   syncQueue: SyncQueue;
   /** Aborted by `dispose`. */
   signal: AbortSignal;
@@ -53,6 +55,7 @@ export async function createUserSession(
     word: createTable('word'),
   };
   const localBooks = createTable<LocalBook>('localBook');
+  const offlineDictionaries = createTable<InstalledDictionary>('offlineDictionary');
 
   // Words load when something first needs them, so that the Bookshelf does not wait for them.
   const startupTables = [
@@ -62,6 +65,7 @@ export async function createUserSession(
     tables.bookmark,
     tables.readingDay,
     localBooks,
+    offlineDictionaries,
   ];
   const [syncQueue, deviceId] = await Promise.all([
     loadSyncQueue(dependencies.keyValueStorage, user.id),
@@ -80,6 +84,7 @@ export async function createUserSession(
     api: createApiClient(dependencies, { token, signal, onUnauthorized }),
     tables,
     localBooks,
+    offlineDictionaries,
     syncQueue,
     signal,
     dispose: () => abortController.abort(),

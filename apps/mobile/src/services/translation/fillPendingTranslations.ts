@@ -1,6 +1,7 @@
 import { updateSavedWord, type SavedWord, type WordLookup } from '@glosa/domain';
 import { isApiError } from '../api/ApiError';
 import { logError } from '../logError';
+import { getInstalledDictionary } from '../offlineDictionaries/installedDictionaries';
 import { updateRecord } from '../records/updateRecord';
 import type { UserSession } from '../session/userSession';
 import { interpretResponse } from './interpretSelection';
@@ -32,11 +33,22 @@ async function fillTranslation(session: UserSession, pendingWord: SavedWord): Pr
   }
 }
 
+async function listPendingWords({ tables }: UserSession): Promise<SavedWord[]> {
+  await tables.word.loadRecords();
+  return tables.word.listRecords().filter(isPending);
+}
+
+/** Translates the pending words of the pairs that have an offline dictionary. */
+export async function fillTranslationsOffline(session: UserSession): Promise<void> {
+  for (const word of await listPendingWords(session)) {
+    if (getInstalledDictionary(session, { source: word.sourceLang, target: word.targetLang }))
+      await fillTranslation(session, word);
+  }
+}
+
 /** Translates the words that were saved without a translation. It scans the whole dictionary. */
 export async function fillPendingTranslations(session: UserSession): Promise<void> {
-  const table = session.tables.word;
-  await table.loadRecords();
-  for (const word of table.listRecords().filter(isPending).slice(0, MAX_WORDS_PER_RUN)) {
+  for (const word of (await listPendingWords(session)).slice(0, MAX_WORDS_PER_RUN)) {
     await fillTranslation(session, word).catch((error: unknown) => {
       // A server error can be specific to this word, and must not block the others.
       if (!isApiError(error, 'internal_error')) throw error;

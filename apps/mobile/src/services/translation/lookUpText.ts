@@ -6,7 +6,11 @@ import {
   type TranslateResponse,
 } from '@glosa/domain';
 import { normalizeLookupKey } from '@glosa/text';
+import { translateText } from '@glosa/translator';
 import { isApiError } from '../api/ApiError';
+import { logError } from '../logError';
+import { openDictionaryStore } from '../offlineDictionaries/dictionaryFiles';
+import { getInstalledDictionary } from '../offlineDictionaries/installedDictionaries';
 import type { UserSession } from '../session/userSession';
 import { queueCacheWrite, readCacheEntry } from './translationCache';
 
@@ -36,6 +40,16 @@ export async function lookUpText(
   const { data: request } = translateRequestSchema.safeParse({ ...pair, text: normalizeLookupKey(text) });
   // No headword exceeds the limits of a request.
   if (!request) return null;
+
+  const offlineDictionary = getInstalledDictionary(session, pair);
+  if (offlineDictionary) {
+    try {
+      return translateText(await openDictionaryStore(session, offlineDictionary), request.text);
+    } catch (error) {
+      // The file is missing or damaged, and the server can still answer.
+      logError(error);
+    }
+  }
 
   const cacheEntry = await readCacheEntry(session, request);
   if (cacheEntry) return cacheEntry.value;

@@ -7,14 +7,13 @@ import {
 } from '@glosa/domain';
 import { Injectable } from '@nestjs/common';
 import { and, arrayContains, count, desc, eq, sql } from 'drizzle-orm';
-import { Readable } from 'node:stream';
+import type { Readable } from 'node:stream';
+import { createColumnStream } from '../../database/createColumnStream';
 import { DatabaseService } from '../../database/database.service';
 import { catalogEntries, catalogFiles } from '../../database/schema';
 import { createCatalogEntry, EditionNotFoundError } from './catalogEntry';
 import { splitSearchTerms } from './searchTerms';
 
-/** Bounds the memory of one download. */
-const CHUNK_BYTE_COUNT = 512 * 1024;
 const SORT_COLUMNS = { title: catalogEntries.sortTitle, difficulty: catalogEntries.vocabularyScore };
 
 export type CatalogFileType = 'epub' | 'cover';
@@ -59,19 +58,7 @@ export class CatalogService {
     return row.byteCount;
   }
 
-  /** Runs one query for each chunk, so that a slow client holds no database connection. */
   createFileStream(id: string, type: CatalogFileType, byteCount: number): Readable {
-    const { orm } = this.database;
-    async function* readChunks(): AsyncGenerator<Buffer> {
-      for (let offset = 0; offset < byteCount; offset += CHUNK_BYTE_COUNT) {
-        const [row] = await orm
-          .select({ chunk: sql<Buffer>`substr(${catalogFiles[type]}, ${offset + 1}, ${CHUNK_BYTE_COUNT})` })
-          .from(catalogFiles)
-          .where(eq(catalogFiles.id, id));
-        if (!row) throw new EditionNotFoundError(id);
-        yield row.chunk;
-      }
-    }
-    return Readable.from(readChunks(), { objectMode: false });
+    return createColumnStream(this.database.orm, catalogFiles[type], eq(catalogFiles.id, id), byteCount);
   }
 }

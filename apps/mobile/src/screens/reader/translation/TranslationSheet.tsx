@@ -9,11 +9,13 @@ import { useBookLanguagePair } from '../../../hooks/useBookLanguagePair';
 import { useSheet } from '../../../hooks/useSheet';
 import type { TextSelection } from '../../../services/translation/interpretation';
 import { SCREEN_PADDING, SPACING } from '../../../theme/tokens';
+import { DictionaryOffer } from './DictionaryOffer';
 import { LanguagePairSheet } from './LanguagePairSheet';
 import { MeaningsSheet } from './MeaningsSheet';
 import { SaveButton } from './SaveButton';
 import { SheetNotice } from './SheetNotice';
 import { TranslationResult } from './TranslationResult';
+import { useDictionaryOffer } from './useDictionaryOffer';
 import { useFontScale } from './useFontScale';
 import { useLookup } from './useLookup';
 import { useTranslationChoice } from './useTranslationChoice';
@@ -71,6 +73,8 @@ function SelectionSheet({
   const positionLocator = formatLocator({ offset: selection.blockOffset + selection.range.start, charCount });
   const lookup = useLookup(book.id, pair, selection, isVisible);
   const choice = useTranslationChoice(pair, selection, positionLocator, lookup.interpretations);
+  // A successful look-up suggests a connection, so that the one offer can be accepted.
+  const hasOffer = useDictionaryOffer(pair, isVisible, lookup.status === 'found' && !isCompact);
 
   const { ranges } = choice.interpretation;
   useEffect(() => {
@@ -98,6 +102,7 @@ function SelectionSheet({
     <>
       <InlineSheet isVisible={isVisible} onClose={onClose} onHeightChange={onHeightChange}>
         <View testID="translation-sheet" style={styles.content}>
+          {pair && hasOffer && !isCompact && <DictionaryOffer pair={pair} />}
           <WordHeader
             interpretation={choice.interpretation}
             bookPair={bookPair}

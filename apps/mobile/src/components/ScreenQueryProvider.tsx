@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { AppState } from 'react-native';
-import { useDependencies } from '../../hooks/contexts';
+import { useDependencies } from '../hooks/contexts';
 
 const STALE_TIME_MS = 60_000;
 
@@ -22,7 +22,7 @@ function createQueryClient(): QueryClient {
 }
 
 /** Refetches when the screen is focused, when the app returns to the foreground, and on reconnect. */
-export function CatalogQueryProvider({ children }: PropsWithChildren): ReactNode {
+export function ScreenQueryProvider({ children }: PropsWithChildren): ReactNode {
   const { subscribeToReconnect } = useDependencies();
   const [client] = useState(createQueryClient);
 
