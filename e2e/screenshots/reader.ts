@@ -1,3 +1,4 @@
+import { bookSchema, moveBookPosition, pullResponseSchema } from '@glosa/domain';
 import { expect, test } from '../test/fixtures';
 import {
   chooseMenuItem,
@@ -87,10 +88,13 @@ test('reader saved words and landscape', async ({ app, page, viewport, captureSc
   await captureScreenshot('reader-landscape-word');
 });
 
-test('reader position from another device', async ({ app, otherApp, page, captureScreenshot }) => {
-  await startReading(otherApp, await startReading(app));
-  await openChapter(otherApp, 'IV. The Island');
+test('reader position from another device', async ({ app, page, captureScreenshot }) => {
+  const { token } = await startReading(app);
   await expect(async () => {
+    const { items } = pullResponseSchema.parse((await app.api.sendRequest('GET', '/books', { token })).body);
+    const position = { offset: 64, charCount: 100, isLastPage: false };
+    const movedBook = moveBookPosition(bookSchema.parse(items[0]), position, Date.now());
+    await app.api.sendRequest('PUT', '/books', { token, body: { items: [movedBook] } });
     // The app syncs when it returns to the foreground.
     await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
     await page.getByRole('button', { name: app.getText('reader.position.jump') }).waitFor({ timeout: 2000 });

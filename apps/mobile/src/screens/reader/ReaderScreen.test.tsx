@@ -93,7 +93,7 @@ it('renders no word again on a tap', async () => {
   (await importTestBook()).renderReader();
   const [currentStyle, neighborStyle] = [await findWordStyle('lights'), await findWordStyle('Ferries')];
 
-  act(() => fireGestureHandler(getByGestureTestId('reader-tap'), [{ state: State.ACTIVE, x: 40, y: 15 }]));
+  act(() => fireGestureHandler(getByGestureTestId('reader-tap'), [{ state: State.ACTIVE, x: 90, y: 15 }]));
   await screen.findByTestId('reader-highlight');
 
   expect(await findWordStyle('lights')).toBe(currentStyle);
