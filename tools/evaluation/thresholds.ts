@@ -2,18 +2,15 @@ import type { LanguagePair } from '@glosa/domain';
 import { calculateMean, type PairScores } from './report';
 import { METRICS, type Scores } from './scorePair';
 
-const MIN_MEAN_SCORES: Scores = { coverage: 95, top1: 76, top5: 89 };
-const MIN_PAIR_SCORES: Scores = { coverage: 90, top1: 60, top5: 78 };
+const MIN_MEAN_SCORES: Scores = { coverage: 96, top1: 77, top5: 90 };
+const MIN_PAIR_SCORES: Scores = { coverage: 90, top1: 66, top5: 82 };
 
 /** By source language, or by pair. */
 const MIN_SCORE_OVERRIDES: Partial<Record<string, Partial<Scores>>> = {
   en: { coverage: 98.5 },
-  // The Ukrainian text has historical spellings.
-  uk: { coverage: 85 },
-  'en-pl': { top1: 75 },
-  'en-uk': { top1: 66 },
-  'en-cs': { top1: 66 },
-  'de-cs': { top1: 66 },
+  'en-pl': { top1: 73 },
+  'en-uk': { top1: 72 },
+  'en-cs': { top1: 69 },
 };
 
 function getMinScores({ source, target }: LanguagePair): Scores {
