@@ -6,7 +6,7 @@ import { REWRITE_RULES } from './rules/rewriteRules';
 const MAX_REWRITE_DEPTH = 2;
 /** Bounds the cost of a word that has no entry. */
 const MAX_REWRITE_COUNT = 60;
-export const MAX_WORD_LENGTH = 45;
+const MAX_WORD_LENGTH = 45;
 
 const UNINFLECTED_PARTS_OF_SPEECH: (PartOfSpeech | null)[] = [
   'preposition',

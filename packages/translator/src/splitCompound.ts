@@ -1,8 +1,8 @@
-import { findFormEntries, MAX_WORD_LENGTH } from './findWordEntries';
+import { findFormEntries } from './findWordEntries';
 import type { LexiconStore, RankedEntry } from './lexiconStore';
 
 const MIN_PART_LENGTH = 3;
-const MAX_PART_COUNT = 3;
+const MAX_COMPOUND_LENGTH = 36;
 /** Derivational suffixes and endings that are spelled like a word. */
 const SUFFIX_PATTERN =
   /^(?:bar|haft|los|sam|schaft|ten|tes|ter|sten?|ende[mnrs]?|gen|sen|ren|ner|ern|den|der|des|dem)$/;
@@ -17,50 +17,67 @@ function findModifierEntry(store: LexiconStore, modifier: string): RankedEntry |
   return undefined;
 }
 
-/** After a noun the head is mostly a noun. The paradigms lack declined participles (`-geschmückten`). */
-function findHeadEntry(store: LexiconStore, head: string, modifier: RankedEntry): RankedEntry | undefined {
-  if (SUFFIX_PATTERN.test(head)) return undefined;
+/** The paradigms lack declined participles (`-geschmückten`). */
+function findHeadEntries(store: LexiconStore, head: string): RankedEntry[] {
+  if (SUFFIX_PATTERN.test(head)) return [];
   for (const form of new Set([
     head,
     head.replace(/(?<=....(?:t|en|nd))e[mnrs]?$/, ''),
     head.replace('ß', 'ss'),
   ])) {
     const entries = findFormEntries(store, form);
-    const noun =
-      modifier.partOfSpeech === 'noun' && entries.find(({ partOfSpeech }) => partOfSpeech === 'noun');
-    if (entries.length > 0) return noun || entries[0];
+    if (entries.length > 0) return entries;
   }
-  return undefined;
+  return [];
+}
+
+function listSplits(text: string): [start: string, end: string][] {
+  const splits: [string, string][] = [];
+  for (let index = MIN_PART_LENGTH; index <= text.length - MIN_PART_LENGTH; index++) {
+    splits.push([text.slice(0, index), text.slice(index)]);
+  }
+  return splits;
+}
+
+function listSingleModifiers(store: LexiconStore, text: string): RankedEntry[][] {
+  const entry = findModifierEntry(store, text);
+  return entry ? [[entry]] : [];
+}
+
+function listModifierPairs(store: LexiconStore, text: string): RankedEntry[][] {
+  return listSplits(text).flatMap(([start, end]) => {
+    const first = findModifierEntry(store, start);
+    const second = first && findModifierEntry(store, end);
+    return first && second ? [[first, second]] : [];
+  });
+}
+
+/** After a noun the head is mostly a noun. */
+function appendHead(modifiers: RankedEntry[], headEntries: RankedEntry[]): RankedEntry[] {
+  const nouns =
+    modifiers.at(-1)?.partOfSpeech === 'noun'
+      ? headEntries.filter(({ partOfSpeech }) => partOfSpeech === 'noun')
+      : [];
+  return modifiers.concat([...nouns, ...headEntries].slice(0, 1));
 }
 
 function calculateLowestScore(parts: RankedEntry[]): number {
   return Math.min(...parts.map(({ inflectedScore }) => inflectedScore));
 }
 
-function findBestSplit(store: LexiconStore, word: string, partCount: number): RankedEntry[] {
-  let bestParts: RankedEntry[] = [];
-  for (let index = MIN_PART_LENGTH; index <= word.length - MIN_PART_LENGTH; index++) {
-    const modifier = findModifierEntry(store, word.slice(0, index));
-    if (!modifier) continue;
-    const remainder = word.slice(index);
-    const parts = [modifier].concat(
-      partCount > 2
-        ? findBestSplit(store, remainder, partCount - 1)
-        : (findHeadEntry(store, remainder, modifier) ?? []),
-    );
-    if (parts.length < partCount) continue;
-    if (bestParts.length === 0 || calculateLowestScore(parts) > calculateLowestScore(bestParts))
-      bestParts = parts;
-  }
-  return bestParts;
-}
-
-/** Returns one entry for each part of a German compound. The fewest parts win, then the most common ones. */
+/** Returns one entry for each part of a German compound. Two parts win over three, then the most common ones. */
 export function splitCompound(store: LexiconStore, word: string): RankedEntry[] {
-  if (word.length > MAX_WORD_LENGTH) return [];
-  for (let partCount = 2; partCount <= MAX_PART_COUNT; partCount++) {
-    const parts = findBestSplit(store, word, partCount);
-    if (parts.length > 0) return parts;
+  if (word.length > MAX_COMPOUND_LENGTH) return [];
+  const heads = listSplits(word)
+    .map(([start, end]) => ({ start, entries: findHeadEntries(store, end) }))
+    .filter(({ entries }) => entries.length > 0);
+  for (const listModifiers of [listSingleModifiers, listModifierPairs]) {
+    const [bestParts] = heads
+      .flatMap(({ start, entries }) =>
+        listModifiers(store, start).map((modifiers) => appendHead(modifiers, entries)),
+      )
+      .sort((left, right) => calculateLowestScore(right) - calculateLowestScore(left));
+    if (bestParts) return bestParts;
   }
   return [];
 }
