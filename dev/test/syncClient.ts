@@ -1,4 +1,10 @@
-import { pullResponseSchema, pushResponseSchema, type PullResponse, type PushResult } from '@glosa/domain';
+import {
+  pullResponseSchema,
+  pushResponseSchema,
+  type PullResponse,
+  type PushResult,
+  type SignUpRequest,
+} from '@glosa/domain';
 import type { ApiClient, TestAccount } from './apiClient';
 
 export interface SyncClient extends TestAccount {
@@ -7,8 +13,8 @@ export interface SyncClient extends TestAccount {
 }
 
 /** Signs up a user and returns the sync requests of that user. */
-export async function createSyncClient(api: ApiClient): Promise<SyncClient> {
-  const account = await api.createAccount();
+export async function createSyncClient(api: ApiClient, fields?: Partial<SignUpRequest>): Promise<SyncClient> {
+  const account = await api.createAccount(fields);
   const { token } = account;
   return {
     ...account,
