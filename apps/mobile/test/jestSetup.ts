@@ -4,6 +4,7 @@ import { configure } from '@testing-library/react-native';
 // The first render of a screen transforms its lazily required modules, which is slow on a cold cache.
 configure({ asyncUtilTimeout: 30_000 });
 
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./ModalMock'));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -4,6 +4,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useAppStores } from '../hooks/contexts';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { DARK_THEME } from '../theme/themes';
 import {
   CONTROL_HEIGHT,
@@ -24,18 +25,13 @@ const DURATION_WITH_ACTION_MS = 7000;
 /** Clears the tab bar and the Translation Sheet's button. */
 const BOTTOM_OFFSET = 76;
 
-export function ToastHost(): ReactNode {
+/** A native modal covers the app's `ToastHost`, so a sheet renders this again with `showsErrorsOnly`. */
+export function ToastView({ showsErrorsOnly }: { showsErrorsOnly?: boolean }): ReactNode {
   const { toast, hideToast } = useStore(useAppStores().toast);
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
 
-  useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeoutId = setTimeout(hideToast, toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [hideToast, toast]);
-
-  if (!toast) return null;
+  if (!toast || (showsErrorsOnly && !toast.isError)) return null;
   const { message, isError, action } = toast;
   return (
     <ThemeContext value={DARK_THEME}>
@@ -43,7 +39,7 @@ export function ToastHost(): ReactNode {
         style={[
           styles.container,
           action ? styles.interactive : styles.inert,
-          { bottom: bottom + BOTTOM_OFFSET },
+          { bottom: bottom + Math.max(BOTTOM_OFFSET, keyboardHeight + SPACING.sm) },
         ]}
       >
         <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} style={styles.toast}>
@@ -68,6 +64,20 @@ export function ToastHost(): ReactNode {
       </View>
     </ThemeContext>
   );
+}
+
+/** Shows, announces and hides each toast. */
+export function ToastHost(): ReactNode {
+  const { toast, hideToast } = useStore(useAppStores().toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeoutId = setTimeout(hideToast, toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [hideToast, toast]);
+
+  return <ToastView />;
 }
 
 const styles = StyleSheet.create({

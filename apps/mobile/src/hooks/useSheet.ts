@@ -6,7 +6,7 @@ export interface SheetController {
   closeSheet: () => void;
   /** iOS cannot present a picker, a screen or another sheet while a sheet is closing. */
   closeSheetThen: (action: () => void) => void;
-  /** Called by the sheet when its closing animation has ended. */
+  /** Called by the sheet when its native modal has been dismissed. */
   handleHidden: () => void;
 }
 

@@ -1,6 +1,7 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SheetSurface } from './SheetSurface';
 import { useSheetAnimation } from './useSheetAnimation';
 
@@ -13,6 +14,7 @@ interface InlineSheetProps extends PropsWithChildren {
 /** A bottom sheet that leaves the screen behind it usable. Its parent must fill the screen. */
 export function InlineSheet({ isVisible, onClose, onHeightChange, children }: InlineSheetProps): ReactNode {
   const animationProps = useSheetAnimation();
+  const { left, right } = useSafeAreaInsets();
 
   // The newest back handler runs first, so subscribing on open precedes the navigator's.
   useEffect(() => {
@@ -30,7 +32,7 @@ export function InlineSheet({ isVisible, onClose, onHeightChange, children }: In
       isVisible={isVisible}
       coverScreen={false}
       hasBackdrop={false}
-      style={styles.modal}
+      style={[styles.modal, { paddingLeft: left, paddingRight: right }]}
     >
       <SheetSurface
         draggableContent={children}

@@ -1,15 +1,21 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { SheetController } from '../../hooks/useSheet';
 import { SCREEN_PADDING, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
+import { ToastView } from '../ToastHost';
 import { SheetSurface } from './SheetSurface';
 import { useSheetAnimation } from './useSheetAnimation';
 
 const BACKDROP_OPACITY = 0.45;
+/**
+ * `onModalHide` precedes the dismissal of the iOS view controller, and UIKit drops a picker or a modal that is
+ * presented in between. `onDismiss` follows the dismissal, but Android does not emit it.
+ */
+const HIDDEN_EVENT_PROP = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 
 interface SheetProps extends PropsWithChildren {
   controller: SheetController;
@@ -24,7 +30,7 @@ interface SheetProps extends PropsWithChildren {
 export function Sheet({ controller, title, isFullHeight, isBackdropClear, children }: SheetProps): ReactNode {
   const { isVisible, closeSheet, handleHidden } = controller;
   const animationProps = useSheetAnimation();
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   // The touch that opens a sheet can also hit its backdrop, so the backdrop waits for the opening animation.
   const [isBackdropEnabled, setIsBackdropEnabled] = useState(false);
@@ -41,16 +47,21 @@ export function Sheet({ controller, title, isFullHeight, isBackdropClear, childr
       statusBarTranslucent
       deviceWidth={frame.width}
       deviceHeight={frame.height}
+      // The default backdrop is an unlabelled control that screen readers focus first.
+      customBackdrop={<View style={styles.backdrop} />}
       backdropOpacity={isBackdropClear ? 0 : BACKDROP_OPACITY}
       onBackButtonPress={closeSheet}
       onModalShow={() => setIsBackdropEnabled(true)}
       onModalWillHide={() => setIsBackdropEnabled(false)}
-      onModalHide={handleHidden}
+      {...{ [HIDDEN_EVENT_PROP]: handleHidden }}
       style={styles.modal}
     >
       {/* On Android a modal is a window of its own, outside the app's gesture root. */}
       <GestureHandlerRootView>
-        <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: top + SPACING.xl }]}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.container, { paddingTop: top + SPACING.xl, paddingLeft: left, paddingRight: right }]}
+        >
           <Pressable
             aria-hidden
             disabled={!isBackdropEnabled}
@@ -71,6 +82,7 @@ export function Sheet({ controller, title, isFullHeight, isBackdropClear, childr
             )}
           </SheetSurface>
         </KeyboardAvoidingView>
+        {isVisible && <ToastView showsErrorsOnly />}
       </GestureHandlerRootView>
     </Modal>
   );
@@ -78,6 +90,7 @@ export function Sheet({ controller, title, isFullHeight, isBackdropClear, childr
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: 'black' },
   container: { flex: 1, justifyContent: 'flex-end' },
   title: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.md },
   content: { gap: SPACING.md, paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.lg },
