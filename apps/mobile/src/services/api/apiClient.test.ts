@@ -46,6 +46,12 @@ it('does not accept a captive portal’s page as an empty response', async () =>
   await expect(client.requestNoContent(REQUEST)).rejects.toMatchObject({ code: 'invalid_response' });
 });
 
+it('times out a body stream that ignores the abort signal', async () => {
+  const client = createClient(async () => new Response(new ReadableStream()));
+  const request = client.sendRequest({ ...REQUEST, timeoutMs: 1 }, (response) => response.text());
+  await expect(request).rejects.toMatchObject({ code: 'unreachable' });
+});
+
 it('reports a timeout as unreachable', async () => {
   const request = createClient(waitForAbort).requestJson({ ...REQUEST, timeoutMs: 1 }, responseSchema);
   await expect(request).rejects.toMatchObject({ code: 'unreachable' });

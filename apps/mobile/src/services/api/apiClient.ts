@@ -1,6 +1,6 @@
 import { apiErrorBodySchema } from '@glosa/domain';
 import type { z } from 'zod';
-import type { AppDependencies } from '../dependencies';
+import type { AppDependencies, Unsubscribe } from '../dependencies';
 import { ApiError, isApiError, type RequestErrorCode } from './ApiError';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
@@ -53,6 +53,20 @@ async function readApiError(response: Response, description: string): Promise<Ap
   return new ApiError(code, `${description} returned status ${response.status}`);
 }
 
+/** On iOS, expo/fetch never settles a read of `response.body` that starts after the connection has failed. */
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) =>
+    signal.addEventListener('abort', () => reject(new Error('signal was aborted during the response body'))),
+  );
+}
+
+/** Replaces `AbortSignal.any`, whose Expo polyfill would leave one listener per request on the session's signal. */
+function subscribeToAbort(signals: AbortSignal[], listener: () => void): Unsubscribe {
+  if (signals.some((signal) => signal.aborted)) listener();
+  for (const signal of signals) signal.addEventListener('abort', listener);
+  return () => signals.forEach((signal) => signal.removeEventListener('abort', listener));
+}
+
 export function createApiClient(
   { apiUrl, fetch }: Pick<AppDependencies, 'apiUrl' | 'fetch'>,
   credentials?: SessionCredentials,
@@ -62,11 +76,12 @@ export function createApiClient(
   const sendRequest: ApiClient['sendRequest'] = async (request, readResponse) => {
     const { method, path, body, timeoutMs = DEFAULT_TIMEOUT_MS } = request;
     const cancelSignals = [request.signal, credentials?.signal].filter((signal) => signal !== undefined);
-    const timeoutController = new AbortController();
+    const abortController = new AbortController();
+    const unsubscribeFromAbort = subscribeToAbort(cancelSignals, () => abortController.abort());
     let timeoutId: ReturnType<typeof setTimeout> | undefined;
     function restartTimeout(): void {
       clearTimeout(timeoutId);
-      timeoutId = setTimeout(() => timeoutController.abort(), timeoutMs);
+      timeoutId = setTimeout(() => abortController.abort(), timeoutMs);
     }
     restartTimeout();
     try {
@@ -78,10 +93,13 @@ export function createApiClient(
           ...request.headers,
         },
         body: JSON.stringify(body),
-        signal: AbortSignal.any([...cancelSignals, timeoutController.signal]),
+        signal: abortController.signal,
       });
       if (!response.ok) throw await readApiError(response, `${method} ${path}`);
-      return await readResponse(response, restartTimeout);
+      return await Promise.race([
+        readResponse(response, restartTimeout),
+        rejectOnAbort(abortController.signal),
+      ]);
     } catch (error) {
       if (isApiError(error, 'unauthorized')) credentials?.onUnauthorized();
       if (error instanceof ApiError) throw error;
@@ -89,6 +107,7 @@ export function createApiClient(
       throw new ApiError(code, `${method} ${path} did not complete`, { cause: error });
     } finally {
       clearTimeout(timeoutId);
+      unsubscribeFromAbort();
     }
   };
 
