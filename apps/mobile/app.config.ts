@@ -6,12 +6,15 @@ const IMPORTED_BOOK_TYPES = [
   { identifier: 'com.amazon.mobi', description: 'Mobipocket', extension: 'mobi' },
 ];
 
+/** iOS looks up this value as a key in each language's InfoPlist.strings. */
+const DOCUMENT_TYPE_NAME_KEY = 'Ebook';
+
 /** "Open with Glosa" on iOS. The system passes a copy of the file, never the user's own. */
 const DOCUMENT_TYPE_PLIST_ENTRIES = {
   LSSupportsOpeningDocumentsInPlace: false,
   CFBundleDocumentTypes: [
     {
-      CFBundleTypeName: 'Ebook',
+      CFBundleTypeName: DOCUMENT_TYPE_NAME_KEY,
       CFBundleTypeRole: 'Viewer',
       LSHandlerRank: 'Alternate',
       LSItemContentTypes: [
@@ -63,7 +66,32 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.USE_BIOMETRIC',
   'android.permission.USE_FINGERPRINT',
+  'android.permission.ACCESS_WIFI_STATE',
+  // Push messages and launcher badges, from the dependencies of expo-notifications.
+  'com.google.android.c2dm.permission.RECEIVE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
+
+// Fails the build, because a release bundle with any other address throws in `parseApiUrl` at launch.
+const apiUrl = String(process.env.EXPO_PUBLIC_API_URL);
+if (process.env.NODE_ENV === 'production' && !apiUrl.startsWith('https://')) {
+  throw new Error(`EXPO_PUBLIC_API_URL must start with https:// in a release build, received ${apiUrl}`);
+}
 
 const config: ExpoConfig = {
   name: APP_NAME,
@@ -76,7 +104,10 @@ const config: ExpoConfig = {
   locales: Object.fromEntries(
     Object.entries(DOCUMENT_TYPE_NAMES).map(([language, documentTypeName]) => [
       language,
-      { ios: { CFBundleDisplayName: APP_NAME, Ebook: documentTypeName }, android: { app_name: APP_NAME } },
+      {
+        ios: { CFBundleDisplayName: APP_NAME, [DOCUMENT_TYPE_NAME_KEY]: documentTypeName },
+        android: { app_name: APP_NAME },
+      },
     ]),
   ),
   ios: {
@@ -108,6 +139,9 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-localization', { supportedLocales: Object.keys(DOCUMENT_TYPE_NAMES), supportsRTL: false }],
+    './plugins/withSingleIntentDelivery',
+    // Mods run in reverse order, so this one runs after that of expo-notifications.
+    './plugins/withoutPushEntitlement',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#2569BD' }],
   ],
 };

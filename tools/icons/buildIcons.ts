@@ -39,7 +39,10 @@ function drawMark(underlineColor: string, scale = 1): string {
 async function writeImage(fileName: string, elements: string, pixelSize = ICON_PIXEL_SIZE): Promise<void> {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${pixelSize}" height="${pixelSize}" viewBox="0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}">${elements}</svg>`;
   const outputPath = fileURLToPath(new URL(`../../apps/mobile/assets/${fileName}`, import.meta.url));
-  await sharp(Buffer.from(svg)).png().toFile(outputPath);
+  const image = sharp(Buffer.from(svg));
+  // The App Store rejects an icon that has an alpha channel, even a fully opaque one.
+  if ((await image.stats()).isOpaque) image.removeAlpha();
+  await image.png().toFile(outputPath);
 }
 
 await writeImage('icon.png', drawBackground() + drawMark(AMBER));
