@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
 import { useLocalization } from '../hooks/contexts';
 import { usePreference } from '../hooks/usePreference';
 import {
@@ -10,11 +10,12 @@ import {
 } from '../hooks/useReaderAppearance';
 import type { PageThemeName } from '../stores/preferencesStore';
 import { PAGE_THEMES } from '../theme/themes';
-import { FONTS, MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/tokens';
-import { createStylesHook, useTheme } from '../theme/useTheme';
+import { FONTS, RADII, SPACING } from '../theme/tokens';
+import { createStylesHook } from '../theme/useTheme';
 import { AppSlider } from './AppSlider';
 import { AppText } from './AppText';
 import { SegmentedControl } from './SegmentedControl';
+import { SwitchRow } from './SwitchRow';
 import { Touchable } from './Touchable';
 
 export const TYPE_SAMPLE = 'Aa';
@@ -76,7 +77,6 @@ function LabelledSlider({ label, valueText, ...sliderProps }: LabelledSliderProp
 /** Edits the device's page preferences. It has no outer padding, and expects the `background` color behind it. */
 export function ReaderAppearanceControls(): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
   const { getText, formatNumber } = useLocalization();
   const [fontSize, setFontSize] = usePageFontSize();
   const [lineSpacing, setLineSpacing] = usePreference('lineSpacing');
@@ -120,17 +120,11 @@ export function ReaderAppearanceControls(): ReactNode {
         value={textAlignment}
         onChange={setTextAlignment}
       />
-      <View style={[styles.labelRow, styles.switchRow]}>
-        <AppText variant="labelStrong" style={styles.label}>
-          {getText('reader.appearance.underlineSavedWords')}
-        </AppText>
-        <Switch
-          aria-label={getText('reader.appearance.underlineSavedWords')}
-          trackColor={{ true: colors.accent, false: colors.border }}
-          value={underlinesSavedWords}
-          onValueChange={setUnderlinesSavedWords}
-        />
-      </View>
+      <SwitchRow
+        label={getText('reader.appearance.underlineSavedWords')}
+        value={underlinesSavedWords}
+        onChange={setUnderlinesSavedWords}
+      />
     </View>
   );
 }
@@ -150,5 +144,4 @@ const useStyles = createStylesHook(({ colors }) => ({
   typeSample: { fontFamily: FONTS.serif, fontSize: 22, lineHeight: 32 },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   label: { flex: 1 },
-  switchRow: { minHeight: MIN_TOUCH_SIZE },
 }));

@@ -61,6 +61,9 @@ export function TextField({
           aria-label={label}
           placeholder={isLabelVisible ? undefined : label}
           placeholderTextColor={colors.textMuted}
+          // Android's default is the teal accent of the AppCompat theme.
+          cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[

@@ -36,7 +36,7 @@ export function ExportButton({ words }: { words: SavedWord[] }): ReactNode {
   return (
     <View style={styles.container}>
       {isExporting ? (
-        <ActivityIndicator aria-label={getText('common.loading')} color={colors.accent} />
+        <ActivityIndicator accessible accessibilityLabel={getText('common.loading')} color={colors.accent} />
       ) : (
         <IconButton
           icon="share-outline"

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { useLocalization } from '../../hooks/contexts';
@@ -32,8 +32,11 @@ export function TimeStepper({ value, onChange }: TimeStepperProps): ReactNode {
 
   function renderColumn(unit: keyof TimeOfDay): ReactNode {
     const { step, modulus, nextKey, previousKey } = UNITS[unit];
-    const shiftValue = (offset: number): void =>
-      onChange({ ...value, [unit]: (value[unit] + offset + modulus) % modulus });
+    function shiftValue(offset: number): void {
+      const time = { ...value, [unit]: (value[unit] + offset + modulus) % modulus };
+      AccessibilityInfo.announceForAccessibility(formatTimeOfDay(time));
+      onChange(time);
+    }
     return (
       <View style={styles.column}>
         <IconButton
@@ -43,9 +46,7 @@ export function TimeStepper({ value, onChange }: TimeStepperProps): ReactNode {
           onPress={() => shiftValue(step)}
           style={styles.button}
         />
-        <AppText variant="display" aria-live="polite">
-          {formatTwoDigits(value[unit])}
-        </AppText>
+        <AppText variant="display">{formatTwoDigits(value[unit])}</AppText>
         <IconButton
           icon="chevron-down"
           color="accent"

@@ -1,5 +1,5 @@
 import { calculateProgressPercent } from '@glosa/domain';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppSlider } from '../../../components/AppSlider';
 import { AppText } from '../../../components/AppText';
@@ -20,6 +20,8 @@ function PositionControls(): ReactNode {
   const { jumpTo } = readerStore.actions;
   const page = useReaderState((state) => state.page);
   const [draggedPercent, setDraggedPercent] = useState<number | null>(null);
+  // A screen reader changes the value without the sliding events.
+  const isSlidingRef = useRef(false);
   const pagePercent = calculateProgressPercent(getPagePosition(page, source.charCount));
   const previousChapter = source.toc.findLast(({ offset }) => offset < page.start);
   const nextChapter = source.toc.find(({ offset }) => offset >= page.end);
@@ -29,6 +31,7 @@ function PositionControls(): ReactNode {
   }
 
   function jumpToPercent(percent: number): void {
+    isSlidingRef.current = false;
     void jumpTo(convertToOffset(percent)).then(() => setDraggedPercent(null));
   }
 
@@ -68,7 +71,10 @@ function PositionControls(): ReactNode {
         maximumValue={100}
         step={SLIDER_STEP_PERCENT}
         value={pagePercent}
-        onValueChange={setDraggedPercent}
+        onSlidingStart={() => (isSlidingRef.current = true)}
+        onValueChange={(percent) =>
+          isSlidingRef.current ? setDraggedPercent(percent) : jumpToPercent(percent)
+        }
         onSlidingComplete={jumpToPercent}
       />
     </>

@@ -44,7 +44,7 @@ function SearchResults({ search: { status, results }, onSelect }: SearchResultsP
 
   return (
     <>
-      <AppText variant="label" color="textMuted" aria-live="polite" style={styles.padded}>
+      <AppText variant="label" color="textMuted" accessibilityLiveRegion="polite" style={styles.padded}>
         {getSummary()}
       </AppText>
       <FlatList
