@@ -6,7 +6,7 @@ import {
   type CatalogSubjects,
 } from '@glosa/domain';
 import { Injectable } from '@nestjs/common';
-import { and, arrayContains, count, desc, eq, sql } from 'drizzle-orm';
+import { and, arrayContains, count, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Readable } from 'node:stream';
 import { createColumnStream } from '../../database/createColumnStream';
 import { DatabaseService } from '../../database/database.service';
@@ -27,13 +27,21 @@ export class CatalogService {
       (term) => sql`strpos(${catalogEntries.searchText}, ${term}) > 0`,
     );
     if (subject) conditions.push(arrayContains(catalogEntries.subjects, [subject]));
-    const rows = await this.database.orm
-      .select()
+    const { orm } = this.database;
+    const sortColumns = [SORT_COLUMNS[sort], catalogEntries.id];
+    // At a large offset, a sort of whole rows would spill their descriptions to disk.
+    const pageKeys = orm
+      .select({ workKey: catalogEntries.workKey })
       .from(catalogEntries)
       .where(and(...conditions))
-      .orderBy(SORT_COLUMNS[sort], catalogEntries.id)
+      .orderBy(...sortColumns)
       .offset((page - 1) * CATALOG_PAGE_SIZE)
       .limit(CATALOG_PAGE_SIZE + 1);
+    const rows = await orm
+      .select()
+      .from(catalogEntries)
+      .where(inArray(catalogEntries.workKey, pageKeys))
+      .orderBy(...sortColumns);
     const items = rows.slice(0, CATALOG_PAGE_SIZE).map(createCatalogEntry);
     return { items, page, hasMore: rows.length > CATALOG_PAGE_SIZE };
   }
