@@ -34,6 +34,7 @@ export function formatSavedDate(time: number, now: number, localization: Localiz
 
 export function formatNextReview(dueTime: number, now: number, localization: Localization): string {
   return localization.getText('dictionary.review.nextReview', {
-    date: formatShortDate(dueTime, now, localization),
+    // No-break spaces keep the date on one line of the narrow banner.
+    date: formatShortDate(dueTime, now, localization).replace(/ /g, '\u00A0'),
   });
 }

@@ -69,7 +69,7 @@ export const dictionary: Messages['dictionary'] = {
     missingMessage: 'Торкніться його під час читання, щоб зберегти знову.',
   },
   review: {
-    progress: '%{position} з %{total}',
+    progress: '%{position} із %{total}',
     revealHint: 'Торкніться, щоб відкрити',
     reveal: 'Показати відповідь',
     again: 'Ще раз',
@@ -93,8 +93,8 @@ export const dictionary: Messages['dictionary'] = {
       many: 'Ви повторили %{count} слів.',
       other: 'Ви повторили %{count} слова.',
     },
-    knownCount: 'З першої спроби',
-    repeatedCount: 'З кількох спроб',
+    knownCount: 'Одразу',
+    repeatedCount: 'Не одразу',
   },
   export: {
     action: 'Експортувати слова',
