@@ -7,26 +7,25 @@ import { ShelvedBookCover } from '../../components/ShelvedBookCover';
 import { useLocalization } from '../../hooks/contexts';
 import { useLocalBook } from '../../hooks/useRecords';
 import { DARK_THEME } from '../../theme/themes';
-import { SPACING } from '../../theme/tokens';
+import { RADII, SPACING } from '../../theme/tokens';
 import { ThemeContext } from '../../theme/useTheme';
 
 const MIN_LABELLED_WIDTH = 96;
 
-/** A book's cover, marked when its file is on another device. */
+/** A book's cover, marked when its file is on another device. A catalog book gets only an icon: a tap downloads it. */
 export function AvailabilityCover({ book, width }: { book: Book; width: number }): ReactNode {
   const { getText } = useLocalization();
   const localBook = useLocalBook(book.id);
+  const isImported = book.catalogId === null;
+  const hasLabel = isImported && width >= MIN_LABELLED_WIDTH;
   return (
     <View>
       <ShelvedBookCover book={book} width={width} />
       {!localBook && (
         <ThemeContext value={DARK_THEME}>
-          <View style={styles.marker}>
-            <Icon
-              name={book.catalogId === null ? 'phone-portrait-outline' : 'cloud-download-outline'}
-              size={16}
-            />
-            {width >= MIN_LABELLED_WIDTH && (
+          <View style={[styles.marker, hasLabel && styles.labelledMarker]}>
+            <Icon name={isImported ? 'phone-portrait-outline' : 'cloud-download-outline'} size={16} />
+            {hasLabel && (
               <AppText variant="badge" numberOfLines={2} maxFontSizeMultiplier={1} style={styles.label}>
                 {getText('bookshelf.missingFile.label')}
               </AppText>
@@ -41,7 +40,6 @@ export function AvailabilityCover({ book, width }: { book: Book; width: number }
 const styles = StyleSheet.create({
   marker: {
     position: 'absolute',
-    left: SPACING.xs,
     right: SPACING.xs,
     bottom: SPACING.xs,
     flexDirection: 'row',
@@ -49,8 +47,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.xs,
     padding: SPACING.xs,
-    borderRadius: SPACING.xs,
+    borderRadius: RADII.full,
     backgroundColor: 'rgba(17, 24, 39, 0.85)',
   },
+  labelledMarker: { left: SPACING.xs, borderRadius: SPACING.xs },
   label: { flexShrink: 1 },
 });
