@@ -7,12 +7,13 @@ export const MAX_EXPRESSION_COUNT = 60;
 export const SEPARABLE_MARK = '+';
 
 /** Returns `gives up` and `gave up` for `give up`. `used to` stays as it is, because `used` is not a lemma. */
-function listExpressionForms(store: LexiconStore, key: string): string[] {
+function listExpressionForms(store: LexiconStore, key: string, formsByWord: Map<string, string[]>): string[] {
   if (store.pair.source !== 'en') return [key];
-  const [firstWord = '', ...otherWords] = key.split(' ');
-  return listInflectedForms(store, { key: firstWord, partOfSpeech: 'verb' }).map((form) =>
-    [form, ...otherWords].join(' '),
-  );
+  const [firstWord = ''] = key.split(' ');
+  const forms =
+    formsByWord.get(firstWord) ?? listInflectedForms(store, { key: firstWord, partOfSpeech: 'verb' });
+  formsByWord.set(firstWord, forms);
+  return forms.map((form) => form + key.slice(firstWord.length));
 }
 
 /** Returns the expressions that are indexed under any of `headKeys`, the most common first. */
@@ -20,6 +21,8 @@ export function listExpressions(store: LexiconStore, headKeys: string[]): Expres
   const indexedKeys = new Set(
     [...new Set(headKeys)].flatMap((headKey) => readExpressionKeys(store, headKey)),
   );
+  // Most expressions of a verb start with that verb.
+  const formsByWord = new Map<string, string[]>();
   return [...indexedKeys].slice(0, MAX_EXPRESSION_COUNT).flatMap((indexedKey) => {
     const key = indexedKey.replace(SEPARABLE_MARK, '');
     const entries = readEntries(store, key);
@@ -27,7 +30,7 @@ export function listExpressions(store: LexiconStore, headKeys: string[]): Expres
     const entry = entries.find(({ partOfSpeech }) => partOfSpeech === 'verb') ?? entries[0];
     if (!entry) return [];
     const { lemma, partOfSpeech, gender, pronunciation, translations } = entry;
-    const forms = listExpressionForms(store, key);
+    const forms = listExpressionForms(store, key, formsByWord);
     return {
       lemma,
       partOfSpeech,

@@ -6,8 +6,8 @@ import type { LexiconTable } from '../lexiconStore';
 export const SIGNATURE = 0x474c4431;
 export const SIGNATURE_OFFSET = 0;
 export const BLOCK_COUNT_OFFSET = 4;
-export const INDEX_OFFSET = 8;
-export const INDEX_ENTRY_BYTE_COUNT = 4;
+export const HEADER_BYTE_COUNT = 8;
+export const OFFSET_BYTE_COUNT = 4;
 
 export const KEY_TERMINATOR = '\t';
 /** Not a line feed, because the licence notices contain those. */
@@ -19,9 +19,19 @@ export function createRowKey(table: LexiconTable, key: string): string {
   return `${table}:${key}`;
 }
 
-/** The index holds the offset of each block, then the size of the file. */
-export function calculateIndexByteCount(blockCount: number): number {
-  return (blockCount + 1) * INDEX_ENTRY_BYTE_COUNT;
+/** The segments are each block's first key, the key filter, and the blocks. The last entry is the file's size. */
+export function calculateOffsetTableByteCount(blockCount: number): number {
+  return (2 * blockCount + 2) * OFFSET_BYTE_COUNT;
+}
+
+/** Compares `key` with `bytes` from `start` to `end`. The result is negative if `key` sorts first. */
+export function compareKeyBytes(key: Uint8Array, bytes: Uint8Array, start = 0, end = bytes.length): number {
+  const commonLength = Math.min(key.length, end - start);
+  let index = 0;
+  while (index < commonLength && key[index] === bytes[start + index]) index++;
+  return index === commonLength
+    ? key.length - (end - start)
+    : (key[index] ?? 0) - (bytes[start + index] ?? 0);
 }
 
 export class OfflineDictionaryError extends Error {

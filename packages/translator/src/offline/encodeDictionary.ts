@@ -1,16 +1,18 @@
 import { LEXICON_TABLES, type LexiconStore, type LexiconTable } from '../lexiconStore';
 import {
   BLOCK_COUNT_OFFSET,
-  calculateIndexByteCount,
+  calculateOffsetTableByteCount,
+  compareKeyBytes,
   createRowKey,
-  INDEX_ENTRY_BYTE_COUNT,
-  INDEX_OFFSET,
+  HEADER_BYTE_COUNT,
   KEY_TERMINATOR,
   NOTICES_ROW_KEY,
+  OFFSET_BYTE_COUNT,
   ROW_TERMINATOR,
   SIGNATURE,
   SIGNATURE_OFFSET,
 } from './dictionaryFormat';
+import { createKeyFilter } from './keyFilter';
 
 /** A look-up scans the rows of one block. A longer row gets a block of its own. */
 const MAX_BLOCK_CHAR_COUNT = 2000;
@@ -22,49 +24,70 @@ export interface DictionarySource {
   notices: string;
 }
 
-type Row = [key: string, value: string];
+interface Row {
+  key: string;
+  /** The encoded key and its terminator. */
+  prefix: Uint8Array;
+  text: string;
+}
+
+interface Block {
+  firstPrefix: Uint8Array;
+  text: string;
+}
+
+const encoder = new TextEncoder();
+
+function createRow(key: string, value: string): Row {
+  if (key.includes(KEY_TERMINATOR) || (key + value).includes(ROW_TERMINATOR))
+    throw new RangeError(`the row with key ${JSON.stringify(key)} contains a terminator character`);
+  return {
+    key,
+    prefix: encoder.encode(key + KEY_TERMINATOR),
+    text: key + KEY_TERMINATOR + value + ROW_TERMINATOR,
+  };
+}
 
 function listSortedRows({ store, listKeys, notices }: DictionarySource): Row[] {
-  const rows: Row[] = [[NOTICES_ROW_KEY, notices]];
+  const rows = [createRow(NOTICES_ROW_KEY, notices)];
   for (const table of LEXICON_TABLES) {
     for (const key of listKeys(table)) {
       const value = store.getValue(table, key);
-      if (value !== null) rows.push([createRowKey(table, key), value]);
+      if (value !== null) rows.push(createRow(createRowKey(table, key), value));
     }
   }
-  return rows.sort(([leftKey], [rightKey]) => (leftKey < rightKey ? -1 : 1));
+  return rows.sort((left, right) => compareKeyBytes(left.prefix, right.prefix));
 }
 
-function encodeBlocks(rows: Row[]): Uint8Array[] {
-  const encoder = new TextEncoder();
-  const blocks: Uint8Array[] = [];
-  let blockText = '';
-  for (const [key, value] of rows) {
-    if (key.includes(KEY_TERMINATOR) || (key + value).includes(ROW_TERMINATOR))
-      throw new RangeError(`the row with key ${JSON.stringify(key)} contains a terminator character`);
-    const rowText = key + KEY_TERMINATOR + value + ROW_TERMINATOR;
-    if (blockText !== '' && blockText.length + rowText.length > MAX_BLOCK_CHAR_COUNT) {
-      blocks.push(encoder.encode(blockText));
-      blockText = '';
-    }
-    blockText += rowText;
+function groupIntoBlocks(rows: Row[]): Block[] {
+  const blocks: Block[] = [];
+  for (const { prefix, text } of rows) {
+    const block = blocks.at(-1);
+    if (block && block.text.length + text.length <= MAX_BLOCK_CHAR_COUNT) block.text += text;
+    else blocks.push({ firstPrefix: prefix, text });
   }
-  return [...blocks, encoder.encode(blockText)];
+  return blocks;
 }
 
 /** Returns the file from which `createOfflineStore` serves the same values as `source.store`. */
 export function encodeDictionary(source: DictionarySource): Uint8Array {
-  const blocks = encodeBlocks(listSortedRows(source));
-  let offset = INDEX_OFFSET + calculateIndexByteCount(blocks.length);
-  const bytes = new Uint8Array(blocks.reduce((byteCount, block) => byteCount + block.length, offset));
+  const rows = listSortedRows(source);
+  const blocks = groupIntoBlocks(rows);
+  const segments = [
+    ...blocks.map(({ firstPrefix }) => firstPrefix),
+    createKeyFilter(rows.map(({ key }) => key)),
+    ...blocks.map(({ text }) => encoder.encode(text)),
+  ];
+  let offset = HEADER_BYTE_COUNT + calculateOffsetTableByteCount(blocks.length);
+  const bytes = new Uint8Array(segments.reduce((byteCount, segment) => byteCount + segment.length, offset));
   const view = new DataView(bytes.buffer);
   view.setUint32(SIGNATURE_OFFSET, SIGNATURE);
   view.setUint32(BLOCK_COUNT_OFFSET, blocks.length);
-  for (const [blockIndex, block] of blocks.entries()) {
-    view.setUint32(INDEX_OFFSET + blockIndex * INDEX_ENTRY_BYTE_COUNT, offset);
-    bytes.set(block, offset);
-    offset += block.length;
+  for (const [segmentIndex, segment] of segments.entries()) {
+    view.setUint32(HEADER_BYTE_COUNT + segmentIndex * OFFSET_BYTE_COUNT, offset);
+    bytes.set(segment, offset);
+    offset += segment.length;
   }
-  view.setUint32(INDEX_OFFSET + blocks.length * INDEX_ENTRY_BYTE_COUNT, bytes.length);
+  view.setUint32(HEADER_BYTE_COUNT + segments.length * OFFSET_BYTE_COUNT, bytes.length);
   return bytes;
 }

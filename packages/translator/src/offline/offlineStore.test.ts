@@ -6,7 +6,7 @@ import { createOfflineStore } from './offlineStore';
 
 const PAIR: LanguagePair = { source: 'en', target: 'uk' };
 const LARGE_TABLE = new Map(
-  Array.from({ length: 20_000 }, (_, index) => [`key${index}`, `значення ${index}`]),
+  Array.from({ length: 20_000 }, (_, index) => [`key${index}`, `значення ${index}`.repeat(5)]),
 );
 
 function encodeRoots(valuesByKey: Map<string, string>): Uint8Array {

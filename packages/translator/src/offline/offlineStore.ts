@@ -2,31 +2,33 @@ import type { LanguagePair } from '@glosa/domain';
 import type { LexiconStore } from '../lexiconStore';
 import {
   BLOCK_COUNT_OFFSET,
-  calculateIndexByteCount,
+  calculateOffsetTableByteCount,
+  compareKeyBytes,
   createRowKey,
-  INDEX_ENTRY_BYTE_COUNT,
-  INDEX_OFFSET,
+  HEADER_BYTE_COUNT,
   KEY_TERMINATOR,
   OfflineDictionaryError,
+  OFFSET_BYTE_COUNT,
   ROW_TERMINATOR,
   SIGNATURE,
   SIGNATURE_OFFSET,
 } from './dictionaryFormat';
+import { mayContainKey } from './keyFilter';
 
 /** One look-up reads the same few keys many times, so a small cache is enough. */
 const MAX_CACHED_VALUE_COUNT = 2000;
-const KEY_TERMINATOR_BYTE = KEY_TERMINATOR.charCodeAt(0);
 const ROW_TERMINATOR_BYTE = ROW_TERMINATOR.charCodeAt(0);
 
 /** Returns fewer than `byteCount` bytes at the end of the file. */
 export type RangeReader = (offset: number, byteCount: number) => Uint8Array;
 
-interface BlockReader {
-  blockCount: number;
-  readBlock: (blockIndex: number) => Uint8Array;
+interface DictionaryIndex {
+  keyFilter: Uint8Array;
+  /** Reads the only block that can hold the row that starts with `rowPrefix`. */
+  readBlock: (rowPrefix: Uint8Array) => Uint8Array;
 }
 
-function createBlockReader(readRange: RangeReader): BlockReader {
+function readIndex(readRange: RangeReader): DictionaryIndex {
   function readBytes(offset: number, byteCount: number): Uint8Array {
     const bytes = readRange(offset, byteCount);
     if (bytes.length === byteCount) return bytes;
@@ -38,7 +40,7 @@ function createBlockReader(readRange: RangeReader): BlockReader {
     return new DataView(buffer, byteOffset, byteCount);
   }
 
-  const header = readView(0, INDEX_OFFSET);
+  const header = readView(0, HEADER_BYTE_COUNT);
   const signature = header.getUint32(SIGNATURE_OFFSET);
   if (signature !== SIGNATURE)
     throw new OfflineDictionaryError(
@@ -46,14 +48,32 @@ function createBlockReader(readRange: RangeReader): BlockReader {
       `signature must be ${SIGNATURE}, received ${signature}`,
     );
   const blockCount = header.getUint32(BLOCK_COUNT_OFFSET);
-  const index = readView(INDEX_OFFSET, calculateIndexByteCount(blockCount));
-  const getOffset = (blockIndex: number): number => index.getUint32(blockIndex * INDEX_ENTRY_BYTE_COUNT);
-  const readBlock = (blockIndex: number): Uint8Array =>
-    readBytes(getOffset(blockIndex), getOffset(blockIndex + 1) - getOffset(blockIndex));
+  const offsetTable = readView(HEADER_BYTE_COUNT, calculateOffsetTableByteCount(blockCount));
+  const getOffset = (segmentIndex: number): number => offsetTable.getUint32(segmentIndex * OFFSET_BYTE_COUNT);
+  const getBlockOffset = (blockIndex: number): number => getOffset(blockCount + 1 + blockIndex);
+  // Starts at offset 0, so that the file's offsets apply to it.
+  const indexBytes = readBytes(0, getBlockOffset(0));
+  // Throws now, and not during a look-up, if the file lacks its last byte.
+  readBytes(getBlockOffset(blockCount) - 1, 1);
 
-  // Throws now, and not during a look-up, if the file is truncated.
-  readBlock(blockCount - 1);
-  return { blockCount, readBlock };
+  function readBlock(rowPrefix: Uint8Array): Uint8Array {
+    let lowIndex = 0;
+    let highIndex = blockCount - 1;
+    while (lowIndex < highIndex) {
+      const middleIndex = (lowIndex + highIndex + 1) >> 1;
+      const order = compareKeyBytes(
+        rowPrefix,
+        indexBytes,
+        getOffset(middleIndex),
+        getOffset(middleIndex + 1),
+      );
+      if (order < 0) highIndex = middleIndex - 1;
+      else lowIndex = middleIndex;
+    }
+    return readBytes(getBlockOffset(lowIndex), getBlockOffset(lowIndex + 1) - getBlockOffset(lowIndex));
+  }
+
+  return { keyFilter: indexBytes.subarray(getOffset(blockCount)), readBlock };
 }
 
 /** Compares bytes, because the phone's `TextDecoder` is JavaScript, and too slow to decode whole blocks. */
@@ -73,30 +93,15 @@ function findValueBytes(block: Uint8Array, rowPrefix: Uint8Array): Uint8Array | 
 
 /** Serves a file of `encodeDictionary` by byte range. Throws an `OfflineDictionaryError` for any other file. */
 export function createOfflineStore(pair: LanguagePair, readRange: RangeReader): LexiconStore {
-  const { blockCount, readBlock } = createBlockReader(readRange);
+  const { keyFilter, readBlock } = readIndex(readRange);
   const encoder = new TextEncoder();
   const decoder = new TextDecoder();
-  const firstKeysByBlockIndex = new Map<number, string>();
   const valuesByRowKey = new Map<string, string | null>();
 
-  function readFirstKey(blockIndex: number): string {
-    const block = readBlock(blockIndex);
-    const firstKey = decoder.decode(block.subarray(0, block.indexOf(KEY_TERMINATOR_BYTE)));
-    firstKeysByBlockIndex.set(blockIndex, firstKey);
-    return firstKey;
-  }
-
-  /** Returns the index of the last block whose first key does not sort after `rowKey`. */
-  function findBlockIndex(rowKey: string): number {
-    let lowIndex = 0;
-    let highIndex = blockCount - 1;
-    while (lowIndex < highIndex) {
-      const middleIndex = (lowIndex + highIndex + 1) >> 1;
-      const firstKey = firstKeysByBlockIndex.get(middleIndex) ?? readFirstKey(middleIndex);
-      if (firstKey <= rowKey) lowIndex = middleIndex;
-      else highIndex = middleIndex - 1;
-    }
-    return lowIndex;
+  function readValue(rowKey: string): string | null {
+    const rowPrefix = encoder.encode(rowKey + KEY_TERMINATOR);
+    const valueBytes = findValueBytes(readBlock(rowPrefix), rowPrefix);
+    return valueBytes && decoder.decode(valueBytes);
   }
 
   return {
@@ -106,11 +111,7 @@ export function createOfflineStore(pair: LanguagePair, readRange: RangeReader): 
       const cachedValue = valuesByRowKey.get(rowKey);
       if (cachedValue !== undefined) return cachedValue;
 
-      const valueBytes = findValueBytes(
-        readBlock(findBlockIndex(rowKey)),
-        encoder.encode(rowKey + KEY_TERMINATOR),
-      );
-      const value = valueBytes && decoder.decode(valueBytes);
+      const value = mayContainKey(keyFilter, rowKey) ? readValue(rowKey) : null;
       if (valuesByRowKey.size === MAX_CACHED_VALUE_COUNT) valuesByRowKey.clear();
       valuesByRowKey.set(rowKey, value);
       return value;
