@@ -41,12 +41,12 @@ test('completes a review round that repeats a card answered with Again', async (
     .toMatchObject([expectedWord, expectedWord]);
 });
 
-test('practises only the filtered words when none of them is due', async ({ app, page }) => {
+test('practices only the filtered words when none of them is due', async ({ app, page }) => {
   await startDictionary(app, [TURTLE, { text: 'Haus', sourceLang: 'de', knownAt: Date.now() }]);
   await app.tapButton('dictionary.filters.pair');
   await chooseOption(app, 'German → Polish');
 
-  await app.tapButton('dictionary.review.practise');
+  await app.tapButton('dictionary.review.practice');
 
   await expect(page.getByRole('heading', { name: '1 of 1' })).toBeVisible();
   await expect(getReviewCard(app)).toContainText('Haus');

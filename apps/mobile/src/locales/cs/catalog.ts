@@ -4,7 +4,7 @@ export const catalog: Messages['catalog'] = {
   search: 'Hledat název nebo autora',
   allSubjects: 'Vše',
   firstBooks: 'Vhodné na začátek',
-  allBooks: 'Všechna klasika',
+  allBooks: 'Veškerá klasika',
   minutes: '%{minutes} min',
   hours: '%{hours} h',
   approximateTime: 'Asi %{time}',
@@ -14,7 +14,7 @@ export const catalog: Messages['catalog'] = {
     message: 'Knihy ve své knihovně můžete číst dál.',
   },
   noMatch: {
-    title: 'Žádné knihy jsme nenašli',
+    title: 'Žádné knihy nenalezeny',
     message: 'Zadejte jiný název, autora nebo téma v angličtině.',
     showAll: 'Zobrazit všechny knihy',
   },

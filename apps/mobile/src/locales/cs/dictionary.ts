@@ -24,7 +24,7 @@ export const dictionary: Messages['dictionary'] = {
   empty: {
     title: 'Zatím žádná slova',
     message: 'Při čtení klepněte na libovolné slovo a uložte si ho',
-    action: 'Přejít ke knihám',
+    action: 'Přejít do knihovny',
   },
   noMatch: {
     title: 'Žádná slova nenalezena',
@@ -52,8 +52,8 @@ export const dictionary: Messages['dictionary'] = {
     context: 'Kontext',
     note: 'Poznámka',
     addNote: 'Přidejte poznámku',
-    showInBook: 'Ukázat v knize',
-    downloadAndShow: 'Stáhnout a ukázat v knize',
+    showInBook: 'Zobrazit v knize',
+    downloadAndShow: 'Stáhnout a zobrazit v knize',
     bookDeleted: 'Už není ve vaší knihovně',
     bookOnOtherDevice: 'Soubor je v jiném zařízení',
     savedToday: 'Uloženo dnes',
@@ -71,7 +71,7 @@ export const dictionary: Messages['dictionary'] = {
   review: {
     progress: '%{position} z %{total}',
     revealHint: 'Klepnutím odkryjete',
-    reveal: 'Ukázat odpověď',
+    reveal: 'Zobrazit odpověď',
     again: 'Znovu',
     knewIt: 'Znám',
     omittedWord: 'chybějící slovo',
@@ -83,7 +83,7 @@ export const dictionary: Messages['dictionary'] = {
     },
     nothingDue: 'Není co opakovat',
     nextReview: 'Další opakování: %{date}',
-    practise: 'Procvičit',
+    practice: 'Procvičit',
     noCards: 'Zatím žádné kartičky',
     noCardsMessage: 'Ze slova se stane kartička, jakmile má překlad.',
     summaryTitle: 'Kolo dokončeno',

@@ -30,7 +30,7 @@ export const offlineDictionaries: Messages['offlineDictionaries'] = {
     message: 'Stáhněte si slovník %{pair}',
   },
   errors: {
-    downloadFailed: 'Slovník se nestáhl. %{reason}',
+    downloadFailed: 'Slovník se nepodařilo stáhnout. %{reason}',
     damaged: 'Soubor dorazil poškozený. Zkuste to znovu.',
     appOutdated: 'Nejprve aktualizujte aplikaci Glosa.',
   },

@@ -2,12 +2,12 @@ import type { Messages } from '../messages';
 
 export const reader: Messages['reader'] = {
   pageOfCount: 'Strana %{page} z %{pageCount}',
-  previousPage: 'Předchozí strana',
-  nextPage: 'Další strana',
+  previousPage: 'Předchozí stránka',
+  nextPage: 'Další stránka',
   more: 'Více',
   backTo: 'Zpět na %{percent}',
-  markFinished: 'Označit jako přečtenou',
-  markedFinished: 'Kniha je označena jako přečtená',
+  markFinished: 'Označit jako dočtenou',
+  markedFinished: 'Kniha je označena jako dočtená',
   backToBookshelf: 'Zpět do knihovny',
   image: 'Ilustrace',
   appearance: {
@@ -24,7 +24,7 @@ export const reader: Messages['reader'] = {
   },
   contents: {
     title: 'Obsah',
-    emptyTitle: 'Kniha nemá obsah',
+    emptyTitle: 'Kniha nemá seznam kapitol',
     emptyMessage: 'V této knize se můžete pohybovat posuvníkem.',
   },
   position: {
@@ -32,7 +32,7 @@ export const reader: Messages['reader'] = {
     slider: 'Místo v knize',
     previousChapter: 'Předchozí kapitola',
     nextChapter: 'Další kapitola',
-    otherDevice: 'Na jiném zařízení jste na %{percent}',
+    otherDevice: 'V jiném zařízení jste na %{percent}',
     jump: 'Přejít',
   },
   bookmarks: {
@@ -40,7 +40,7 @@ export const reader: Messages['reader'] = {
     add: 'Přidat záložku',
     remove: 'Odebrat záložku',
     emptyTitle: 'Zatím žádné záložky',
-    emptyMessage: 'Přidejte záložku, ať se na stranu můžete snadno vrátit.',
+    emptyMessage: 'Přidejte záložku, ať se na stránku můžete snadno vrátit.',
   },
   search: {
     title: 'Hledat v knize',

@@ -6,7 +6,7 @@ export const translation: Messages['translation'] = {
   unavailable: 'Překlad není dostupný — zkusit znovu',
   unavailableHint: 'Uložte si výraz teď, překlad se doplní později.',
   notFound: 'Překlad nebyl nalezen',
-  notFoundHint: 'Výraz si můžete uložit a doplnit vlastní.',
+  notFoundHint: 'Výraz si můžete uložit a doplnit vlastní překlad.',
   unsupported: 'Tento jazyk není podporován',
   unsupportedHint: 'Pokud je kniha v jednom z osmi dostupných jazyků, vyberte ho.',
   sameLanguage: 'Do jakého jazyka překládat?',

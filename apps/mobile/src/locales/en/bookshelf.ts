@@ -52,7 +52,7 @@ export const bookshelf = {
     added: 'Added to your shelf',
     addedCount: { one: '%{count} book added', other: '%{count} books added' },
     duplicate: 'Already on your shelf',
-    cancelled: 'Import cancelled',
+    cancelled: 'Import canceled',
     signInFirst: 'Sign in, and this file will be added to your shelf',
   },
   summary: {

@@ -61,7 +61,7 @@ export const dictionary = {
     },
     nothingDue: 'Nothing to review',
     nextReview: 'Next review: %{date}',
-    practise: 'Practise',
+    practice: 'Practice',
     noCards: 'No cards yet',
     noCardsMessage: 'A word becomes a card once it has a translation.',
     summaryTitle: 'Round complete',

@@ -85,6 +85,6 @@ export const reader = {
     unreadableTitle: 'Could not open this book',
     unreadableMessage: 'Its files on this device could not be read. Your position and words are safe.',
     missingFileTitle: 'This book is not on this device',
-    missingFileMessage: 'Add it again from the Bookshelf to continue where you stopped.',
+    missingFileMessage: 'Add it again from the Bookshelf to continue where you left off.',
   },
 };

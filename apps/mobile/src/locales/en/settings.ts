@@ -28,7 +28,7 @@ export const settings = {
     title: 'Delete account',
     heading: 'Delete everything?',
     message:
-      'This permanently deletes your account, library, saved words and statistics, and the book files on this device. It cannot be undone.',
+      'This permanently deletes your account, bookshelf, saved words and statistics, and the book files on this device. It cannot be undone.',
     prompt: 'Type %{word} to confirm',
     done: 'Your account has been deleted',
   },

@@ -12,7 +12,7 @@ export const translation = {
   chooseLanguage: 'Choose a language',
   languagesTitle: 'Languages for this book',
   sourceLanguage: 'Translate from',
-  targetLanguage: 'Translate into',
+  targetLanguage: 'Translate to',
   wordByWord: 'word by word',
   singleWord: 'Only “%{text}”',
   meaningsTitle: 'Meanings',

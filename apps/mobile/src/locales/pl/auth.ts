@@ -10,7 +10,7 @@ export const auth: Messages['auth'] = {
   passwordHint: 'Hasło (min. %{length} znaków)',
   showPassword: 'Pokaż hasło',
   hidePassword: 'Ukryj hasło',
-  sessionExpired: 'Sesja wygasła. Zaloguj się ponownie: twoje książki i słowa nadal są na tym urządzeniu.',
+  sessionExpired: 'Sesja wygasła. Zaloguj się ponownie: Twoje książki i słowa nadal są na tym urządzeniu.',
   errors: {
     invalidEmail: 'Wpisz poprawny adres e-mail',
     passwordMissing: 'Wpisz hasło',
@@ -24,7 +24,7 @@ export const auth: Messages['auth'] = {
   reset: {
     title: 'Zresetuj hasło',
     requestHeading: 'Nie pamiętasz hasła?',
-    requestMessage: 'Podaj swój e-mail, a wyślemy ci %{length}\u2011cyfrowy kod.',
+    requestMessage: 'Podaj swój e-mail, a wyślemy Ci %{length}\u2011cyfrowy kod.',
     sendCode: 'Wyślij kod',
     confirmHeading: 'Sprawdź pocztę',
     confirmMessage: 'Jeśli konto %{email} istnieje, kod jest już w drodze. Wpisz go i ustaw nowe hasło.',

@@ -11,7 +11,7 @@ export const catalog: Messages['catalog'] = {
   difficulties: { easy: 'Łatwy', medium: 'Średni', hard: 'Trudny' },
   offline: {
     title: 'Katalog wymaga połączenia',
-    message: 'Książki z twojej półki nadal możesz czytać.',
+    message: 'Książki z Twojej półki nadal możesz czytać.',
   },
   noMatch: {
     title: 'Nie znaleziono książek',

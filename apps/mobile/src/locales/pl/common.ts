@@ -23,7 +23,7 @@ export const common: Messages['common'] = {
     noConnection: 'Brak połączenia',
     rateLimited: 'Zbyt wiele prób. Spróbuj ponownie za kilka minut.',
     tooLarge: 'To zbyt dużo danych, by wysłać je naraz.',
-    server: 'Serwer ma problem. Spróbuj później.',
+    server: 'Wystąpił błąd serwera. Spróbuj później.',
     saveFailed: 'Nie udało się zapisać. Sprawdź wolne miejsce na urządzeniu.',
     speechFailed: 'Nie udało się odtworzyć głosu',
   },

@@ -8,7 +8,7 @@ export const dictionary: Messages['dictionary'] = {
     many: 'Przeszukaj %{count} słów',
     other: 'Przeszukaj %{count} słowa',
   },
-  today: 'Dzisiaj',
+  today: 'Dziś',
   yesterday: 'Wczoraj',
   reviewBadge: 'Powtórka',
   translationPending: 'Czeka na tłumaczenie',
@@ -24,7 +24,7 @@ export const dictionary: Messages['dictionary'] = {
   empty: {
     title: 'Nie masz jeszcze słów',
     message: 'Dotknij dowolnego słowa podczas czytania, aby je zapisać',
-    action: 'Przejdź do książek',
+    action: 'Przejdź do półki',
   },
   noMatch: {
     title: 'Nie znaleziono słów',
@@ -56,7 +56,7 @@ export const dictionary: Messages['dictionary'] = {
     downloadAndShow: 'Pobierz i pokaż w książce',
     bookDeleted: 'Nie ma jej już na Twojej półce',
     bookOnOtherDevice: 'Plik jest na innym urządzeniu',
-    savedToday: 'Zapisano dzisiaj',
+    savedToday: 'Zapisano dziś',
     savedYesterday: 'Zapisano wczoraj',
     savedOn: 'Zapisano %{date}',
     reviewCount: {
@@ -83,7 +83,7 @@ export const dictionary: Messages['dictionary'] = {
     },
     nothingDue: 'Nic do powtórki',
     nextReview: 'Następna powtórka: %{date}',
-    practise: 'Poćwicz',
+    practice: 'Poćwicz',
     noCards: 'Nie ma jeszcze fiszek',
     noCardsMessage: 'Słowo staje się fiszką, gdy ma tłumaczenie.',
     summaryTitle: 'Runda ukończona',

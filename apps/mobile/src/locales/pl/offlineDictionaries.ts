@@ -2,7 +2,7 @@ import type { Messages } from '../messages';
 
 export const offlineDictionaries: Messages['offlineDictionaries'] = {
   title: 'Słowniki offline',
-  introduction: 'Tłumacz dowolną formę słowa i wyrażenia bez internetu, w pociągu czy w samolocie.',
+  introduction: 'Tłumacz dowolne formy słów i wyrażenia bez internetu, w pociągu czy w samolocie.',
   installed: 'Na tym urządzeniu',
   available: 'Do pobrania',
   listUnavailable: 'Nie udało się wczytać listy słowników.',

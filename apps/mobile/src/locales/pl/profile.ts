@@ -6,7 +6,7 @@ export const profile: Messages['profile'] = {
   longestStreak: 'Najdłuższa',
   readDay: '%{day}: dzień z książką',
   missedDay: '%{day}: bez czytania',
-  booksFinished: 'Przeczytane książki',
+  booksFinished: 'Ukończone książki',
   wordsTranslated: 'Przetłumaczone słowa',
   pagesRead: 'Przeczytane strony',
   chartPeriod: 'Ostatnie %{dayCount} dni',
@@ -28,7 +28,7 @@ export const profile: Messages['profile'] = {
     syncNow: 'Synchronizuj teraz',
     syncing: 'Synchronizowanie…',
     syncedJustNow: 'Zsynchronizowano przed chwilą',
-    syncedAt: 'Zsynchronizowano o %{time}',
+    syncedAt: 'Zsynchronizowano: %{time}',
     failed: 'Błąd synchronizacji',
     pending: {
       one: '%{count} zmiana do wysłania',

@@ -6,9 +6,9 @@ export const reader: Messages['reader'] = {
   nextPage: 'Następna strona',
   more: 'Więcej',
   backTo: 'Wróć do %{percent}',
-  markFinished: 'Oznacz jako przeczytaną',
-  markedFinished: 'Oznaczono jako przeczytaną',
-  backToBookshelf: 'Wróć na półkę',
+  markFinished: 'Oznacz jako ukończoną',
+  markedFinished: 'Oznaczono jako ukończoną',
+  backToBookshelf: 'Wróć do półki',
   image: 'Ilustracja',
   appearance: {
     title: 'Wygląd',
@@ -83,7 +83,7 @@ export const reader: Messages['reader'] = {
   },
   finished: {
     title: 'Koniec',
-    message: 'Książka „%{title}” przeczytana.',
+    message: 'Książka „%{title}” już za Tobą.',
   },
   errors: {
     unreadableTitle: 'Nie udało się otworzyć tej książki',

@@ -6,7 +6,7 @@ export const translation: Messages['translation'] = {
   unavailable: 'Tłumaczenie niedostępne — ponów',
   unavailableHint: 'Zapisz teraz, a tłumaczenie pojawi się później.',
   notFound: 'Nie znaleziono tłumaczenia',
-  notFoundHint: 'Możesz zapisać hasło i dodać własne.',
+  notFoundHint: 'Możesz zapisać słowo i dodać własne tłumaczenie.',
   unsupported: 'Ten język nie jest obsługiwany',
   unsupportedHint: 'Jeśli książka jest w jednym z ośmiu dostępnych języków, wybierz go.',
   sameLanguage: 'Na jaki język tłumaczyć?',

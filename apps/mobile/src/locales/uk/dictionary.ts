@@ -24,7 +24,7 @@ export const dictionary: Messages['dictionary'] = {
   empty: {
     title: 'Слів ще немає',
     message: 'Торкніться будь-якого слова під час читання, щоб зберегти його',
-    action: 'Перейти до книжок',
+    action: 'Перейти до полиці',
   },
   noMatch: {
     title: 'Слів не знайдено',
@@ -69,7 +69,7 @@ export const dictionary: Messages['dictionary'] = {
     missingMessage: 'Торкніться його під час читання, щоб зберегти знову.',
   },
   review: {
-    progress: '%{position} із %{total}',
+    progress: '%{position} з %{total}',
     revealHint: 'Торкніться, щоб відкрити',
     reveal: 'Показати відповідь',
     again: 'Ще раз',
@@ -83,9 +83,9 @@ export const dictionary: Messages['dictionary'] = {
     },
     nothingDue: 'Усе повторено',
     nextReview: 'Наступне повторення: %{date}',
-    practise: 'Тренувати',
+    practice: 'Практика',
     noCards: 'Карток ще немає',
-    noCardsMessage: 'Слово стає карткою, щойно має переклад.',
+    noCardsMessage: 'Слово стає карткою, щойно отримує переклад.',
     summaryTitle: 'Раунд завершено',
     summaryMessage: {
       one: 'Ви повторили %{count} слово.',

@@ -2,7 +2,7 @@ import type { Messages } from '../messages';
 
 export const offlineDictionaries: Messages['offlineDictionaries'] = {
   title: 'Офлайн-словники',
-  introduction: 'Перекладайте будь-які форми слів і вирази без інтернету, у потязі чи в літаку.',
+  introduction: 'Перекладайте будь-які форми слів і вислови без інтернету, у потязі чи в літаку.',
   installed: 'На цьому пристрої',
   available: 'Доступні для завантаження',
   listUnavailable: 'Не вдалося завантажити список словників.',
@@ -11,7 +11,7 @@ export const offlineDictionaries: Messages['offlineDictionaries'] = {
   unknownSize: 'Кілька МБ',
   usedSpace: 'Займає %{size}',
   preparing: 'Підготовка…',
-  progress: '%{percent} із %{size}',
+  progress: '%{percent} з %{size}',
   updateAvailable: 'Є оновлення',
   ready: 'Словник %{pair} уже працює офлайн',
   actions: {

@@ -6,9 +6,9 @@ export const profile: Messages['profile'] = {
   longestStreak: 'Найдовша',
   readDay: '%{day}: день із книжкою',
   missedDay: '%{day}: без читання',
-  booksFinished: 'Прочитано книжок',
+  booksFinished: 'Дочитано книжок',
   wordsTranslated: 'Перекладено слів',
-  pagesRead: 'Прочитані сторінки',
+  pagesRead: 'Прочитано сторінок',
   chartPeriod: 'За %{dayCount} днів',
   pageCount: {
     one: '%{count} сторінка',

@@ -6,8 +6,8 @@ export const reader: Messages['reader'] = {
   nextPage: 'Наступна сторінка',
   more: 'Більше',
   backTo: 'Назад до %{percent}',
-  markFinished: 'Позначити прочитаною',
-  markedFinished: 'Книжку позначено прочитаною',
+  markFinished: 'Позначити як дочитану',
+  markedFinished: 'Книжку позначено як дочитану',
   backToBookshelf: 'Повернутися до полиці',
   image: 'Ілюстрація',
   appearance: {
@@ -24,7 +24,7 @@ export const reader: Messages['reader'] = {
   },
   contents: {
     title: 'Зміст',
-    emptyTitle: 'У книжці немає змісту',
+    emptyTitle: 'Немає списку розділів',
     emptyMessage: 'Пересувайтеся цією книжкою за допомогою повзунка.',
   },
   position: {
@@ -83,7 +83,7 @@ export const reader: Messages['reader'] = {
   },
   finished: {
     title: 'Кінець',
-    message: 'Ви прочитали книжку «%{title}».',
+    message: 'Ви дочитали книжку «%{title}».',
   },
   errors: {
     unreadableTitle: 'Не вдалося відкрити цю книжку',

@@ -43,7 +43,7 @@ it('adds no book after Cancel', async () => {
   await pressButton('Cancel');
   finishRead(file.bytes);
 
-  expect(await screen.findByRole('alert')).toHaveTextContent('Import cancelled');
+  expect(await screen.findByRole('alert')).toHaveTextContent('Import canceled');
   expect(screen.getByText('1 book')).toBeOnTheScreen();
 });
 

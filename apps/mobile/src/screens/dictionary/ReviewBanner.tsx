@@ -67,7 +67,7 @@ export function ReviewBanner({ words, now, onStart }: ReviewBannerProps): ReactN
       <Button
         isCompact
         variant="text"
-        label={getText('dictionary.review.practise')}
+        label={getText('dictionary.review.practice')}
         onPress={onStart}
         style={styles.button}
       />

@@ -11,7 +11,7 @@ import { filterWords } from '../../services/dictionary/wordFilter';
 import { useTheme } from '../../theme/useTheme';
 import { ReviewRound } from './ReviewRound';
 
-/** Reviews the due words that match the filter, or practises when none is due. The Dictionary has loaded them. */
+/** Reviews the due words that match the filter, or practices when none is due. The Dictionary has loaded them. */
 export function ReviewScreen({ route, navigation }: SignedInScreenProps<'Review'>): ReactNode {
   const { tables, dependencies } = useSession();
   const { getText } = useLocalization();

@@ -21,7 +21,7 @@ it('includes a word that only the user has translated', () => {
   expect(buildReviewDeck([{ ...UNTRANSLATED_WORD, editedTranslation: 'dom' }], NOW)).toHaveLength(1);
 });
 
-it('practises the 20 least recently reviewed words', () => {
+it('practices the 20 least recently reviewed words', () => {
   const olderWords = Array.from({ length: 20 }, (_, index) =>
     createDictionaryWord({ text: `word${index}`, knownAt: NOW - 1 - index }),
   );

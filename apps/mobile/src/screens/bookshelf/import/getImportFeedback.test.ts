@@ -28,7 +28,7 @@ it.each<[BookErrorCode, string]>([
 it.each<[string, ImportOutcome[], boolean, ImportFeedback]>([
   ['counts a batch of added books', [ADDED, ADDED], false, { toast: { message: '2 books added' } }],
   ['summarizes a mixed batch', [ADDED, DUPLICATE], false, { showsSummary: true }],
-  ['confirms a cancellation before the first book', [], true, { toast: { message: 'Import cancelled' } }],
+  ['confirms a cancellation before the first book', [], true, { toast: { message: 'Import canceled' } }],
   ['does not open a duplicate after a cancellation', [DUPLICATE], true, { showsSummary: true }],
 ])('%s', (_description, outcomes, isCancelled, expectedFeedback) => {
   expect(getImportFeedback({ outcomes, isCancelled }, getText)).toEqual(expectedFeedback);
