@@ -8,6 +8,7 @@ import { Chip } from '../../components/Chip';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { useLocalization } from '../../hooks/contexts';
+import { formatSubject } from '../../locales/formatSubject';
 import type { SignedInScreenProps } from '../../navigation/routes';
 import { SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -58,7 +59,11 @@ export function BookDetailScreen({ route, navigation }: SignedInScreenProps<'Boo
         )}
         <View style={styles.subjects}>
           {entry.subjects.map((subject) => (
-            <Chip key={subject} label={subject} onPress={() => browseSubject(subject)} />
+            <Chip
+              key={subject}
+              label={formatSubject(subject, getText)}
+              onPress={() => browseSubject(subject)}
+            />
           ))}
         </View>
       </ScreenScrollView>

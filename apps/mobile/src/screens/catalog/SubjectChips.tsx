@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Chip, ChipRow } from '../../components/Chip';
 import { useLocalization } from '../../hooks/contexts';
+import { formatSubject } from '../../locales/formatSubject';
 import { useCatalogSubjects } from './catalogQueries';
 
 interface SubjectChipsProps {
@@ -24,7 +25,7 @@ export function SubjectChips({ selectedSubject, pinnedSubject, onSelect }: Subje
       {subjects.map((subject) => (
         <Chip
           key={subject}
-          label={subject}
+          label={formatSubject(subject, getText)}
           isSelected={subject === selectedSubject}
           onPress={() => onSelect(subject === selectedSubject ? undefined : subject)}
         />
