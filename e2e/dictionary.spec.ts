@@ -18,13 +18,20 @@ import { fetchSyncedRecords, getTranslation, getTranslationSheet, saveShownWord 
 const HOUSE = { text: 'house', translation: 'dom' };
 const TURTLE = { text: 'turtle', translation: 'żółw' };
 
-test('completes a review round that repeats a card answered with Again', async ({ app, page }) => {
-  const account = await startDictionary(app, [HOUSE, TURTLE]);
+test('presents a card as text and speech, without its translation', async ({ app }) => {
+  await startDictionary(app, [HOUSE]);
+
   await app.tapButton('dictionary.banner.start');
+
   await expect(getReviewCard(app)).toContainText('The house is here.');
   await expect(getReviewCard(app)).not.toContainText('dom');
   await app.tapButton('common.pronounce', { text: 'house' });
   await expect.poll(() => app.getSpokenTexts()).toEqual(['house']);
+});
+
+test('completes a review round that repeats a card answered with Again', async ({ app, page }) => {
+  const account = await startDictionary(app, [HOUSE, TURTLE]);
+  await app.tapButton('dictionary.banner.start');
 
   await answerCard(app, 'again');
   await answerCard(app, 'knewIt');

@@ -119,7 +119,7 @@ test('asks for another target in a book of the target language', async ({ app, p
   await tapWord(app, 'dom');
 
   await app.tapButton('translation.chooseLanguage');
-  await page.getByRole('group', { name: 'Translate into' }).getByRole('button', { name: 'German' }).tap();
+  await page.getByRole('group', { name: 'Translate to' }).getByRole('button', { name: 'German' }).tap();
   await app.tapButton('common.done');
   await waitForSheetToClose(app);
 
