@@ -2,17 +2,12 @@ import { getBookStatus, markBookFinished, moveBookPosition, updateBook, type Boo
 import { afterAll, afterEach, beforeAll, expect, it, vi } from 'vitest';
 import { getBooksDirectory, resolveBookPath } from '../../apps/mobile/src/services/books/bookDirectory';
 import type { AppDependencies } from '../../apps/mobile/src/services/dependencies';
+import { changeRecord } from '../../apps/mobile/src/services/records/changeRecord';
 import { updateRecord } from '../../apps/mobile/src/services/records/updateRecord';
 import { createTestBook, createTestShelf } from '../test/recordFactories';
 import { setSystemTime } from '../test/setSystemTime';
 import { startTestServer, type TestServer } from '../test/startTestServer';
-import {
-  createTranslatedWord,
-  editRecord,
-  startDevice,
-  syncDevices,
-  type TestDevice,
-} from './test/testDevice';
+import { createTranslatedWord, startDevice, syncDevices, type TestDevice } from './test/testDevice';
 
 const MINUTE_MS = 60_000;
 
@@ -37,7 +32,7 @@ async function startDevices(overridesOfDeviceA: Partial<AppDependencies> = {}) {
 
 function moveToPercent(device: TestDevice, bookId: string, percent: number): Promise<void> {
   const position = { offset: percent, charCount: 100, isLastPage: false };
-  return editRecord(device, 'book', bookId, (book, now) => moveBookPosition(book, position, now));
+  return changeRecord(device.session, 'book', bookId, (book, now) => moveBookPosition(book, position, now));
 }
 
 function listBooks(...devices: TestDevice[]): Book[] {
@@ -53,7 +48,9 @@ it('keeps device A’s 60% when device B opens the book offline and turns no pag
   await moveToPercent(deviceA, bookId, 60);
   await syncDevices(deviceA);
 
-  await editRecord(deviceB, 'book', bookId, (book, now) => updateBook(book, { lastOpenedAt: now }, now));
+  await changeRecord(deviceB.session, 'book', bookId, (book, now) =>
+    updateBook(book, { lastOpenedAt: now }, now),
+  );
   await syncDevices(deviceB, deviceA);
 
   expect(listBooks(deviceA, deviceB).map((book) => book.progressPercent)).toEqual([60, 60]);
@@ -61,7 +58,7 @@ it('keeps device A’s 60% when device B opens the book offline and turns no pag
 
 it('keeps a book finished when a stale device turns a page', async () => {
   const { deviceA, deviceB, bookId } = await startDevices();
-  await editRecord(deviceA, 'book', bookId, markBookFinished);
+  await changeRecord(deviceA.session, 'book', bookId, markBookFinished);
   await syncDevices(deviceA);
 
   await moveToPercent(deviceB, bookId, 30);
@@ -128,7 +125,9 @@ it('deletes the files of a book that another device has deleted', async () => {
   await session.dependencies.fileStorage.writeFile(localFilePath, 'text');
   await session.localBooks.putRecords([{ id: bookId, localFilePath, coverPath: null }]);
 
-  await editRecord(deviceA, 'book', bookId, (book, now) => updateBook(book, { deletedAt: now }, now));
+  await changeRecord(deviceA.session, 'book', bookId, (book, now) =>
+    updateBook(book, { deletedAt: now }, now),
+  );
   await syncDevices(deviceA, deviceB);
 
   expect(await session.dependencies.fileStorage.listDirectory(getBooksDirectory(session))).toEqual([]);

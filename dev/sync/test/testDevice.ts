@@ -1,12 +1,5 @@
-import {
-  updateSavedWord,
-  type AuthResponse,
-  type RecordsByType,
-  type RecordType,
-  type SavedWord,
-} from '@glosa/domain';
+import { updateSavedWord, type AuthResponse, type SavedWord } from '@glosa/domain';
 import type { AppDependencies } from '../../../apps/mobile/src/services/dependencies';
-import { updateRecord } from '../../../apps/mobile/src/services/records/updateRecord';
 import type { UserSession } from '../../../apps/mobile/src/services/session/userSession';
 import { createSyncEngine, type SyncEngine } from '../../../apps/mobile/src/services/sync/syncEngine';
 import { createTestDependencies, createTestSession } from '../../../apps/mobile/test/testDependencies';
@@ -35,17 +28,6 @@ export async function syncDevices(...devices: TestDevice[]): Promise<void> {
     const { failure } = engine.store.getState();
     if (failure) throw failure.error;
   }
-}
-
-export function editRecord<Type extends RecordType>(
-  { session }: TestDevice,
-  type: Type,
-  id: string,
-  applyChange: (record: RecordsByType[Type], now: number) => RecordsByType[Type],
-): Promise<void> {
-  const record = session.tables[type].getRecord(id);
-  if (!record) throw new Error(`the device has no ${type} with id ${id}`);
-  return updateRecord(session, type, applyChange(record, session.dependencies.getCurrentTime()));
 }
 
 /** Sync does not look up a word that has a translation. */

@@ -1,6 +1,6 @@
 import { reviewWord, undoWordReview, type ReviewAnswer, type SavedWord } from '@glosa/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { editWord } from '../services/dictionary/editWord';
+import { changeRecord } from '../services/records/changeRecord';
 import type { UserSession } from '../services/session/userSession';
 
 /** A card answered with "Again" returns after at most this many others, also in a long round. */
@@ -52,7 +52,9 @@ export function createReviewStore(session: UserSession, deck: SavedWord[]): Stor
         const wordId = pendingWordIds[0];
         if (wordId === undefined || !isRevealed) return;
         const eventId = session.dependencies.createId();
-        await editWord(session, wordId, (word, now) => reviewWord(word, { id: eventId, answer }, now));
+        await changeRecord(session, 'word', wordId, (word, now) =>
+          reviewWord(word, { id: eventId, answer }, now),
+        );
 
         const remainingWordIds = pendingWordIds.slice(1);
         if (answer === 'again') remainingWordIds.splice(REPEAT_DISTANCE, 0, wordId);
@@ -69,7 +71,7 @@ export function createReviewStore(session: UserSession, deck: SavedWord[]): Stor
         const lastAnswer = answers.at(-1);
         if (!lastAnswer) return;
         const { wordId, eventId } = lastAnswer;
-        await editWord(session, wordId, (word) => undoWordReview(word, eventId));
+        await changeRecord(session, 'word', wordId, (word) => undoWordReview(word, eventId));
         setState({
           pendingWordIds: [wordId, ...pendingWordIds.filter((pendingId) => pendingId !== wordId)],
           isRevealed: true,

@@ -13,7 +13,7 @@ import { useSheet, type SheetController } from '../../hooks/useSheet';
 import { useShowError, useShowToast } from '../../hooks/useToast';
 import { joinDetails } from '../../locales/formatWord';
 import { deleteBook } from '../../services/books/deleteBook';
-import { changeBook } from '../../services/reader/readerRecords';
+import { changeRecord } from '../../services/records/changeRecord';
 import { MoveToShelfSheet } from './MoveToShelfSheet';
 
 const COVER_WIDTH = 48;
@@ -54,7 +54,7 @@ export function BookMenuSheet({ controller, book, onDelete }: BookMenuSheetProps
 
   function changeStatus(applyChange: typeof markBookFinished): void {
     controller.closeSheet();
-    changeBook(session, book.id, applyChange).catch(showError);
+    changeRecord(session, 'book', book.id, applyChange).catch(showError);
   }
 
   function confirmDeletion(): void {

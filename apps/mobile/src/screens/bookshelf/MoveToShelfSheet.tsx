@@ -7,7 +7,7 @@ import { Sheet } from '../../components/sheet/Sheet';
 import { useLocalization, useSession } from '../../hooks/contexts';
 import { useSheet, type SheetController } from '../../hooks/useSheet';
 import { useShowError, useShowToast } from '../../hooks/useToast';
-import { changeBook } from '../../services/reader/readerRecords';
+import { changeRecord } from '../../services/records/changeRecord';
 import { ShelfNameSheet } from '../shelfManager/ShelfNameSheet';
 
 interface MoveToShelfSheetProps {
@@ -27,7 +27,7 @@ export function MoveToShelfSheet({ controller, book, shelves }: MoveToShelfSheet
   async function moveBook(shelf: Shelf | null): Promise<void> {
     controller.closeSheet();
     const changes = { shelfId: shelf?.id ?? null };
-    await changeBook(session, book.id, (currentBook, now) => updateBook(currentBook, changes, now));
+    await changeRecord(session, 'book', book.id, (currentBook, now) => updateBook(currentBook, changes, now));
     if (shelf) showToast({ message: getText('bookshelf.menu.moved', { name: shelf.name }) });
   }
 

@@ -4,7 +4,7 @@ import { useSession } from '../../hooks/contexts';
 import { useShowError } from '../../hooks/useToast';
 import { logError } from '../../services/logError';
 import { openBook, type OpenedBook } from '../../services/reader/openBook';
-import { changeBook } from '../../services/reader/readerRecords';
+import { changeRecord } from '../../services/records/changeRecord';
 
 type OpeningState = { status: 'loading' | 'failed' } | { status: 'opened'; openedBook: OpenedBook };
 
@@ -28,9 +28,9 @@ export function useOpenedBook(bookId: string, previewLocator: string | undefined
     const locator = previewLocator ?? session.tables.book.getRecord(bookId)?.positionLocator ?? '';
     openBook(session, bookId, locator).then((openedBook) => {
       setState({ status: 'opened', openedBook });
-      changeBook(session, bookId, (book, now) => updateBook(book, { lastOpenedAt: now }, now)).catch(
-        showError,
-      );
+      changeRecord(session, 'book', bookId, (book, now) =>
+        updateBook(book, { lastOpenedAt: now }, now),
+      ).catch(showError);
     }, reportReadError);
   }, [bookId, previewLocator, reportReadError, session, showError]);
   useEffect(loadBook, [loadBook]);

@@ -4,7 +4,7 @@ import { useLocalization, useSession } from '../../hooks/contexts';
 import { useShowError, useShowToast } from '../../hooks/useToast';
 import { logError } from '../../services/logError';
 import type { OpenedBook } from '../../services/reader/openBook';
-import { changeBook } from '../../services/reader/readerRecords';
+import { changeRecord } from '../../services/records/changeRecord';
 import { recordPageTurn } from '../../services/stats/recordActivity';
 import { createReadAloudStore } from '../../stores/readAloudStore';
 import { createReaderStore } from '../../stores/readerStore';
@@ -33,7 +33,7 @@ export function useReaderModel(
       storedOffset: resolveLocator(book.positionLocator, source.charCount),
       onPositionChange(position) {
         localLocators.add(formatLocator(position));
-        changeBook(session, book.id, (currentBook, now) =>
+        changeRecord(session, 'book', book.id, (currentBook, now) =>
           moveBookPosition(currentBook, position, now),
         ).catch(showError);
       },

@@ -1,4 +1,5 @@
 import { createShelf, updateShelf, type Shelf } from '@glosa/domain';
+import { changeRecord } from '../records/changeRecord';
 import { updateRecord } from '../records/updateRecord';
 import type { UserSession } from '../session/userSession';
 
@@ -21,17 +22,11 @@ export async function addShelf(session: UserSession, name: string): Promise<Shel
   return shelf;
 }
 
-async function changeShelf(session: UserSession, shelfId: string, changes: Partial<Shelf>): Promise<void> {
-  const shelf = session.tables.shelf.getRecord(shelfId);
-  if (!shelf) return;
-  await updateRecord(session, 'shelf', updateShelf(shelf, changes, session.dependencies.getCurrentTime()));
-}
-
 export function renameShelf(session: UserSession, shelfId: string, name: string): Promise<void> {
-  return changeShelf(session, shelfId, { name });
+  return changeRecord(session, 'shelf', shelfId, (shelf, now) => updateShelf(shelf, { name }, now));
 }
 
 /** The shelf's books keep their `shelfId`, and a book whose shelf is a tombstone counts as unshelved. */
 export function deleteShelf(session: UserSession, shelfId: string): Promise<void> {
-  return changeShelf(session, shelfId, { deletedAt: session.dependencies.getCurrentTime() });
+  return changeRecord(session, 'shelf', shelfId, (shelf, now) => updateShelf(shelf, { deletedAt: now }, now));
 }

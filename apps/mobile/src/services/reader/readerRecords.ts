@@ -1,17 +1,9 @@
 import { OBJECT_REPLACEMENT_CHARACTER } from '@glosa/book-parser';
-import { createBookmark, formatLocator, updateBookmark, type Book } from '@glosa/domain';
+import { createBookmark, formatLocator, updateBookmark } from '@glosa/domain';
 import type { Page, PageBlock } from '@glosa/page-layout';
+import { changeRecord } from '../records/changeRecord';
 import { updateRecord } from '../records/updateRecord';
 import type { UserSession } from '../session/userSession';
-
-export async function changeBook(
-  session: UserSession,
-  bookId: string,
-  applyChange: (book: Book, now: number) => Book,
-): Promise<void> {
-  const book = session.tables.book.getRecord(bookId);
-  if (book) await updateRecord(session, 'book', applyChange(book, session.dependencies.getCurrentTime()));
-}
 
 export function getPageBlockText({ block, start, end }: PageBlock): string {
   if (block.type === 'image') return block.description ?? '';
@@ -34,8 +26,8 @@ export function addBookmark(
   return updateRecord(session, 'bookmark', createBookmark(details, getCurrentTime()));
 }
 
-export async function deleteBookmark(session: UserSession, bookmarkId: string): Promise<void> {
-  const bookmark = session.tables.bookmark.getRecord(bookmarkId);
-  const now = session.dependencies.getCurrentTime();
-  if (bookmark) await updateRecord(session, 'bookmark', updateBookmark(bookmark, { deletedAt: now }, now));
+export function deleteBookmark(session: UserSession, bookmarkId: string): Promise<void> {
+  return changeRecord(session, 'bookmark', bookmarkId, (bookmark, now) =>
+    updateBookmark(bookmark, { deletedAt: now }, now),
+  );
 }

@@ -1,5 +1,5 @@
 import { isLanguage, updateBook, type Book, type Language, type Settings } from '@glosa/domain';
-import { updateRecord } from '../records/updateRecord';
+import { changeRecord } from '../records/changeRecord';
 import type { UserSession } from '../session/userSession';
 
 /** `source` is null in a book of an unsupported language. It can equal `target`. */
@@ -18,12 +18,10 @@ export function resolveBookLanguagePair(book: Book, settings: Settings): BookLan
   };
 }
 
-export async function saveBookLanguages(
+export function saveBookLanguages(
   session: UserSession,
   bookId: string,
   choice: BookLanguageChoice,
 ): Promise<void> {
-  const book = session.tables.book.getRecord(bookId);
-  if (book)
-    await updateRecord(session, 'book', updateBook(book, choice, session.dependencies.getCurrentTime()));
+  return changeRecord(session, 'book', bookId, (book, now) => updateBook(book, choice, now));
 }

@@ -7,7 +7,7 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Touchable } from '../../../components/Touchable';
 import { useLocalization, useSession } from '../../../hooks/contexts';
 import { useShowError, useShowToast } from '../../../hooks/useToast';
-import { changeBook } from '../../../services/reader/readerRecords';
+import { changeRecord } from '../../../services/records/changeRecord';
 import { getPagePosition } from '../../../stores/readerStore';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../../theme/tokens';
 import { createStylesHook } from '../../../theme/useTheme';
@@ -78,7 +78,7 @@ export function ReaderFooter({ isFinished, onShowSheet }: ReaderFooterProps): Re
   const canReturn = returnOffset !== null;
 
   function finishBook(): void {
-    changeBook(session, bookId, markBookFinished).then(
+    changeRecord(session, 'book', bookId, markBookFinished).then(
       () => showToast({ message: getText('reader.markedFinished') }),
       showError,
     );
