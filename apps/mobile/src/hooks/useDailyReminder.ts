@@ -2,13 +2,13 @@ import { useEffect } from 'react';
 import { logError } from '../services/logError';
 import { useDependencies, useLocalization } from './contexts';
 import { usePreference } from './usePreference';
-import { useShowToast } from './useToast';
+import { useShowError } from './useToast';
 
 /** Keeps the system's scheduled notification equal to the preference, in the interface language. */
 export function useDailyReminder(isSignedIn: boolean): void {
   const { notifications } = useDependencies();
   const { getText } = useLocalization();
-  const showToast = useShowToast();
+  const showError = useShowError('settings.reminder.scheduleFailed');
   const [reminderTime] = usePreference('reminderTime');
 
   useEffect(() => {
@@ -22,9 +22,6 @@ export function useDailyReminder(isSignedIn: boolean): void {
         body: getText('settings.reminder.notificationBody'),
         channelName: getText('settings.reminder.title'),
       })
-      .catch((error: unknown) => {
-        logError(error);
-        showToast({ message: getText('settings.reminder.scheduleFailed'), isError: true });
-      });
-  }, [getText, isSignedIn, notifications, reminderTime, showToast]);
+      .catch(showError);
+  }, [getText, isSignedIn, notifications, reminderTime, showError]);
 }

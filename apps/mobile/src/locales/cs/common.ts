@@ -26,6 +26,7 @@ export const common: Messages['common'] = {
     server: 'Server má potíže. Zkuste to později.',
     saveFailed: 'Uložení se nezdařilo. Zkontrolujte volné místo v zařízení.',
     speechFailed: 'Hlas se nepodařilo přehrát',
+    linkFailed: 'Odkaz se nepodařilo otevřít',
   },
   recovery: {
     title: 'Něco se pokazilo',

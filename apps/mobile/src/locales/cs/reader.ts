@@ -64,7 +64,6 @@ export const reader: Messages['reader'] = {
   link: {
     title: 'Otevřít tento odkaz?',
     open: 'Otevřít odkaz',
-    failed: 'Odkaz se nepodařilo otevřít',
   },
   table: {
     title: 'Tabulka',

@@ -43,6 +43,5 @@ export const settings: Messages['settings'] = {
     fonts: 'Písma a ikony',
     software: 'Otevřený software',
     catalogNotice: 'Knihy z katalogu jsou ve Spojených státech volnými díly.',
-    linkFailed: 'Odkaz se nepodařilo otevřít',
   },
 };

@@ -24,6 +24,7 @@ export const common = {
     server: 'The server has a problem. Try again later.',
     saveFailed: 'Could not save. Check the free space on this device.',
     speechFailed: 'Could not play the voice',
+    linkFailed: 'Could not open the link',
   },
   recovery: {
     title: 'Something went wrong',

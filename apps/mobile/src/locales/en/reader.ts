@@ -60,7 +60,6 @@ export const reader = {
   link: {
     title: 'Open this link?',
     open: 'Open link',
-    failed: 'Could not open the link',
   },
   table: {
     title: 'Table',

@@ -41,6 +41,5 @@ export const settings = {
     fonts: 'Fonts and icons',
     software: 'Open-source software',
     catalogNotice: 'The catalog’s books are in the public domain in the United States.',
-    linkFailed: 'Could not open the link',
   },
 };

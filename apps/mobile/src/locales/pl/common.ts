@@ -26,6 +26,7 @@ export const common: Messages['common'] = {
     server: 'Wystąpił błąd serwera. Spróbuj później.',
     saveFailed: 'Nie udało się zapisać. Sprawdź wolne miejsce na urządzeniu.',
     speechFailed: 'Nie udało się odtworzyć głosu',
+    linkFailed: 'Nie udało się otworzyć linku',
   },
   recovery: {
     title: 'Coś poszło nie tak',

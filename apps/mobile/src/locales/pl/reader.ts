@@ -64,7 +64,6 @@ export const reader: Messages['reader'] = {
   link: {
     title: 'Otworzyć ten link?',
     open: 'Otwórz link',
-    failed: 'Nie udało się otworzyć linku',
   },
   table: {
     title: 'Tabela',

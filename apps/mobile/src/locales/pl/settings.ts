@@ -43,6 +43,5 @@ export const settings: Messages['settings'] = {
     fonts: 'Czcionki i ikony',
     software: 'Otwarte oprogramowanie',
     catalogNotice: 'Książki z katalogu należą do domeny publicznej w Stanach Zjednoczonych.',
-    linkFailed: 'Nie udało się otworzyć linku',
   },
 };

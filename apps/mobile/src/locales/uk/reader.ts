@@ -64,7 +64,6 @@ export const reader: Messages['reader'] = {
   link: {
     title: 'Відкрити це посилання?',
     open: 'Відкрити посилання',
-    failed: 'Не вдалося відкрити посилання',
   },
   table: {
     title: 'Таблиця',

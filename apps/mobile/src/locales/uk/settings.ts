@@ -43,6 +43,5 @@ export const settings: Messages['settings'] = {
     fonts: 'Шрифти й значки',
     software: 'Програми з відкритим кодом',
     catalogNotice: 'Книжки з каталогу є суспільним надбанням у США.',
-    linkFailed: 'Не вдалося відкрити посилання',
   },
 };

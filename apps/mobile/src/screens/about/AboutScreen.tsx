@@ -9,22 +9,18 @@ import { ListRow } from '../../components/ListRow';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { useLocalization } from '../../hooks/contexts';
-import { useShowToast } from '../../hooks/useToast';
+import { useShowError } from '../../hooks/useToast';
 import { joinDetails } from '../../locales/formatWord';
-import { logError } from '../../services/logError';
 import { SPACING } from '../../theme/tokens';
 import { CREDIT_GROUPS, getLicenseUrl } from './credits';
 
 export function AboutScreen(): ReactNode {
   const { getText } = useLocalization();
-  const showToast = useShowToast();
+  const showError = useShowError('common.errors.linkFailed');
   const version = Constants.expoConfig?.version;
 
   function openLicense(license: string): void {
-    Linking.openURL(getLicenseUrl(license)).catch((error: unknown) => {
-      logError(error);
-      showToast({ message: getText('settings.about.linkFailed'), isError: true });
-    });
+    Linking.openURL(getLicenseUrl(license)).catch(showError);
   }
 
   return (

@@ -7,10 +7,9 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/sheet/Sheet';
 import { useLocalization, useSession } from '../../hooks/contexts';
 import { useSheet } from '../../hooks/useSheet';
-import { useShowToast } from '../../hooks/useToast';
+import { useShowError } from '../../hooks/useToast';
 import { exportWords, type ExportFormat } from '../../services/dictionary/exportWords';
 import { hasTranslation } from '../../services/dictionary/reviewDeck';
-import { logError } from '../../services/logError';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
@@ -19,17 +18,14 @@ export function ExportButton({ words }: { words: SavedWord[] }): ReactNode {
   const localization = useLocalization();
   const { getText } = localization;
   const { colors } = useTheme();
-  const showToast = useShowToast();
+  const showError = useShowError('dictionary.export.failed');
   const sheet = useSheet();
   const [isExporting, setIsExporting] = useState(false);
 
   function startExport(format: ExportFormat): void {
     setIsExporting(true);
     exportWords(session, words, format, localization)
-      .catch((error: unknown) => {
-        logError(error);
-        showToast({ message: getText('dictionary.export.failed'), isError: true });
-      })
+      .catch(showError)
       .finally(() => setIsExporting(false));
   }
 

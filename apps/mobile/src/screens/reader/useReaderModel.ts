@@ -2,7 +2,6 @@ import { formatLocator, moveBookPosition, resolveLocator, type Book } from '@glo
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { useLocalization, useSession } from '../../hooks/contexts';
 import { useShowError, useShowToast } from '../../hooks/useToast';
-import { logError } from '../../services/logError';
 import type { OpenedBook } from '../../services/reader/openBook';
 import { changeRecord } from '../../services/records/changeRecord';
 import { recordPageTurn } from '../../services/stats/recordActivity';
@@ -21,6 +20,7 @@ export function useReaderModel(
   const session = useSession();
   const { getText } = useLocalization();
   const showToast = useShowToast();
+  const showSpeechError = useShowError('common.errors.speechFailed');
   const showError = useShowError();
   const layoutOptions = useLayoutOptions(book);
 
@@ -45,10 +45,7 @@ export function useReaderModel(
       reader: readerStore,
       speech: session.dependencies.speech,
       onVoiceMissing: () => showToast({ message: getText('common.voiceMissing'), isError: true }),
-      onError(error) {
-        logError(error);
-        showToast({ message: getText('common.errors.speechFailed'), isError: true });
-      },
+      onError: showSpeechError,
     });
     const selectionStore = createSelectionStore(readerStore);
     return {

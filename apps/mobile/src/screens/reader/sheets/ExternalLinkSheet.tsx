@@ -2,19 +2,15 @@ import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { ConfirmSheet } from '../../../components/sheet/ConfirmSheet';
 import { useLocalization } from '../../../hooks/contexts';
-import { useShowToast } from '../../../hooks/useToast';
-import { logError } from '../../../services/logError';
+import { useShowError } from '../../../hooks/useToast';
 import type { ReaderSheetProps } from './sheetRequest';
 
 export function ExternalLinkSheet({ controller, url }: ReaderSheetProps & { url: string }): ReactNode {
   const { getText } = useLocalization();
-  const showToast = useShowToast();
+  const showError = useShowError('common.errors.linkFailed');
 
   function openLink(): void {
-    Linking.openURL(url).catch((error: unknown) => {
-      logError(error);
-      showToast({ message: getText('reader.link.failed'), isError: true });
-    });
+    Linking.openURL(url).catch(showError);
   }
 
   return (
