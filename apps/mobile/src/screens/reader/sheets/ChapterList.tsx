@@ -6,8 +6,9 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Touchable } from '../../../components/Touchable';
 import { useLocalization } from '../../../hooks/contexts';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { findChapterIndex } from '../../../services/reader/bookSource';
-import { MAX_FONT_SCALE, RADII, SCREEN_PADDING, SPACING } from '../../../theme/tokens';
+import { RADII, SCREEN_PADDING, SPACING } from '../../../theme/tokens';
 import { createStylesHook } from '../../../theme/useTheme';
 import { useReader, useReaderState } from '../readerContext';
 import { useFormatOffset } from '../useFormatOffset';
@@ -28,8 +29,8 @@ export function ChapterList({ onSelect, onShowSlider }: ChapterListProps): React
   const formatOffset = useFormatOffset();
   const { source } = useReader();
   const currentIndex = useReaderState(({ page }) => findChapterIndex(source, page.start));
-  const { fontScale, height: windowHeight } = useWindowDimensions();
-  const rowHeight = Math.round(ROW_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE));
+  const { height: windowHeight } = useWindowDimensions();
+  const rowHeight = Math.round(ROW_HEIGHT * useFontScale());
   const visibleRowCount = Math.ceil(windowHeight / rowHeight);
 
   if (source.toc.length === 0) {

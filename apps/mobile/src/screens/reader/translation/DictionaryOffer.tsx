@@ -5,12 +5,12 @@ import { AppText } from '../../../components/AppText';
 import { DictionaryDownloadButton } from '../../../components/DictionaryDownloadButton';
 import { Icon } from '../../../components/Icon';
 import { useLocalization } from '../../../hooks/contexts';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useOfflineDictionary } from '../../../hooks/useOfflineDictionary';
 import { formatDownloadStatus } from '../../../locales/formatOfflineDictionary';
 import { formatLanguagePair } from '../../../locales/formatWord';
 import { MIN_TOUCH_SIZE, SCREEN_PADDING, SPACING } from '../../../theme/tokens';
 import { createStylesHook } from '../../../theme/useTheme';
-import { useFontScale } from './useFontScale';
 
 /** Has the same height before, during and after the download. */
 export function DictionaryOffer({ pair }: { pair: LanguagePair }): ReactNode {

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { useFontScale } from '../../../hooks/useFontScale';
 import type { ColorName } from '../../../theme/themes';
 import { TEXT_STYLES, type TextVariant } from '../../../theme/tokens';
-import { useFontScale } from './useFontScale';
 
 const MIN_FONT_SIZE = 15;
 /** In em. It is on the wide side, because Cyrillic letters are wider than Latin ones. */

@@ -4,12 +4,12 @@ import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { SpeakerButton } from '../../../components/SpeakerButton';
 import { useLocalization } from '../../../hooks/contexts';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { formatGrammar, formatLanguagePair } from '../../../locales/formatWord';
 import type { BookLanguagePair } from '../../../services/translation/bookLanguagePair';
 import { isWordByWord, type Interpretation } from '../../../services/translation/interpretation';
 import { MIN_TOUCH_SIZE, SCREEN_PADDING, SPACING, TEXT_STYLES } from '../../../theme/tokens';
 import { FittedText } from './FittedText';
-import { useFontScale } from './useFontScale';
 
 interface WordHeaderProps {
   interpretation: Interpretation;

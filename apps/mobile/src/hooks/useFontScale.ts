@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { MAX_FONT_SCALE } from '../../../theme/tokens';
+import { MAX_FONT_SCALE } from '../theme/tokens';
 
 /** The factor by which the system's font size enlarges interface text. */
 export function useFontScale(): number {
