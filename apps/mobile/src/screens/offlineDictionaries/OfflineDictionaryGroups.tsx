@@ -4,12 +4,12 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { OptionRow } from '../../components/OptionRow';
 import { useLocalization, useSession } from '../../hooks/contexts';
 import { useInstalledDictionaries } from '../../hooks/useOfflineDictionary';
 import { useSettings } from '../../hooks/useRecords';
 import { getErrorMessageKey } from '../../locales/getErrorMessageKey';
 import { fetchDictionaryList } from '../../services/offlineDictionaries/dictionaryRequests';
-import { OptionRow } from '../settings/OptionRow';
 import { OfflineDictionaryRow } from './OfflineDictionaryRow';
 
 /** The installed dictionaries, then the others of one target language. */

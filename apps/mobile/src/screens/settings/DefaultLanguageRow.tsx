@@ -1,10 +1,10 @@
 import { LANGUAGES, replacePairLanguage, type LanguagePair } from '@glosa/domain';
 import type { ReactNode } from 'react';
+import { OptionRow } from '../../components/OptionRow';
 import { useLocalization, useSession } from '../../hooks/contexts';
 import { useSettings } from '../../hooks/useRecords';
 import { useShowError } from '../../hooks/useToast';
 import { saveDefaultLanguagePair } from '../../services/account/userSettings';
-import { OptionRow } from './OptionRow';
 
 /** Edits one side of the default language pair. */
 export function DefaultLanguageRow({ side }: { side: keyof LanguagePair }): ReactNode {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { OptionRow } from '../../components/OptionRow';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { useLocalization } from '../../hooks/contexts';
@@ -11,7 +12,6 @@ import { useUiLanguageChoice } from '../../hooks/useUiLanguageChoice';
 import { joinDetails } from '../../locales/formatWord';
 import type { SignedInScreenProps } from '../../navigation/routes';
 import { DefaultLanguageRow } from './DefaultLanguageRow';
-import { OptionRow } from './OptionRow';
 import { ReminderRow } from './ReminderRow';
 
 export function SettingsScreen({ navigation }: SignedInScreenProps<'Settings'>): ReactNode {

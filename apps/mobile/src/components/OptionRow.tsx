@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import type { IconName } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { OptionSheet, type Option } from '../../components/sheet/OptionSheet';
-import { useSheet } from '../../hooks/useSheet';
+import { useSheet } from '../hooks/useSheet';
+import type { IconName } from './Icon';
+import { ListRow } from './ListRow';
+import { OptionSheet, type Option } from './sheet/OptionSheet';
 
 interface OptionRowProps<Value> {
   icon: IconName;
