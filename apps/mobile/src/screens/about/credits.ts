@@ -90,6 +90,7 @@ export const CREDIT_GROUPS: CreditGroup[] = [
       ['Papa Parse', 'Matthew Holt', 'MIT'],
       ['string_decoder', 'Node.js contributors', 'MIT'],
       ['ts-fsrs', 'Open Spaced Repetition', 'MIT'],
+      ['use-debounce', 'Nikita Mostovoy', 'MIT'],
       ['uuid', 'Robert Kieffer', 'MIT'],
       ['Zod', 'Colin McDonnell', 'MIT'],
       ['Zustand', 'Paul Henschel', 'MIT'],

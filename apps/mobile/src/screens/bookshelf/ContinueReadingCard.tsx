@@ -1,4 +1,5 @@
 import type { Book } from '@glosa/domain';
+import { minutesInHour } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -15,7 +16,6 @@ import { getChapterProgress } from './getChapterProgress';
 import { useBookManifest } from './useBookManifest';
 
 const COVER_WIDTH = 60;
-const MINUTES_PER_HOUR = 60;
 /** Longer durations are rounded to hours. */
 const MAX_EXACT_MINUTES = 90;
 const DETAIL_SEPARATOR = '\u00A0· ';
@@ -28,7 +28,7 @@ interface ContinueReadingCardProps {
 function formatRemainingTime(minutes: number, getText: Localization['getText']): string {
   return minutes <= MAX_EXACT_MINUTES
     ? getText('bookshelf.minutesLeft', { minutes })
-    : getText('bookshelf.hoursLeft', { hours: Math.round(minutes / MINUTES_PER_HOUR) });
+    : getText('bookshelf.hoursLeft', { hours: Math.round(minutes / minutesInHour) });
 }
 
 export function ContinueReadingCard({ book, onOpenBook }: ContinueReadingCardProps): ReactNode {
