@@ -1,4 +1,5 @@
 import { createTestBook } from '@glosa/dev/test/recordFactories';
+import { seedRecords } from '@glosa/dev/test/seedRecords';
 import { catalogPageSchema, createBook, updateBook } from '@glosa/domain';
 import { readFile } from 'node:fs/promises';
 import {
@@ -132,7 +133,7 @@ test('downloads a deleted catalog book to show a word in it', async ({ app, page
     catalogId: catalogPageSchema.parse(body).items[0]?.id ?? null,
   };
   const book = updateBook(createBook(account.user.id, details, 1), { deletedAt: 2 }, 2);
-  await app.api.sendRequest('PUT', '/books', { token: account.token, body: { items: [book] } });
+  await seedRecords(app.api, account.token, 'book', [book]);
   await startDictionary(app, [{ ...HOUSE, bookId: book.id, positionLocator: '55/100' }], account);
   await getWordRows(app).tap();
 

@@ -1,3 +1,4 @@
+import { seedRecords } from '@glosa/dev/test/seedRecords';
 import { createReadingHistory, openSettings, selectOption, tapRow } from './test/account';
 import type { AppDriver } from './test/appDriver';
 import { expect, test } from './test/fixtures';
@@ -6,8 +7,7 @@ import { createReaderBook, READER_BOOK_TITLE } from './test/readerBook';
 
 async function startWithHistory(app: AppDriver, pageCounts: number[]): Promise<void> {
   const account = await app.createAccount();
-  const body = { items: createReadingHistory(account.user.id, pageCounts) };
-  await app.api.sendRequest('PUT', '/stats', { token: account.token, body });
+  await seedRecords(app.api, account.token, 'readingDay', createReadingHistory(account.user.id, pageCounts));
   await app.startSignedIn(account);
   await app.openTab('profile');
   await app.page.getByText('Synced just now').waitFor();

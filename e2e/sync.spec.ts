@@ -1,4 +1,5 @@
 import { createTestBook } from '@glosa/dev/test/recordFactories';
+import { seedRecords } from '@glosa/dev/test/seedRecords';
 import { openSettings, selectOption, tapRow } from './test/account';
 import type { AppDriver } from './test/appDriver';
 import { getShelfBook } from './test/bookshelf';
@@ -36,7 +37,7 @@ test('returning to the foreground pulls the changes of other devices', async ({ 
   await app.openTab('profile');
   await page.getByText('Synced just now').waitFor();
   await app.openTab('bookshelf');
-  await app.api.sendRequest('PUT', '/books', { token, body: { items: [createTestBook(user.id, 'Emma')] } });
+  await seedRecords(app.api, token, 'book', [createTestBook(user.id, 'Emma')]);
 
   await setVisibility(app, 'visible');
 

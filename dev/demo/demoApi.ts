@@ -1,11 +1,8 @@
 import { parseBook, type BookContent } from '@glosa/book-parser';
 import {
   catalogPageSchema,
-  COLLECTION_PATHS,
-  pushResponseSchema,
   translateResponseSchema,
   type BookDetails,
-  type CollectionType,
   type LanguagePair,
   type TranslateResponse,
 } from '@glosa/domain';
@@ -45,14 +42,4 @@ export async function translateText(
     body: { text, ...DEMO_LANGUAGE_PAIR },
   });
   return status === HTTP_NOT_FOUND ? null : translateResponseSchema.parse(body);
-}
-
-export async function pushRecords(
-  { api, token }: DemoSession,
-  type: CollectionType,
-  items: unknown[],
-): Promise<void> {
-  const { body } = await api.sendRequest('PUT', COLLECTION_PATHS[type], { token, body: { items } });
-  const rejection = pushResponseSchema.parse(body).results.find((result) => result.status === 'rejected');
-  if (rejection) throw new Error(`The API rejected a ${type} record: ${rejection.message}`);
 }

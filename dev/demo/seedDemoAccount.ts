@@ -1,6 +1,7 @@
 import { authResponseSchema, COLLECTION_PATHS, pullResponseSchema, type SignUpRequest } from '@glosa/domain';
 import { createApiClient } from '../test/apiClient';
-import { DEMO_LANGUAGE_PAIR, pushRecords, type DemoSession } from './demoApi';
+import { seedRecords } from '../test/seedRecords';
+import { DEMO_LANGUAGE_PAIR, type DemoSession } from './demoApi';
 import { DEMO_BOOKS } from './demoLibrary';
 import { createDemoBook, createDemoReadingDays, createDemoShelves } from './demoRecords';
 
@@ -14,14 +15,15 @@ export const DEMO_ACCOUNT: SignUpRequest = {
 };
 
 async function seedLibrary(session: DemoSession): Promise<void> {
+  const { api, token, userId } = session;
   const shelves = createDemoShelves();
   const demoBooks = await Promise.all(DEMO_BOOKS.map((book) => createDemoBook(session, book, shelves)));
   const books = demoBooks.map(({ book }) => book);
   const words = demoBooks.flatMap(({ savedWords }) => savedWords);
-  await pushRecords(session, 'shelf', shelves);
-  await pushRecords(session, 'book', books);
-  await pushRecords(session, 'word', words);
-  await pushRecords(session, 'readingDay', createDemoReadingDays(session.userId, words));
+  await seedRecords(api, token, 'shelf', shelves);
+  await seedRecords(api, token, 'book', books);
+  await seedRecords(api, token, 'word', words);
+  await seedRecords(api, token, 'readingDay', createDemoReadingDays(userId, words));
 }
 
 /**

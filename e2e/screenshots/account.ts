@@ -1,4 +1,5 @@
 import { createTestBook } from '@glosa/dev/test/recordFactories';
+import { seedRecords } from '@glosa/dev/test/seedRecords';
 import { markBookFinished } from '@glosa/domain';
 import { randomBytes } from 'node:crypto';
 import {
@@ -52,8 +53,8 @@ test('profile', async ({ app, page, captureScreenshot }) => {
     }),
   );
   const books = Array.from({ length: 7 }, () => markBookFinished(createTestBook(user.id), Date.now()));
-  await app.api.sendRequest('PUT', '/stats', { token, body: { items: days } });
-  await app.api.sendRequest('PUT', '/books', { token, body: { items: books } });
+  await seedRecords(app.api, token, 'readingDay', days);
+  await seedRecords(app.api, token, 'book', books);
   await tapRow(app, 'profile.sync.syncedJustNow');
   await page.getByText(app.getText('profile.dayCount', { count: 4 }), { exact: true }).waitFor();
   await captureScreenshot('account-profile');

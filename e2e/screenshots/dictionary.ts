@@ -1,4 +1,5 @@
 import { createTestBook } from '@glosa/dev/test/recordFactories';
+import { seedRecords } from '@glosa/dev/test/seedRecords';
 import type { WordFields } from '@glosa/mobile/test/dictionaryFixtures';
 import type { AppDriver } from '../test/appDriver';
 import {
@@ -31,7 +32,7 @@ const LONG_WORD: WordFields = {
 async function startSampleDictionary(app: AppDriver): Promise<void> {
   const account = await app.createAccount();
   const book = createTestBook(account.user.id, 'The Ferry');
-  await app.api.sendRequest('PUT', '/books', { token: account.token, body: { items: [book] } });
+  await seedRecords(app.api, account.token, 'book', [book]);
   const now = Date.now();
   const words: WordFields[] = [
     { ...SHORT_WORD, bookId: book.id },

@@ -1,3 +1,4 @@
+import { seedRecords } from '@glosa/dev/test/seedRecords';
 import { bookSchema, moveBookPosition, pullResponseSchema } from '@glosa/domain';
 import { expect, test } from '../test/fixtures';
 import {
@@ -94,7 +95,7 @@ test('reader position from another device', async ({ app, page, captureScreensho
     const { items } = pullResponseSchema.parse((await app.api.sendRequest('GET', '/books', { token })).body);
     const position = { offset: 64, charCount: 100, isLastPage: false };
     const movedBook = moveBookPosition(bookSchema.parse(items[0]), position, Date.now());
-    await app.api.sendRequest('PUT', '/books', { token, body: { items: [movedBook] } });
+    await seedRecords(app.api, token, 'book', [movedBook]);
     // The app syncs when it returns to the foreground.
     await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
     await page.getByRole('button', { name: app.getText('reader.position.jump') }).waitFor({ timeout: 2000 });

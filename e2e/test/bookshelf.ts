@@ -1,5 +1,6 @@
 import type { TestAccount } from '@glosa/dev/test/apiClient';
-import { createBook, MAX_PUSH_RECORD_COUNT, updateBook, type Book, type Shelf } from '@glosa/domain';
+import { seedRecords } from '@glosa/dev/test/seedRecords';
+import { createBook, updateBook, type Book, type Shelf } from '@glosa/domain';
 import type { Locator } from '@playwright/test';
 import { createHash } from 'node:crypto';
 import type { AppDriver } from './appDriver';
@@ -61,16 +62,9 @@ export async function startWithLibrary(
   shelves: Shelf[] = [],
 ): Promise<void> {
   const account = await app.createAccount();
-  const recordsByPath = {
-    '/shelves': shelves,
-    '/books': seeds.map((seed) => createSeededBook(account, seed)),
-  };
-  for (const [path, records] of Object.entries(recordsByPath)) {
-    for (let index = 0; index < records.length; index += MAX_PUSH_RECORD_COUNT) {
-      const body = { items: records.slice(index, index + MAX_PUSH_RECORD_COUNT) };
-      await app.api.sendRequest('PUT', path, { token: account.token, body });
-    }
-  }
+  const books = seeds.map((seed) => createSeededBook(account, seed));
+  await seedRecords(app.api, account.token, 'shelf', shelves);
+  await seedRecords(app.api, account.token, 'book', books);
   await app.startSignedIn(account);
   await app.page.getByText(app.getText('bookshelf.bookCount', { count: seeds.length })).waitFor();
 }

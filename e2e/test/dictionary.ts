@@ -1,5 +1,5 @@
 import type { TestAccount } from '@glosa/dev/test/apiClient';
-import { MAX_PUSH_RECORD_COUNT } from '@glosa/domain';
+import { seedRecords } from '@glosa/dev/test/seedRecords';
 import { createDictionaryWord, type WordFields } from '@glosa/mobile/test/dictionaryFixtures';
 import type { Locator } from '@playwright/test';
 import { selectOption } from './account';
@@ -16,10 +16,7 @@ export async function seedWords(
   const records = words.map((fields, index) =>
     createDictionaryWord({ createdAt: now - index, ...fields }, user.id),
   );
-  for (let start = 0; start < records.length; start += MAX_PUSH_RECORD_COUNT) {
-    const items = records.slice(start, start + MAX_PUSH_RECORD_COUNT);
-    await api.sendRequest('PUT', '/words', { token, body: { items } });
-  }
+  await seedRecords(api, token, 'word', records);
 }
 
 export function getWordRows({ page }: AppDriver, text?: string): Locator {
