@@ -1,9 +1,9 @@
 import { getBookStatus, markBookFinished, moveBookPosition, updateBook, type Book } from '@glosa/domain';
+import { getBooksDirectory, resolveBookPath } from '@glosa/mobile/src/services/books/bookDirectory';
+import type { AppDependencies } from '@glosa/mobile/src/services/dependencies';
+import { changeRecord } from '@glosa/mobile/src/services/records/changeRecord';
+import { updateRecord } from '@glosa/mobile/src/services/records/updateRecord';
 import { afterAll, afterEach, beforeAll, expect, it, vi } from 'vitest';
-import { getBooksDirectory, resolveBookPath } from '../../apps/mobile/src/services/books/bookDirectory';
-import type { AppDependencies } from '../../apps/mobile/src/services/dependencies';
-import { changeRecord } from '../../apps/mobile/src/services/records/changeRecord';
-import { updateRecord } from '../../apps/mobile/src/services/records/updateRecord';
 import { createTestBook, createTestShelf } from '../test/recordFactories';
 import { setSystemTime } from '../test/setSystemTime';
 import { startTestServer, type TestServer } from '../test/startTestServer';

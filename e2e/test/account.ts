@@ -1,7 +1,7 @@
 import type { TestAccount } from '@glosa/dev/test/apiClient';
 import { createReadingDay, formatLocalDate, shiftLocalDate, type ReadingDay } from '@glosa/domain';
+import type { MessageKey } from '@glosa/mobile/src/locales/messages';
 import { randomUUID } from 'node:crypto';
-import type { MessageKey } from '../../apps/mobile/src/locales/messages';
 import type { AppDriver } from './appDriver';
 
 type Credentials = Pick<TestAccount, 'email' | 'password'>;

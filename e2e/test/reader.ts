@@ -1,6 +1,6 @@
 import type { TestAccount } from '@glosa/dev/test/apiClient';
+import type { MessageKey } from '@glosa/mobile/src/locales/messages';
 import type { Locator } from '@playwright/test';
-import type { MessageKey } from '../../apps/mobile/src/locales/messages';
 import type { AppDriver, Point } from './appDriver';
 import { createReaderBook, READER_BOOK_TITLE } from './readerBook';
 

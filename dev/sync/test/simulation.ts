@@ -1,7 +1,7 @@
 import type { AuthResponse } from '@glosa/domain';
+import type { AppDependencies } from '@glosa/mobile/src/services/dependencies';
+import { createTestDependencies } from '@glosa/mobile/test/testDependencies';
 import { vi } from 'vitest';
-import type { AppDependencies } from '../../../apps/mobile/src/services/dependencies';
-import { createTestDependencies } from '../../../apps/mobile/test/testDependencies';
 import { ChangeLog } from './changeLog';
 import type { Random } from './createRandom';
 import { startDevice, syncDevices, type TestDevice } from './testDevice';

@@ -1,8 +1,8 @@
 import { updateSavedWord, type AuthResponse, type SavedWord } from '@glosa/domain';
-import type { AppDependencies } from '../../../apps/mobile/src/services/dependencies';
-import type { UserSession } from '../../../apps/mobile/src/services/session/userSession';
-import { createSyncEngine, type SyncEngine } from '../../../apps/mobile/src/services/sync/syncEngine';
-import { createTestDependencies, createTestSession } from '../../../apps/mobile/test/testDependencies';
+import type { AppDependencies } from '@glosa/mobile/src/services/dependencies';
+import type { UserSession } from '@glosa/mobile/src/services/session/userSession';
+import { createSyncEngine, type SyncEngine } from '@glosa/mobile/src/services/sync/syncEngine';
+import { createTestDependencies, createTestSession } from '@glosa/mobile/test/testDependencies';
 import { createTestWord } from '../../test/recordFactories';
 
 /** The app's session and sync engine on in-memory storage. It syncs only on request. */

@@ -10,10 +10,10 @@ import {
   type RecordsByType,
   type RecordType,
 } from '@glosa/domain';
+import { updateRecord } from '@glosa/mobile/src/services/records/updateRecord';
+import type { UserSession } from '@glosa/mobile/src/services/session/userSession';
+import { recordPageTurn, recordTranslatedWord } from '@glosa/mobile/src/services/stats/recordActivity';
 import { randomUUID } from 'node:crypto';
-import { updateRecord } from '../../../apps/mobile/src/services/records/updateRecord';
-import type { UserSession } from '../../../apps/mobile/src/services/session/userSession';
-import { recordPageTurn, recordTranslatedWord } from '../../../apps/mobile/src/services/stats/recordActivity';
 import { createTestBook, RECORD_FACTORIES } from '../../test/recordFactories';
 import type { ChangeLog } from './changeLog';
 import type { Random } from './createRandom';
