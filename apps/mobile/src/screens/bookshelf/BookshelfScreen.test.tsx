@@ -1,6 +1,7 @@
 import { createShelf, type Book } from '@glosa/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createBookRecord, createPickedFile, createTextFile } from '../../../test/bookImport';
+import { pressButton } from '../../../test/pressButton';
 import { renderSignedInApp } from '../../../test/renderApp';
 import { createTestDependencies, createTestSession } from '../../../test/testDependencies';
 import type { AppDependencies, PickedFile } from '../../services/dependencies';
@@ -11,10 +12,6 @@ async function renderBookshelf(books: Book[], overrides?: Partial<AppDependencie
   await tables.book.putRecords(books);
   await tables.shelf.putRecords([createShelf(dependencies.createId(), 'Gothic', 1)]);
   await renderSignedInApp(dependencies);
-}
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function startImport(files: PickedFile[]): Promise<void> {

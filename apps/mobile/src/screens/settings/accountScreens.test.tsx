@@ -1,11 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp, renderSignedInApp } from '../../../test/renderApp';
 import { createTestDependencies } from '../../../test/testDependencies';
 import type { TimeOfDay } from '../../services/dependencies';
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Returns the state of the system's notification scheduler. */
 async function renderSettings({ areNotificationsAllowed = true } = {}): Promise<{ time: TimeOfDay | null }> {

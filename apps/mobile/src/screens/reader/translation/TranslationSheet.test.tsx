@@ -25,7 +25,7 @@ async function renderSheet(language = 'en') {
     onHeightChange: () => undefined,
     onHighlightChange: (ranges: TextRange[]) => (highlightedRanges = ranges),
   };
-  const wrapper = ({ children }: PropsWithChildren) => (
+  const TestProviders = ({ children }: PropsWithChildren) => (
     <DependenciesContext value={session.dependencies}>
       <AppStoresContext value={stores}>
         <SessionContext value={session}>
@@ -39,7 +39,7 @@ async function renderSheet(language = 'en') {
       </AppStoresContext>
     </DependenciesContext>
   );
-  render(<TranslationSheet {...props} selection={null} />, { wrapper });
+  render(<TranslationSheet {...props} selection={null} />, { wrapper: TestProviders });
 
   async function selectText(markedText: string): Promise<void> {
     await screen.rerenderAsync(
