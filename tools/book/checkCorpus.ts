@@ -1,13 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { exitWithUsage } from '../exitWithUsage';
 import { listMismatches, manifestSchema } from './corpusManifest';
 import { readBooks } from './readBooks';
 
 const [corpusDirectory] = process.argv.slice(2);
-if (corpusDirectory === undefined) {
-  console.error('Usage: npm run book:check-corpus -- <corpus directory>');
-  process.exit(2);
-}
+if (corpusDirectory === undefined) exitWithUsage('npm run book:check-corpus -- <corpus directory>');
 
 const manifest = manifestSchema.parse(
   JSON.parse(await readFile(join(corpusDirectory, 'manifest.json'), 'utf8')),

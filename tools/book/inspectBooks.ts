@@ -1,4 +1,5 @@
 import { parseArgs } from 'node:util';
+import { exitWithUsage } from '../exitWithUsage';
 import { describeBlock, describeSummary, describeToc, listBlocks } from './describeBook';
 import { readBooks } from './readBooks';
 
@@ -6,10 +7,7 @@ const { values: options, positionals: paths } = parseArgs({
   options: { toc: { type: 'boolean' }, blocks: { type: 'boolean' } },
   allowPositionals: true,
 });
-if (paths.length === 0) {
-  console.error('Usage: npm run book:inspect -- [--toc] [--blocks] <file>...');
-  process.exit(2);
-}
+if (paths.length === 0) exitWithUsage('npm run book:inspect -- [--toc] [--blocks] <file>...');
 
 for (const path of paths) {
   for (const result of await readBooks(path)) {

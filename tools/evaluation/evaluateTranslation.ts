@@ -5,6 +5,7 @@ import { LANGUAGE_PAIRS, type LanguagePair } from '@glosa/domain';
 import { Lexicon } from '@glosa/server/modules/translation/lexicon/lexicon';
 import { LEXICON_PATH } from '@glosa/server/paths';
 import { translateText } from '@glosa/translator';
+import { exitWithUsage } from '../exitWithUsage';
 import { formatTable, type PairScores } from './report';
 import { METRICS, scorePair } from './scorePair';
 import { listRegressions } from './thresholds';
@@ -33,10 +34,8 @@ const { values, positionals } = parseArgs({
   },
 });
 const [directory] = positionals;
-if (!directory) {
-  console.error('Usage: npm run translation:evaluate -- [--json] [--check] [--lexicon <path>] <directory>');
-  process.exit(2);
-}
+if (!directory)
+  exitWithUsage('npm run translation:evaluate -- [--json] [--check] [--lexicon <path>] <directory>');
 
 const lexicon = new Lexicon(values.lexicon);
 const results = LANGUAGE_PAIRS.map((pair) => evaluatePair(lexicon, pair, directory));

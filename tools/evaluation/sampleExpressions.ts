@@ -12,6 +12,7 @@ import {
   type LexiconStore,
 } from '@glosa/translator';
 import { readBooks } from '../book/readBooks';
+import { exitWithUsage } from '../exitWithUsage';
 
 // Prints a reproducible sample of sentences with the expressions that taps find, for labelling.
 
@@ -62,6 +63,11 @@ const { values, positionals } = parseArgs({
     lexicon: { type: 'string', default: LEXICON_PATH },
   },
 });
+if (positionals.length === 0)
+  exitWithUsage(
+    'npm run expressions:sample -- [--source en] [--target pl] [--skip 0] [--count 200] <book>...',
+  );
+
 const store = new Lexicon(values.lexicon).createStore({
   source: languageSchema.parse(values.source),
   target: languageSchema.parse(values.target),
