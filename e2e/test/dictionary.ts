@@ -7,7 +7,7 @@ import type { AppDriver } from './appDriver';
 import { findTouchPoint, waitForSheetToClose } from './reader';
 
 /** Stores words on the server. Unless they have a `createdAt`, the Dictionary lists them in the given order. */
-export async function seedWords(
+async function seedWords(
   { api }: AppDriver,
   { token, user }: TestAccount,
   words: WordFields[],

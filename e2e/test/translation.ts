@@ -6,7 +6,7 @@ import type { AppDriver } from './appDriver';
 
 const BOOK_TITLE = 'The Ferry';
 
-export const ENGLISH_PARAGRAPHS = [
+const ENGLISH_PARAGRAPHS = [
   'Above the harbour stood the house, its shutters closed against the wind.',
   'I gave it up. She saw the saw by the river.',
   'A moss-covered wall hid two houses from Zyxwq.',

@@ -42,7 +42,7 @@ export function createPalmDatabase(records: number[][]): Uint8Array {
   return Uint8Array.from([header, ...recordList, ...records].flat());
 }
 
-export interface IndexRow {
+interface IndexRow {
   label: string;
   /** Values by tag. All rows of an index have the same tags. */
   tags: Record<number, number[]>;

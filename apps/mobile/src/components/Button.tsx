@@ -19,7 +19,7 @@ const VARIANTS = {
   dangerTonal: { background: 'surface', foreground: 'danger' },
 } satisfies Record<string, { background: ColorName | null; foreground: ColorName }>;
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;

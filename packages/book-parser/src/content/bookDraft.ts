@@ -10,7 +10,7 @@ export interface Anchor {
   isNote?: boolean;
 }
 
-export interface PendingImage {
+interface PendingImage {
   /** The index of the separator that stands in for the image until it is read. */
   blockIndex: number;
   imageKey: string;

@@ -12,7 +12,7 @@ const REPLACED_CHARACTER =
   /[\uFE0E\0-\x08\x0B\x0E-\x1F\x7F-\x9F\u00AD\u200B\u2011\u202F\u2060\u21A9\u2E3A\u2E3B\uFEFF\uFFFC]/g;
 const COLLAPSIBLE_WHITESPACE = /[ \t\n\f\r\u2028\u2029]{2,}|[\t\n\f\r\u2028\u2029]/g;
 
-export function normalizeCharacters(text: string): string {
+function normalizeCharacters(text: string): string {
   return text.replace(REPLACED_CHARACTER, (character) => REPLACEMENTS[character] ?? '').normalize('NFC');
 }
 

@@ -7,13 +7,13 @@ export const CHUNK_BYTE_COUNT = 16 * 1024;
 
 const MAX_ASCII_BYTE = 0x7f;
 
-export interface TextChunk {
+interface TextChunk {
   text: string;
   /** The fraction of the input that has been decoded. */
   fraction: number;
 }
 
-export interface EncodingOptions {
+interface EncodingOptions {
   /** Used without a check, unless the bytes are UTF-16. */
   trustedEncoding?: string;
   /** Used unless the bytes contradict it, as they do after an editor has saved the file in another encoding. */

@@ -1,6 +1,6 @@
 import type { ZipArchive } from '../archive/zipArchive';
 
-export interface EntryReference {
+interface EntryReference {
   path: string;
   /** Empty for a reference to the whole entry. */
   fragment: string;

@@ -22,7 +22,7 @@ const HTML_EQUIVALENTS = new Map<string, HtmlElement>([
 ]);
 
 /** Files bind the XLink namespace to `l`, `xlink` or any other prefix. */
-export function getHref(attributes: Attributes): string | undefined {
+function getHref(attributes: Attributes): string | undefined {
   return Object.entries(attributes).find(([name]) => removeNamespacePrefix(name) === 'href')?.[1];
 }
 

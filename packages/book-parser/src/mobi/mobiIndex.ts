@@ -10,7 +10,7 @@ export interface IndexEntry {
   valuesByTag: Map<number, number[]>;
 }
 
-export interface MobiIndex {
+interface MobiIndex {
   entries: IndexEntry[];
   /** Reads from the string records that follow the entry records. */
   readString(stringOffset: number): Uint8Array;

@@ -9,8 +9,8 @@ import {
 } from '../rules/progress';
 import { defineFieldGroups, timestampSchema } from './fieldGroups';
 
-export const MAX_BOOK_TITLE_LENGTH = 500;
-export const MAX_BOOK_AUTHOR_LENGTH = 500;
+const MAX_BOOK_TITLE_LENGTH = 500;
+const MAX_BOOK_AUTHOR_LENGTH = 500;
 
 const GROUPS = [
   'metadata',
@@ -63,7 +63,7 @@ export const {
   deletion: ['deletedAt'],
 });
 
-export function createImportedBookId(userId: string, fileHash: string): string {
+function createImportedBookId(userId: string, fileHash: string): string {
   return createUuidV5(`book:file:${fileHash}`, userId);
 }
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { locatorSchema } from '../rules/progress';
 import { defineFieldGroups, timestampSchema } from './fieldGroups';
 
-export const MAX_BOOKMARK_EXCERPT_LENGTH = 160;
+const MAX_BOOKMARK_EXCERPT_LENGTH = 160;
 
 const GROUPS = ['metadata', 'deletion'] as const;
 

@@ -6,11 +6,11 @@ const MAX_DATE_MS = 8.64e15;
 export const timestampSchema = z.int().min(0).max(MAX_DATE_MS);
 
 /** A record whose fields merge in groups. A group that still holds its default values has timestamp 0. */
-export interface GroupedRecord<Group extends string> {
+interface GroupedRecord<Group extends string> {
   updatedAt: Record<Group, number>;
 }
 
-export interface FieldGroupRules<Fields> {
+interface FieldGroupRules<Fields> {
   /** Applies `changes` and stamps each group that they touch. */
   update: (record: Fields, changes: Partial<Fields>, now: number) => Fields;
   /** Takes each group from the record that changed it last. Commutative and idempotent. */

@@ -12,7 +12,7 @@ export const reviewEventSchema = z.object({
 export type ReviewEvent = z.infer<typeof reviewEventSchema>;
 export type ReviewAnswer = ReviewEvent['answer'];
 
-export interface ReviewState {
+interface ReviewState {
   needsReview: boolean;
   reviewCount: number;
   /** When a known word is due again; null while `needsReview` is true. */

@@ -7,7 +7,7 @@ const CHARS_PER_MINUTE = 1000;
 /** `<offset>/<charCount>`, or empty for the start of the book. */
 export const locatorSchema = z.string().regex(/^(\d{1,10}\/[1-9]\d{0,9})?$/);
 
-export interface TextPosition {
+interface TextPosition {
   /** The number of characters before the position. */
   offset: number;
   /** The length of the book's text. */

@@ -75,10 +75,6 @@ export function getBookImageUri(session: UserSession, bookId: string, imageName:
   return session.dependencies.fileStorage.getUri(resolveBookPath(session, bookId, getImagePath(imageName)));
 }
 
-export function deleteBookFiles(session: UserSession, bookId: string): Promise<void> {
-  return bookDirectoryMutex.runExclusive(() => deleteBookDirectory(session, bookId));
-}
-
 /** Deletes what a process that was killed during an import or a deletion has left. */
 export function deleteOrphanedBookFiles(session: UserSession): Promise<void> {
   const { dependencies, localBooks, tables, signal } = session;

@@ -3,7 +3,7 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 import { countStoredBooks, createTextFile, NO_STORED_BOOKS, ONE_STORED_BOOK } from '../../../test/bookImport';
 import { createTestSession } from '../../../test/testDependencies';
 import type { UserSession } from '../session/userSession';
-import { deleteBookFiles } from './bookFiles';
+import { deleteBookDirectory } from './bookDirectory';
 import { deleteBook } from './deleteBook';
 import { importBook } from './importBook';
 
@@ -82,7 +82,7 @@ describe('a known file', () => {
     const session = await createTestSession();
     const { book } = await importBook(session, createTextFile());
     await session.tables.book.putRecords([{ ...book, positionLocator: '5/20' }]);
-    await deleteBookFiles(session, book.id);
+    await deleteBookDirectory(session, book.id);
 
     const result = await importBook(session, createTextFile());
 

@@ -26,7 +26,7 @@ const RESULT_HEIGHT = 94;
 /** In a window that is lower and wider than this, such as a phone's in landscape, the button is beside the word. */
 const COMPACT_LAYOUT_BREAKPOINT = 480;
 
-export interface WordSelection extends TextSelection {
+interface WordSelection extends TextSelection {
   /** The book offset of `blockText`. */
   blockOffset: number;
 }
