@@ -22,7 +22,11 @@ export function createRecordStorage(): RecordStorage {
   let lastWrite: Promise<unknown> = Promise.resolve();
 
   function getDatabase(): Promise<SQLiteDatabase> {
-    return (opening ??= openDatabase());
+    return (opening ??= openDatabase().catch((error: unknown) => {
+      // The next call opens again, so that the recovery screen's restart can succeed.
+      opening = undefined;
+      throw error;
+    }));
   }
 
   /** expo-sqlite runs asynchronous statements concurrently, so each write waits for the one before it. */
