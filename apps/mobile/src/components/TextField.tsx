@@ -18,7 +18,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   /** Shows the label above the field. Otherwise it is the default placeholder. */
   isLabelVisible?: boolean;
-  /** A grey field without a border. */
+  /** A gray field without a border. */
   isFilled?: boolean;
   icon?: IconName;
   /** A control at the end of the field. */

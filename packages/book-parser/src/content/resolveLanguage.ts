@@ -17,7 +17,7 @@ const LANGUAGE_ALIASES = new Map(Object.entries({
   gre: 'el', heb: 'he', lat: 'la', nor: 'no', rum: 'ro', slk: 'sk', slo: 'sk', ua: 'uk', zho: 'zh',
 }));
 
-/** Samples avoid the front and back matter, which is often an English licence. */
+/** Samples avoid the front and back matter, which is often an English license. */
 const SAMPLE_POSITIONS = [0.5, 0.3, 0.7];
 const SAMPLE_LENGTH = 1_000;
 const MIN_SAMPLE_LENGTH = 40;

@@ -21,7 +21,7 @@ export const profile = {
     syncNow: 'Sync now',
     syncing: 'Syncing…',
     syncedJustNow: 'Synced just now',
-    syncedAt: 'Synced at %{time}',
+    syncedAt: 'Last synced: %{time}',
     failed: 'Sync failed',
     pending: { one: '%{count} change to sync', other: '%{count} changes to sync' },
     rejected: {

@@ -15,8 +15,8 @@ const SYNCED: SyncState = {
 
 it.each<[string, Partial<SyncState>]>([
   ['Synced just now', {}],
-  ['Synced at 2:05 PM', { lastSyncedAt: Date.parse('2026-03-02T14:05') }],
-  ['Synced at Mar 1, 2:05 PM', { lastSyncedAt: Date.parse('2026-03-01T14:05') }],
+  ['Last synced: 2:05 PM', { lastSyncedAt: Date.parse('2026-03-02T14:05') }],
+  ['Last synced: Mar 1, 2:05 PM', { lastSyncedAt: Date.parse('2026-03-01T14:05') }],
   ['Syncing…', { pendingCount: 1 }],
   [
     'No connection · 2 changes to sync',

@@ -3,7 +3,7 @@ import { findFloorIndex } from '@glosa/page-layout';
 import type { TextRange } from '@glosa/text';
 import type { BookManifest } from '../books/bookFiles';
 
-/** The current section, its neighbours, and those of a note or the spoken sentence. */
+/** The current section, its neighbors, and those of a note or the spoken sentence. */
 const MAX_CACHED_SECTION_COUNT = 6;
 
 /** Read access to one stored book. */

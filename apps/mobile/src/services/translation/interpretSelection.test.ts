@@ -30,7 +30,7 @@ describe('interpretSelection', () => {
     expect(network.requestedTexts).toEqual(['up', 'it', 'gave']);
   });
 
-  it('returns the tapped word when the look-up of a neighbour stalls', async () => {
+  it('returns the tapped word when the look-up of a neighbor stalls', async () => {
     vi.useFakeTimers();
     const { session, network } = await createTranslationSession();
     network.stalledText = 'gave';

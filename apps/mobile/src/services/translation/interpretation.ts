@@ -20,7 +20,7 @@ export interface Interpretation {
   grammar: WordGrammar | null;
   /** The best first. Empty for untranslated text. */
   translations: string[];
-  /** False when the sentence or the tapped position favours another interpretation. */
+  /** False when the sentence or the tapped position favors another interpretation. */
   fitsContext: boolean;
 }
 

@@ -71,7 +71,7 @@ describe('saveWord', () => {
     await saveSelection(session, 'A [house].', ENTRIES.house);
 
     expect(session.tables.word.listRecords()).toMatchObject([
-      { note: 'old', editedTranslation: 'chata', needsReview: true, deletedAt: null },
+      { note: 'old', editedTranslation: 'chata', reviewEvents: [{ answer: 'again' }], deletedAt: null },
     ]);
   });
 
