@@ -5,7 +5,7 @@ import {
   createSection,
 } from '../../../packages/page-layout/test/sections';
 import { createBookSource, type BookSource } from '../src/services/reader/bookSource';
-import { getPageBlockText } from '../src/services/reader/readerRecords';
+import { getPageBlockText } from '../src/services/reader/getPageBlockText';
 import { createReaderStore, type ReaderStore } from '../src/stores/readerStore';
 
 const TWO_LINE_HEIGHT = 60;

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useSession } from '../../hooks/contexts';
 import { useRecordList } from '../../hooks/useRecords';
 import { useShowError } from '../../hooks/useToast';
-import { addBookmark, deleteBookmark } from '../../services/reader/readerRecords';
+import { addBookmark, deleteBookmark } from '../../services/reader/bookmarks';
 import { isOffsetOnPage } from '../../stores/readerStore';
 import { useReader, useReaderState } from './readerContext';
 

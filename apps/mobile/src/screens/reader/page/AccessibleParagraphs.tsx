@@ -2,7 +2,7 @@ import type { Page } from '@glosa/page-layout';
 import { memo } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent, type Role } from 'react-native';
 import { useLocalization } from '../../../hooks/contexts';
-import { getPageBlockText } from '../../../services/reader/readerRecords';
+import { getPageBlockText } from '../../../services/reader/getPageBlockText';
 import { useReader } from '../readerContext';
 
 const ROLES: Partial<Record<string, Role>> = { heading: 'heading', image: 'img' };

@@ -1,14 +1,9 @@
-import { OBJECT_REPLACEMENT_CHARACTER } from '@glosa/book-parser';
 import { createBookmark, formatLocator, updateBookmark } from '@glosa/domain';
-import type { Page, PageBlock } from '@glosa/page-layout';
+import type { Page } from '@glosa/page-layout';
 import { changeRecord } from '../records/changeRecord';
 import { updateRecord } from '../records/updateRecord';
 import type { UserSession } from '../session/userSession';
-
-export function getPageBlockText({ block, start, end }: PageBlock): string {
-  if (block.type === 'image') return block.description ?? '';
-  return block.text.slice(start - block.offset, end - block.offset).replace(OBJECT_REPLACEMENT_CHARACTER, '');
-}
+import { getPageBlockText } from './getPageBlockText';
 
 export function addBookmark(
   session: UserSession,
