@@ -1,6 +1,6 @@
-import { bookDirectoryMutex } from '../books/bookDirectory';
 import type { AppDependencies } from '../dependencies';
 import { getDeviceKey, getUserDirectory, getUserKeyPrefix } from '../storageKeys';
+import { userDirectoryMutex } from '../userDirectoryMutex';
 
 const MARKER_KEY_PREFIX = getDeviceKey('deletedUsers.');
 
@@ -18,7 +18,7 @@ export async function purgeDeletedUsers({
   const keys = await keyValueStorage.getAllKeys();
   for (const markerKey of keys.filter((key) => key.startsWith(MARKER_KEY_PREFIX))) {
     const userId = markerKey.slice(MARKER_KEY_PREFIX.length);
-    await bookDirectoryMutex.runExclusive(() => fileStorage.deleteDirectory(getUserDirectory(userId)));
+    await userDirectoryMutex.runExclusive(() => fileStorage.deleteDirectory(getUserDirectory(userId)));
     await recordStorage.deleteUserRecords(userId);
     await keyValueStorage.multiRemove(keys.filter((key) => key.startsWith(getUserKeyPrefix(userId))));
     await keyValueStorage.removeItem(markerKey);

@@ -1,5 +1,4 @@
 import { BookParseError, type BookContent, type ParseOptions } from '@glosa/book-parser';
-import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import type { UserSession } from '../session/userSession';
 import { getUserDirectory } from '../storageKeys';
@@ -31,12 +30,6 @@ export interface PendingFile {
   /** Deferred, so that serializing a section counts toward the time slice of its write. */
   getContent: () => string | Uint8Array;
 }
-
-/**
- * Held during every change to a book directory. It is shared by all sessions, because the rollback of an import
- * that a sign-out cancelled can still be running when the same user signs in again.
- */
-export const bookDirectoryMutex = new Mutex();
 
 export function getBooksDirectory({ user }: UserSession): string {
   return `${getUserDirectory(user.id)}/books`;
@@ -76,7 +69,7 @@ function checkCancellation(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new BookParseError('cancelled', 'signal was aborted during a write');
 }
 
-/** The caller must hold `bookDirectoryMutex`. */
+/** The caller must hold `userDirectoryMutex`. */
 export async function writePendingFiles(
   session: UserSession,
   bookId: string,
@@ -99,7 +92,7 @@ export async function writePendingFiles(
   checkCancellation(signal);
 }
 
-/** Writes the original, the parsed content and the `LocalBook`. The caller must hold `bookDirectoryMutex`. */
+/** Writes the original, the parsed content and the `LocalBook`. The caller must hold `userDirectoryMutex`. */
 export async function writeBookDirectory(
   session: UserSession,
   bookId: string,
@@ -116,7 +109,7 @@ export async function writeBookDirectory(
   await session.localBooks.putRecords([{ id: bookId, localFilePath, coverPath }]);
 }
 
-/** The caller must hold `bookDirectoryMutex`. */
+/** The caller must hold `userDirectoryMutex`. */
 export async function deleteBookDirectory(session: UserSession, bookId: string): Promise<void> {
   // The files go first: on a full disk, deleting a database row needs the space that they free.
   await session.dependencies.fileStorage.deleteDirectory(`${getBooksDirectory(session)}/${bookId}`);

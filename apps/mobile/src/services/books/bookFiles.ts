@@ -2,8 +2,8 @@ import type { Block, Section } from '@glosa/book-parser';
 import { z } from 'zod';
 import { logError } from '../logError';
 import type { UserSession } from '../session/userSession';
+import { userDirectoryMutex } from '../userDirectoryMutex';
 import {
-  bookDirectoryMutex,
   bookManifestSchema,
   deleteBookDirectory,
   getBooksDirectory,
@@ -43,7 +43,7 @@ async function readOrRebuildContent<Content>(
 
   // The read is repeated under the mutex, because a concurrent read can have rebuilt the content meanwhile.
   return readContent().catch(() =>
-    bookDirectoryMutex.runExclusive(() => readContent().catch(rebuildAndRead)),
+    userDirectoryMutex.runExclusive(() => readContent().catch(rebuildAndRead)),
   );
 }
 
@@ -78,7 +78,7 @@ export function getBookImageUri(session: UserSession, bookId: string, imageName:
 /** Deletes what a process that was killed during an import or a deletion has left. */
 export function deleteOrphanedBookFiles(session: UserSession): Promise<void> {
   const { dependencies, localBooks, tables, signal } = session;
-  return bookDirectoryMutex.runExclusive(async () => {
+  return userDirectoryMutex.runExclusive(async () => {
     const directoryNames = new Set(await dependencies.fileStorage.listDirectory(getBooksDirectory(session)));
     const bookIds = new Set([...directoryNames, ...localBooks.listRecords().map(({ id }) => id)]);
     for (const bookId of bookIds) {

@@ -3,7 +3,8 @@ import { createBook, updateBook, type Book, type BookDetails } from '@glosa/doma
 import { logError } from '../logError';
 import { updateRecord } from '../records/updateRecord';
 import type { UserSession } from '../session/userSession';
-import { bookDirectoryMutex, deleteBookDirectory, writeBookDirectory } from './bookDirectory';
+import { userDirectoryMutex } from '../userDirectoryMutex';
+import { deleteBookDirectory, writeBookDirectory } from './bookDirectory';
 import { BookFileError, isBookError } from './BookFileError';
 import { scaleProgress } from './scaleProgress';
 
@@ -79,7 +80,7 @@ export async function importBook(
   const writeOptions = { signal, onProgress: scaleProgress(options.onProgress, PARSE_END_FRACTION, 1) };
   const files = { originalBytes: file.bytes, content: await parseBook(file, parseOptions) };
   // A concurrent import of the same file can have finished during the parse.
-  return bookDirectoryMutex.runExclusive(
+  return userDirectoryMutex.runExclusive(
     () => findDuplicate(session, identity) ?? storeBook(session, identity, files, writeOptions),
   );
 }

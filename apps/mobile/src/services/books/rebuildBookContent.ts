@@ -14,7 +14,7 @@ async function readIntactOriginal(session: UserSession, bookId: string): Promise
 
 /**
  * Parses a book's original again. Without an intact original it deletes the book's directory, so that the
- * Bookshelf asks for the file. The caller must hold `bookDirectoryMutex`.
+ * Bookshelf asks for the file. The caller must hold `userDirectoryMutex`.
  */
 export async function rebuildBookContent(session: UserSession, bookId: string): Promise<void> {
   const original = await readIntactOriginal(session, bookId);

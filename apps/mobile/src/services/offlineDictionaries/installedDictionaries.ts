@@ -1,8 +1,8 @@
 import { createPairId, type LanguagePair, type OfflineDictionary } from '@glosa/domain';
 import { OfflineDictionaryError } from '@glosa/translator';
-import { bookDirectoryMutex } from '../books/bookDirectory';
 import { logError } from '../logError';
 import type { UserSession } from '../session/userSession';
+import { userDirectoryMutex } from '../userDirectoryMutex';
 import {
   deleteUnusedDictionaryFiles,
   getDictionaryPath,
@@ -44,7 +44,7 @@ export async function installDictionary(
     directoryName: createId(),
   };
   // Account deletion waits for this mutex before it deletes the user's directory.
-  await bookDirectoryMutex.runExclusive(async () => {
+  await userDirectoryMutex.runExclusive(async () => {
     if (signal.aborted) return;
     try {
       await fileStorage.writeFile(getDictionaryPath(session, record), bytes);
@@ -58,7 +58,7 @@ export async function installDictionary(
 }
 
 export function removeDictionary(session: UserSession, pair: LanguagePair): Promise<void> {
-  return bookDirectoryMutex.runExclusive(async () => {
+  return userDirectoryMutex.runExclusive(async () => {
     await session.offlineDictionaries.removeRecord(createPairId(pair));
     await deleteUnusedDictionaryFiles(session);
   });

@@ -1,6 +1,7 @@
 import type { RecordsByType, RecordType } from '@glosa/domain';
-import { bookDirectoryMutex, deleteBookDirectory } from '../books/bookDirectory';
+import { deleteBookDirectory } from '../books/bookDirectory';
 import type { UserSession } from '../session/userSession';
+import { userDirectoryMutex } from '../userDirectoryMutex';
 
 async function deleteTombstonedBookFiles(session: UserSession, books: { id: string }[]): Promise<void> {
   function isTombstone(bookId: string): boolean {
@@ -9,7 +10,7 @@ async function deleteTombstonedBookFiles(session: UserSession, books: { id: stri
 
   for (const { id } of books) {
     if (!isTombstone(id) || !session.localBooks.getRecord(id)) continue;
-    await bookDirectoryMutex.runExclusive(async () => {
+    await userDirectoryMutex.runExclusive(async () => {
       // An import that held the mutex can have restored the book.
       if (isTombstone(id)) await deleteBookDirectory(session, id);
     });
