@@ -1,6 +1,7 @@
 import type { Route } from '@playwright/test';
 import type { AppDriver } from './test/appDriver';
 import { EPUB_URL, getEntryRows, openBookDetail, searchCatalog } from './test/catalog';
+import { fetchSyncedRecords } from './test/fetchSyncedRecords';
 import { expect, test } from './test/fixtures';
 
 const BOOK_TITLE = 'The Adventures of Buster Bear';
@@ -28,7 +29,7 @@ test('acceptance 11: Read opens a book and adds it to the shelf with source "cat
   app,
   page,
 }) => {
-  const { token } = await app.startSignedIn();
+  const account = await app.startSignedIn();
   await openBookDetail(app, BOOK_TITLE);
 
   await app.tapButton('catalog.detail.read');
@@ -39,8 +40,8 @@ test('acceptance 11: Read opens a book and adds it to the shelf with source "cat
   await returnToBookshelf(app);
   await expect(page.getByTestId('shelf-book')).toHaveAccessibleName(new RegExp(BOOK_TITLE));
   await expect
-    .poll(async () => (await app.api.sendRequest('GET', '/books', { token })).body)
-    .toMatchObject({ items: [{ title: BOOK_TITLE, source: 'catalog' }] });
+    .poll(() => fetchSyncedRecords(app, account, 'book'))
+    .toMatchObject([{ title: BOOK_TITLE, source: 'catalog' }]);
 });
 
 test('a double tap on Read adds one book', async ({ app, page }) => {

@@ -11,10 +11,11 @@ import {
   startDictionary,
   swipeWordRow,
 } from './test/dictionary';
+import { fetchSyncedRecords } from './test/fetchSyncedRecords';
 import { expect, test } from './test/fixtures';
 import { startReading, swipePage, tapWord } from './test/reader';
 import { READER_BOOK_TITLE } from './test/readerBook';
-import { fetchSyncedRecords, getTranslation, getTranslationSheet, saveShownWord } from './test/translation';
+import { getTranslation, getTranslationSheet, saveShownWord } from './test/translation';
 
 const HOUSE = { text: 'house', translation: 'dom' };
 const TURTLE = { text: 'turtle', translation: 'żółw' };
@@ -45,7 +46,7 @@ test('completes a review round that repeats a card answered with Again', async (
   await expect(page.getByText('Nothing to review')).toBeVisible();
   const expectedWord = { needsReview: false, reviewCount: 1 };
   await expect
-    .poll(() => fetchSyncedRecords(app, account, '/words'))
+    .poll(() => fetchSyncedRecords(app, account, 'word'))
     .toMatchObject([expectedWord, expectedWord]);
 });
 
@@ -72,7 +73,7 @@ test('counts the reviews that two devices made offline', async ({ app, otherApp 
 
   for (const device of [app, otherApp]) await device.page.context().setOffline(false);
 
-  await expect.poll(() => fetchSyncedRecords(app, account, '/words')).toMatchObject([{ reviewCount: 2 }]);
+  await expect.poll(() => fetchSyncedRecords(app, account, 'word')).toMatchObject([{ reviewCount: 2 }]);
 });
 
 test('restores a word that was deleted by a swipe', async ({ app, page }) => {

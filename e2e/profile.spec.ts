@@ -24,7 +24,7 @@ async function readOnePage(app: AppDriver): Promise<void> {
   await app.openTab('profile');
 }
 
-test('a page turn extends a streak of 3 that ended yesterday to 4', async ({ app, page }) => {
+test('acceptance 8: a page turn extends a streak of 3 that ended yesterday to 4', async ({ app, page }) => {
   await startWithHistory(app, [5, 5, 5, 0]);
   await expect(page.getByTestId('current-streak')).toHaveText('3 days');
 
@@ -33,7 +33,10 @@ test('a page turn extends a streak of 3 that ended yesterday to 4', async ({ app
   await expect(page.getByTestId('current-streak')).toHaveText('4 days');
 });
 
-test('a streak of 5 that ended 3 days ago shows 0, and 1 after a page turn', async ({ app, page }) => {
+test('acceptance 9: a streak of 5 that ended 3 days ago shows 0, and 1 after a page turn', async ({
+  app,
+  page,
+}) => {
   await startWithHistory(app, [5, 5, 5, 5, 5, 0, 0, 0]);
   await expect(page.getByTestId('current-streak')).toHaveText('0 days');
 
@@ -43,7 +46,7 @@ test('a streak of 5 that ended 3 days ago shows 0, and 1 after a page turn', asy
   await expect(page.getByTestId('longest-streak')).toHaveText('5');
 });
 
-test('choosing Czech translates all tab labels', async ({ app, page }) => {
+test('acceptance 12: choosing Czech translates all tab labels', async ({ app, page }) => {
   await app.startSignedIn();
   await openSettings(app);
 

@@ -1,3 +1,4 @@
+import { fetchSyncedRecords } from './test/fetchSyncedRecords';
 import { expect, test } from './test/fixtures';
 import {
   chooseMenuItem,
@@ -18,12 +19,12 @@ test('acceptance 5: reopens the app at the middle of the book, with about 50% on
   app,
   page,
 }) => {
-  const { token } = await startReading(app);
+  const account = await startReading(app);
   for (let swipeIndex = 0; swipeIndex < 6; swipeIndex += 1) await swipePage(app);
   // A position reaches the server after it has been stored on the device.
   await expect
-    .poll(async () => (await app.api.sendRequest('GET', '/books', { token })).body)
-    .toMatchObject({ items: [{ progressPercent: 47.3 }] });
+    .poll(() => fetchSyncedRecords(app, account, 'book'))
+    .toMatchObject([{ progressPercent: 47.3 }]);
 
   await page.reload();
   await expect(page.getByTestId('shelf-book')).toContainText('47');

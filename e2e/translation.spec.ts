@@ -1,10 +1,10 @@
 import type { AppDriver } from './test/appDriver';
+import { fetchSyncedRecords } from './test/fetchSyncedRecords';
 import { expect, test } from './test/fixtures';
 import { findTouchPoint, startReading, swipePage, tapWord, waitForSheetToClose } from './test/reader';
 import { READER_BOOK_TITLE } from './test/readerBook';
 import {
   blockLookups,
-  fetchSyncedRecords,
   getSourceText,
   getTranslation,
   getTranslationSheet,
@@ -17,7 +17,7 @@ async function openDictionary(app: AppDriver): Promise<void> {
   await app.openTab('dictionary');
 }
 
-test('translates a tapped word and counts it once a day', async ({ app }) => {
+test('acceptance 6: translates a tapped word and counts it once a day', async ({ app }) => {
   const account = await startReadingText(app);
 
   await tapWord(app, 'house');
@@ -28,11 +28,11 @@ test('translates a tapped word and counts it once a day', async ({ app }) => {
 
   await expect(getTranslation(app)).toHaveText('dom');
   await expect
-    .poll(() => fetchSyncedRecords(app, account, '/stats'))
+    .poll(() => fetchSyncedRecords(app, account, 'readingDay'))
     .toMatchObject([{ translatedWordKeys: [expect.any(String)] }]);
 });
 
-test('lists a word that was saved twice as one entry', async ({ app, page }) => {
+test('acceptance 7: lists a word that was saved twice as one entry', async ({ app, page }) => {
   await startReadingText(app);
   await tapWord(app, 'house');
   await expect(getTranslation(app)).toHaveText('dom');
@@ -77,7 +77,7 @@ test('fills in a word that was saved offline when the connection returns', async
 
   await expect(getTranslation(app)).toHaveText('dom');
   await expect
-    .poll(() => fetchSyncedRecords(app, account, '/words'))
+    .poll(() => fetchSyncedRecords(app, account, 'word'))
     .toMatchObject([{ text: 'house', translation: 'dom' }]);
 });
 

@@ -1,6 +1,5 @@
 import { createEpub } from '@glosa/book-parser/test';
 import type { TestAccount } from '@glosa/dev/test/apiClient';
-import { pullResponseSchema } from '@glosa/domain';
 import type { Locator } from '@playwright/test';
 import type { AppDriver } from './appDriver';
 
@@ -59,12 +58,4 @@ export async function blockLookups({ page }: AppDriver, text: string): Promise<(
     await route.fallback();
   });
   return releaseLookups;
-}
-
-export async function fetchSyncedRecords(
-  { api }: AppDriver,
-  { token }: TestAccount,
-  path: '/words' | '/stats',
-): Promise<unknown[]> {
-  return pullResponseSchema.parse((await api.sendRequest('GET', path, { token })).body).items;
 }
