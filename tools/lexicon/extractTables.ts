@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 import { LANGUAGES } from '@glosa/domain';
+import { exitWithUsage } from '../exitWithUsage';
 import { extractForms } from './extraction/extractForms';
 import { extractFrequencies } from './extraction/extractFrequencies';
 import { extractPairs } from './extraction/extractPairs';
@@ -7,10 +8,7 @@ import { FORM_SOURCES, PAIR_SOURCES } from './sources';
 import { writeFormTable, writeFrequencyTable, writePairTable } from './tables';
 
 const [inputDirectory, namePrefix = ''] = parseArgs({ allowPositionals: true }).positionals;
-if (!inputDirectory) {
-  console.error('Usage: npm run lexicon:extract -- <input directory> [table name prefix]');
-  process.exit(2);
-}
+if (!inputDirectory) exitWithUsage('npm run lexicon:extract -- <input directory> [table name prefix]');
 
 function extractTable<Row>(name: string, readRows: () => Row[], writeRows: (rows: Row[]) => void): void {
   if (!name.startsWith(namePrefix)) return;

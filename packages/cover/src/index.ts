@@ -1,5 +1,5 @@
 export { COVER_HEIGHT, COVER_WIDTH, type CoverTextLine } from './coverText';
 export { createCoverSvg, type CoverOptions } from './createCoverSvg';
 export { ILLUSTRATION_NAMES } from './illustrations';
-export { MOTIF_NAMES, type MotifName } from './motifs';
-export { PALETTE_NAMES, PALETTES, type PaletteName } from './palettes';
+export { MOTIF_NAMES } from './motifs';
+export { PALETTE_NAMES } from './palettes';
