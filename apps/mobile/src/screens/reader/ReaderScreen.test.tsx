@@ -137,7 +137,7 @@ it('removes the underline of a saved word when the user turns it off', async () 
   await screen.findByTestId('reader-underline');
 
   fireEvent.press(screen.getByRole('button', { name: 'Appearance' }));
-  fireEvent(await screen.findByLabelText('Underline saved words'), 'valueChange', false);
+  fireEvent.press(await screen.findByRole('switch', { name: 'Underline saved words', checked: true }));
 
   await waitFor(() => expect(screen.queryByTestId('reader-underline', INCLUDE_HIDDEN)).toBeNull());
 });
