@@ -1,6 +1,7 @@
 import { createPairId, type LanguagePair } from '@glosa/domain';
 import { useStore } from 'zustand';
-import { formatPairName, getDownloadErrorMessageKey } from '../locales/formatOfflineDictionary';
+import { getDownloadErrorMessageKey } from '../locales/formatOfflineDictionary';
+import { formatLanguagePair } from '../locales/formatWord';
 import { logUnexpectedError } from '../services/logError';
 import type { InstalledDictionary } from '../services/offlineDictionaries/installedDictionaries';
 import { getDictionaryDownloadStore, type DictionaryDownload } from '../stores/dictionaryDownloadStore';
@@ -21,17 +22,16 @@ export function useInstalledDictionaries(): InstalledDictionary[] {
 
 export function useOfflineDictionary(pair: LanguagePair): OfflineDictionaryState {
   const session = useSession();
-  const localization = useLocalization();
+  const { getText } = useLocalization();
   const showToast = useShowToast();
   const downloadStore = getDictionaryDownloadStore(session);
   const pairId = createPairId(pair);
 
   async function downloadDictionary(): Promise<void> {
-    const { getText } = localization;
     try {
       if (await downloadStore.getState().downloadDictionary(pair))
         showToast({
-          message: getText('offlineDictionaries.ready', { pair: formatPairName(pair, localization) }),
+          message: getText('offlineDictionaries.ready', { pair: formatLanguagePair(pair) }),
         });
     } catch (error) {
       logUnexpectedError(error);

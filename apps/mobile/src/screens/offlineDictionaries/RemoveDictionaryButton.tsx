@@ -7,6 +7,7 @@ import { useLocalization, useSession } from '../../hooks/contexts';
 import { useSheet } from '../../hooks/useSheet';
 import { useShowError } from '../../hooks/useToast';
 import { formatPairName } from '../../locales/formatOfflineDictionary';
+import { formatLanguagePair } from '../../locales/formatWord';
 import { removeDictionary } from '../../services/offlineDictionaries/installedDictionaries';
 
 export function RemoveDictionaryButton({ pair }: { pair: LanguagePair }): ReactNode {
@@ -15,19 +16,18 @@ export function RemoveDictionaryButton({ pair }: { pair: LanguagePair }): ReactN
   const showError = useShowError();
   const confirmSheet = useSheet();
   const { getText } = localization;
-  const values = { pair: formatPairName(pair, localization) };
   return (
     <View>
       <IconButton
         icon="trash-outline"
         iconSize={22}
         color="textMuted"
-        label={getText('offlineDictionaries.actions.remove', values)}
+        label={getText('offlineDictionaries.actions.remove', { pair: formatPairName(pair, localization) })}
         onPress={confirmSheet.openSheet}
       />
       <ConfirmSheet
         controller={confirmSheet}
-        title={getText('offlineDictionaries.removal.title', values)}
+        title={getText('offlineDictionaries.removal.title', { pair: formatLanguagePair(pair) })}
         message={getText('offlineDictionaries.removal.message')}
         confirmLabel={getText('offlineDictionaries.removal.confirm')}
         isDestructive
