@@ -42,7 +42,7 @@ export function listForms({ root, endings }: Paradigm): string[] {
   return endings.map((ending) => root + ending);
 }
 
-export function getHunspellDirectory(language: Language): string {
+export function getHunspellDirectory(language: Language | 'en-gb'): string {
   return dirname(createRequire(import.meta.url).resolve(`dictionary-${language}`));
 }
 

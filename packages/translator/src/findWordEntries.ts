@@ -8,6 +8,8 @@ const MAX_REWRITE_DEPTH = 2;
 const MAX_REWRITE_COUNT = 60;
 const MAX_WORD_LENGTH = 45;
 
+/** A paradigm without a part of speech is seldom an adverb's: `ganzen` is a form of the adjective `ganz`. */
+const INFLECTED_ADVERB_PENALTY = 2;
 const UNINFLECTED_PARTS_OF_SPEECH: (PartOfSpeech | null)[] = [
   'preposition',
   'conjunction',
@@ -25,6 +27,7 @@ const NEGATION_PREFIXES: Record<Language, string> = {
   it: 'non ',
   fr: 'pas ',
 };
+const INFINITIVE_NEGATION_PREFIXES: Partial<Record<Language, string>> = { en: 'not to ', fr: 'ne pas ' };
 
 interface Rewrite {
   form: string;
@@ -39,21 +42,32 @@ export function findFormEntries(store: LexiconStore, form: string): RankedEntry[
     readEntries(store, key)
       .filter((entry) => matchesPartOfSpeech(entry.partOfSpeech, partOfSpeech))
       .filter((entry) => !UNINFLECTED_PARTS_OF_SPEECH.includes(entry.partOfSpeech))
-      .map((entry) => ({ entry, score: entry.inflectedScore })),
+      .map((entry) => ({
+        entry,
+        score:
+          entry.inflectedScore -
+          (entry.partOfSpeech === 'adverb' && partOfSpeech === null ? INFLECTED_ADVERB_PENALTY : 0),
+      })),
   );
   return [...exactMatches, ...inflectedMatches]
     .sort((left, right) => right.score - left.score)
     .map(({ entry }) => entry);
 }
 
-function negateEntry({ pair }: LexiconStore, entry: RankedEntry): RankedEntry {
+/** Negates the dictionary form, because a prefix cannot negate an inflected translation such as `said`. */
+function negateEntry(store: LexiconStore, entry: RankedEntry): RankedEntry {
+  const { source, target } = store.pair;
+  const { translations } =
+    readEntries(store, entry.lemma.toLowerCase()).find(
+      ({ partOfSpeech }) => partOfSpeech === entry.partOfSpeech,
+    ) ?? entry;
+  const isVerb = entry.partOfSpeech === 'verb' || entry.partOfSpeech === 'phrasalVerb';
+  const prefix = (isVerb && INFINITIVE_NEGATION_PREFIXES[target]) || NEGATION_PREFIXES[target];
   return {
     ...entry,
-    lemma: pair.source === 'en' ? `not ${entry.lemma}` : NEGATION_PREFIXES[pair.source].trim() + entry.lemma,
+    lemma: source === 'en' ? `not ${entry.lemma}` : NEGATION_PREFIXES[source].trim() + entry.lemma,
     pronunciation: null,
-    translations: entry.translations
-      .slice(0, 1)
-      .map((translation) => NEGATION_PREFIXES[pair.target] + translation),
+    translations: translations.slice(0, 1).map((translation) => prefix + translation),
   };
 }
 

@@ -8,6 +8,8 @@ import { addEdge, type WordGraph } from './wordGraph';
 const OWN_WEIGHT = 2;
 /** A row lists its headword's main senses, which need not be those of its translations. */
 const INVERTED_WEIGHT_FACTOR = 0.7;
+/** A rare headword is seldom the best translation of its own translations. */
+const RARE_HEADWORD_SHARE = 0.5;
 const WEIGHT_DECAY_PER_TRANSLATION = 0.7;
 const WEIGHT_DECAY_PER_SENSE = 0.25;
 
@@ -23,7 +25,7 @@ interface Term {
   share: number;
 }
 
-function listTerms({ language, headword, cells }: OwnSense): Term[] {
+function listTerms({ language, headword, cells }: OwnSense, headwordShare: number): Term[] {
   const translations = cells.flatMap((cell) =>
     cell.translations
       .filter((text) => !isGrammarNote(text))
@@ -33,15 +35,16 @@ function listTerms({ language, headword, cells }: OwnSense): Term[] {
         share: 1 / (1 + WEIGHT_DECAY_PER_TRANSLATION * index),
       })),
   );
-  return [{ language, text: headword, share: 1 }, ...translations];
+  return [{ language, text: headword, share: headwordShare }, ...translations];
 }
 
 /** All cells of a row share a sense, so each of the graph's words in it translates as every other cell. */
 function addSenseEdges(graph: WordGraph, sense: OwnSense, weight: number): void {
   const partOfSpeech = toEdgePartOfSpeech(sense.partOfSpeech);
-  const terms = listTerms(sense);
+  const terms = listTerms(sense, sense.isRare && sense.language !== graph.language ? RARE_HEADWORD_SHARE : 1);
   for (const source of terms.filter(({ language }) => language === graph.language)) {
     const word = graph.getWord(source.text);
+    word.isOwn = true;
     for (const { language, text, share } of terms) {
       if (language === graph.language) continue;
       addEdge(word, {
@@ -66,4 +69,19 @@ export function addOwnSenses(graph: WordGraph, senses: OwnSense[]): void {
       addSenseEdges(graph, sense, weight * INVERTED_WEIGHT_FACTOR);
     }
   }
+}
+
+/** Removes the edges, from any source, that lead to a dialect or offensive headword of `senses`. */
+export function removeSourceOnlyTranslations(graph: WordGraph, senses: OwnSense[]): void {
+  const excludedTargets = new Set(
+    senses
+      .filter((sense) => sense.isSourceOnly)
+      .flatMap(({ language, headword }) =>
+        [headword.toLowerCase(), headword.charAt(0).toUpperCase() + headword.slice(1)].map((text) =>
+          graph.translations.get(language)?.get(text),
+        ),
+      ),
+  );
+  for (const word of [...graph.vocabulary.values()].flat())
+    word.edges = word.edges.filter((edge) => !excludedTargets.has(edge.target));
 }

@@ -1,6 +1,6 @@
 import { addWeight } from '../collections';
 import type { LemmaParadigm } from './inflectWord';
-import type { Vocabulary } from './wordGraph';
+import { sumEvidence, type Vocabulary } from './wordGraph';
 
 /** Zipf's law: the form at rank r occurs about ZIPF_SCALE / r times as often as an unlisted one. */
 const ZIPF_SCALE = 20_000;
@@ -14,7 +14,7 @@ export function estimateFrequency(rankIndex: number): number {
   return ZIPF_SCALE / (rankIndex + 1);
 }
 
-function findLemmaKeys(paradigmsByRoot: Map<string, LemmaParadigm[]>, form: string): string[] {
+export function findLemmaKeys(paradigmsByRoot: Map<string, LemmaParadigm[]>, form: string): string[] {
   const lemmas = new Set<string>();
   for (let rootLength = 1; rootLength <= form.length; rootLength++) {
     for (const { lemma, endings } of paradigmsByRoot.get(form.slice(0, rootLength)) ?? []) {
@@ -30,8 +30,7 @@ export function assignFrequencies(
   paradigmsByRoot: Map<string, LemmaParadigm[]>,
   frequentForms: string[],
 ): void {
-  const getEvidence = (key: string): number =>
-    (vocabulary.get(key) ?? []).reduce((sum, word) => sum + word.evidence, 0);
+  const getEvidence = (key: string): number => sumEvidence(vocabulary.get(key));
   const forms = frequentForms.map((form, index) => ({
     form,
     frequency: estimateFrequency(index),

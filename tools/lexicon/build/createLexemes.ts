@@ -1,23 +1,30 @@
 import type { PartOfSpeech } from '@glosa/domain';
 import type { Lexeme } from '@glosa/server/modules/translation/lexicon/lexiconFormat';
+import type { FormRow } from '../tables';
 import { toEdgePartOfSpeech } from './addOwnSenses';
 import type { OwnSense } from './ownEntries';
-import { sumWeights, type Word } from './wordGraph';
+import { sumEvidence, sumWeights, type Word } from './wordGraph';
 
 const FREQUENCY_COMMONNESS_FACTOR = 0.5;
 /** A part of speech with a smaller share of a spelling's evidence is usually a labelling error. */
 const MIN_EVIDENCE_SHARE = 0.07;
 const MIN_ESTABLISHED_COMMONNESS = 2.8;
+/** With a smaller share of its lemma's evidence, a headword is taken for an inflected form. */
+const MIN_LEMMA_EVIDENCE_SHARE = 0.25;
 const OWN_LEXEME_COMMONNESS_STEP = 0.1;
 
 const EXACT_MATCH_BONUSES = {
   /** A `*-function` or `*-archaic` row precedes every homograph. */
   pinned: 20,
+  /** A form of a `*-homographs` or `*-archaic` table yields to a pinned row only. */
+  reference: 12,
   /** A well-attested word is more than a form of another: `hija`, `vista`, `manners`. */
   established: 3.4,
   regular: 2.2,
   /** In a narrative, `rose` and `bore` are mostly past tenses. */
   irregularVerbForm: 0.3,
+  /** The open dictionaries list many inflected forms as headwords: `smrti` as `deaths`. */
+  listedInflection: -1,
   properNoun: -1,
 };
 
@@ -26,6 +33,15 @@ export interface Headword {
   words: Word[];
   ownSenses: OwnSense[];
   isIrregularVerbForm: boolean;
+  /** The words of the lemmas of which the key is also an inflected form. */
+  lemmaWords: Word[];
+}
+
+function isListedInflection({ words, lemmaWords }: Headword): boolean {
+  return (
+    !words.some((word) => word.isOwn) &&
+    lemmaWords.some((lemma) => lemma.isOwn && sumEvidence(words) < MIN_LEMMA_EVIDENCE_SHARE * lemma.evidence)
+  );
 }
 
 function selectExactMatchBonus(
@@ -35,6 +51,7 @@ function selectExactMatchBonus(
 ): number {
   if (ownSense?.isPinned) return EXACT_MATCH_BONUSES.pinned;
   if (lexeme.partOfSpeech === 'properNoun') return EXACT_MATCH_BONUSES.properNoun;
+  if (isListedInflection(headword)) return EXACT_MATCH_BONUSES.listedInflection;
   if (headword.isIrregularVerbForm) return EXACT_MATCH_BONUSES.irregularVerbForm;
   // Dictionaries list a noun for most `-ing` forms, which in a text are usually participles.
   const isGerund = lexeme.partOfSpeech === 'noun' && lexeme.lemma.endsWith('ing');
@@ -55,6 +72,7 @@ function createLexeme(headword: Headword, partOfSpeech: PartOfSpeech | null): Le
     partOfSpeech: ownSense?.partOfSpeech ?? partOfSpeech,
     gender: partOfSpeech === 'noun' ? word.gender : null,
     pronunciation: word.pronunciation,
+    isReference: false,
     commonness:
       Math.log1p(sumWeights(word.edges, partOfSpeech)) + FREQUENCY_COMMONNESS_FACTOR * word.logFrequency,
   };
@@ -63,6 +81,7 @@ function createLexeme(headword: Headword, partOfSpeech: PartOfSpeech | null): Le
 
 /** Returns one lexeme for each part of speech of a word, or one for a phrase. Own rows keep their order. */
 export function createLexemes(headword: Headword): Lexeme[] {
+  if (headword.words.length === 0) return [];
   const partsOfSpeech = new Set(headword.ownSenses.map((sense) => toEdgePartOfSpeech(sense.partOfSpeech)));
   const ownLexemeCount = partsOfSpeech.size;
   for (const word of headword.words) {
@@ -81,4 +100,17 @@ export function createLexemes(headword: Headword): Lexeme[] {
     maxCommonness = lexeme.commonness - OWN_LEXEME_COMMONNESS_STEP;
   });
   return lexemes.sort((left, right) => right.commonness - left.commonness);
+}
+
+/** Returns the lexeme that puts the entries of `lemma` before every other reading of one of its forms. */
+export function createReferenceLexeme({ lemma, partOfSpeech }: FormRow): Lexeme {
+  return {
+    lemma,
+    partOfSpeech,
+    gender: null,
+    pronunciation: null,
+    isReference: true,
+    commonness: 0,
+    exactMatchBonus: EXACT_MATCH_BONUSES.reference,
+  };
 }

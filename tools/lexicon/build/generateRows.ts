@@ -1,21 +1,23 @@
 import type { Language } from '@glosa/domain';
-import { encodeWordRecord } from '@glosa/server/modules/translation/lexicon/lexiconFormat';
+import { encodeWordRecord, type Lexeme } from '@glosa/server/modules/translation/lexicon/lexiconFormat';
 import { appendValue } from '../collections';
 import { FORM_SOURCES } from '../sources';
 import { readFormTable, readFrequencyTable, type FormRow } from '../tables';
+import { addAspectEdges } from './addAspectEdges';
 import { addOpenSources } from './addOpenSources';
-import { addOwnSenses } from './addOwnSenses';
-import { assignFrequencies } from './assignFrequencies';
+import { addOwnSenses, removeSourceOnlyTranslations } from './addOwnSenses';
+import { assignFrequencies, findLemmaKeys } from './assignFrequencies';
 import { assignPartsOfSpeech } from './assignPartsOfSpeech';
 import { assignPriors } from './assignPriors';
 import { collectParadigms } from './collectParadigms';
-import { createLexemes } from './createLexemes';
+import { createLexemes, createReferenceLexeme } from './createLexemes';
 import { createLinks } from './createLinks';
 import { encodeMorphology, type StoredValue } from './encodeMorphology';
 import { indexExpressions } from './indexExpressions';
 import type { LemmaParadigm } from './inflectWord';
-import { readOwnForms, readOwnSenses } from './ownEntries';
-import { WordGraph } from './wordGraph';
+import { readOwnSenses, type OwnSense } from './ownEntries';
+import { readOwnForms, type OwnFormRow } from './ownForms';
+import { WordGraph, type Word } from './wordGraph';
 
 const REGULAR_ENGLISH_VERB_ENDING = /(?:..ed|ing|s)$/;
 
@@ -27,18 +29,35 @@ function listIrregularVerbForms(englishRows: FormRow[]): string[] {
     );
 }
 
-/** Yields the lexicon's rows for one source language. With a null `ownDirectory` they hold open data only. */
-export function* generateRows(language: Language, ownDirectory: string | null): Generator<StoredValue> {
+function createGraph(language: Language, ownSenses: OwnSense[], ownForms: OwnFormRow[]): WordGraph {
   const graph = new WordGraph(language);
-  // First, so that a malformed row fails the build at once.
-  if (ownDirectory) addOwnSenses(graph, readOwnSenses(ownDirectory));
+  addOwnSenses(graph, ownSenses);
   addOpenSources(graph);
+  removeSourceOnlyTranslations(graph, ownSenses);
+  addAspectEdges(
+    graph,
+    ownForms.filter(({ kind }) => kind === 'aspects'),
+  );
   assignPartsOfSpeech(graph);
   assignPriors(graph);
+  return graph;
+}
+
+function indexReferenceLexemes(ownForms: OwnFormRow[]): Map<string, Lexeme[]> {
+  const lexemesByForm = new Map<string, Lexeme[]>();
+  for (const row of ownForms.filter(({ kind }) => kind === 'homographs' || kind === 'archaic'))
+    for (const form of row.forms) appendValue(lexemesByForm, form, createReferenceLexeme(row));
+  return lexemesByForm;
+}
+
+/** Yields the lexicon's rows for one source language. With a null `ownDirectory` they hold open data only. */
+export function* generateRows(language: Language, ownDirectory: string | null): Generator<StoredValue> {
+  const ownForms = ownDirectory ? readOwnForms(ownDirectory, language) : [];
+  const graph = createGraph(language, ownDirectory ? readOwnSenses(ownDirectory) : [], ownForms);
 
   const irregularRows = FORM_SOURCES.filter((source) => source.language === language)
     .flatMap(({ id }) => readFormTable(id))
-    .concat(ownDirectory ? readOwnForms(ownDirectory, language) : []);
+    .concat(ownForms.filter(({ kind }) => kind !== 'aspects'));
   const paradigmsByRoot = new Map<string, LemmaParadigm[]>();
   for (const paradigm of collectParadigms(language, graph.vocabulary, irregularRows))
     appendValue(paradigmsByRoot, paradigm.root, paradigm);
@@ -46,9 +65,17 @@ export function* generateRows(language: Language, ownDirectory: string | null): 
   yield* encodeMorphology(paradigmsByRoot);
 
   const irregularVerbForms = new Set(language === 'en' ? listIrregularVerbForms(irregularRows) : []);
-  for (const [key, words] of graph.vocabulary) {
+  const referenceLexemes = indexReferenceLexemes(ownForms);
+  const getWords = (key: string): Word[] => graph.vocabulary.get(key) ?? [];
+  for (const key of new Set([...graph.vocabulary.keys(), ...referenceLexemes.keys()])) {
+    const words = getWords(key);
     const ownSenses = graph.getOwnSenses(key);
-    const lexemes = createLexemes({ words, ownSenses, isIrregularVerbForm: irregularVerbForms.has(key) });
+    const lexemes = createLexemes({
+      words,
+      ownSenses,
+      isIrregularVerbForm: irregularVerbForms.has(key),
+      lemmaWords: key.includes(' ') ? [] : findLemmaKeys(paradigmsByRoot, key).flatMap(getWords),
+    }).concat(referenceLexemes.get(key) ?? []);
     yield ['words', key, encodeWordRecord(lexemes, createLinks(words, ownSenses))];
   }
   yield* indexExpressions(graph);

@@ -1,17 +1,11 @@
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { expect, it, onTestFinished } from 'vitest';
-import { addOwnSenses } from './addOwnSenses';
+import { expect, it } from 'vitest';
+import { createOwnDirectory } from '../test/createOwnDirectory';
+import { addOwnSenses, removeSourceOnlyTranslations } from './addOwnSenses';
 import { readOwnSenses } from './ownEntries';
-import { WordGraph } from './wordGraph';
+import { addEdge, WordGraph } from './wordGraph';
 
 function readFiles(files: Record<string, string>) {
-  const directory = mkdtempSync(join(tmpdir(), 'glosa-entries-'));
-  onTestFinished(() => rmSync(directory, { recursive: true }));
-  mkdirSync(join(directory, 'entries'));
-  for (const [name, text] of Object.entries(files)) writeFileSync(join(directory, 'entries', name), text);
-  return readOwnSenses(directory);
+  return readOwnSenses(createOwnDirectory('entries', files));
 }
 
 function listPolishEdges(text: string): string[] {
@@ -50,4 +44,15 @@ it('does not invert a grammar note', () => {
 
 it('does not invert an inflected headword', () => {
   expect(listPolishEdges('en\tlemma\tpos\tpl\nwas\tbe\tv\tbył\n')).toEqual([]);
+});
+
+it("removes an open dictionary's edge to a dialect headword", () => {
+  const graph = new WordGraph('en');
+  const word = graph.getWord('always');
+  for (const text of ['zawżdy', 'zawsze'])
+    addEdge(word, { target: graph.getTranslation('pl', text), partOfSpeech: 'adverb', weight: 1 });
+
+  removeSourceOnlyTranslations(graph, readFiles({ 'pl-dialect.tsv': 'pl\tpos\ten\nzawżdy\tadv\talways\n' }));
+
+  expect(word.edges.map(({ target }) => target.text)).toEqual(['zawsze']);
 });

@@ -1,12 +1,12 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { isLanguage, type Language, type PartOfSpeech } from '@glosa/domain';
-import { cleanLookupText, normalizeLookupKey } from '@glosa/text';
-import type { FormRow } from '../tables';
+import { cleanLookupText } from '@glosa/text';
+import { listTables, readRows } from './ownTables';
 
 // Format: data/lexicon/glosa/README.md
 
 export interface OwnSense {
+  location: string;
   language: Language;
   headword: string;
   /** The dictionary form of an inflected headword. */
@@ -14,65 +14,39 @@ export interface OwnSense {
   partOfSpeech: PartOfSpeech;
   isPinned: boolean;
   isSeparable: boolean;
-  /** False for an inflected or archaic headword, which must not be offered as a translation. */
+  /** False when the row must not offer its headword as a translation: it is inflected, archaic or source-only. */
   isInvertible: boolean;
+  /** True for a dialect or offensive headword, which no source may offer as a translation. */
+  isSourceOnly: boolean;
+  /** True outside a language's core vocabulary: `slay` and `cease`, but not `kill` and `stop`. */
+  isRare: boolean;
   cells: { language: Language; translations: string[] }[];
 }
 
 const PINNED_FILE_NAME = /-(?:function|archaic)\b/;
-
-// prettier-ignore
-const PARTS_OF_SPEECH: Partial<Record<string, PartOfSpeech>> = {
-  n: 'noun', v: 'verb', adj: 'adjective', adv: 'adverb', pron: 'pronoun', det: 'determiner', art: 'article',
-  num: 'numeral', prep: 'preposition', conj: 'conjunction', part: 'particle', intj: 'interjection',
-  phrv: 'phrasalVerb', 'phrv-sep': 'phrasalVerb', idiom: 'idiom',
-};
-
-interface Row {
-  cells: Map<string, string>;
-  partOfSpeech: PartOfSpeech;
-}
-
-function listTables(directory: string): string[] {
-  return existsSync(directory)
-    ? readdirSync(directory)
-        .filter((name) => name.endsWith('.tsv'))
-        .sort()
-    : [];
-}
-
-function readRows(path: string): Row[] {
-  const [header = '', ...lines] = readFileSync(path, 'utf8').normalize('NFC').split(/\r?\n/);
-  const columns = header.trim().split('\t');
-  return lines.flatMap((line, index) => {
-    if (line.trim() === '') return [];
-    const location = `${path}:${index + 2}`;
-    const values = line.split('\t');
-    if (values.length !== columns.length)
-      throw new Error(`${location}: expected ${columns.length} cells, received ${values.length}`);
-    const cells = new Map(columns.map((column, columnIndex) => [column, values[columnIndex]?.trim() ?? '']));
-    const partOfSpeech = PARTS_OF_SPEECH[cells.get('pos') ?? ''];
-    if (!partOfSpeech) throw new Error(`${location}: unknown pos "${cells.get('pos')}"`);
-    return { cells, partOfSpeech };
-  });
-}
+const SOURCE_ONLY_FILE_NAME = /-(?:dialect|offensive)\b/;
+const RARE_WORD_FILE_NAME = /-(?:fiction|english)\b/;
 
 /** Returns the senses in rank order: pinned files first, then by file name and line. */
 export function readOwnSenses(ownDirectory: string): OwnSense[] {
   const directory = join(ownDirectory, 'entries');
   const senses = listTables(directory).flatMap((fileName) =>
-    readRows(join(directory, fileName)).map(({ cells, partOfSpeech }): OwnSense => {
+    readRows(join(directory, fileName)).map(({ location, cells, partOfSpeech }): OwnSense => {
       const [[language, headword] = ['', ''], ...otherCells] = cells;
       if (!isLanguage(language))
         throw new Error(`${fileName}: the first column must be a language, received "${language}"`);
+      const isSourceOnly = SOURCE_ONLY_FILE_NAME.test(fileName);
       return {
+        location,
         language,
         headword: cleanLookupText(headword),
         lemma: cells.get('lemma') || null,
         partOfSpeech,
         isPinned: PINNED_FILE_NAME.test(fileName),
         isSeparable: cells.get('pos') === 'phrv-sep',
-        isInvertible: !cells.get('lemma') && !fileName.includes('-archaic'),
+        isInvertible: !cells.get('lemma') && !fileName.includes('-archaic') && !isSourceOnly,
+        isSourceOnly,
+        isRare: RARE_WORD_FILE_NAME.test(fileName),
         cells: otherCells.flatMap(([column, text]) =>
           isLanguage(column) && text ? { language: column, translations: text.split('|') } : [],
         ),
@@ -80,16 +54,4 @@ export function readOwnSenses(ownDirectory: string): OwnSense[] {
     }),
   );
   return senses.sort((left, right) => Number(right.isPinned) - Number(left.isPinned));
-}
-
-export function readOwnForms(ownDirectory: string, language: Language): FormRow[] {
-  const directory = join(ownDirectory, 'forms');
-  return listTables(directory)
-    .filter((fileName) => fileName.startsWith(language))
-    .flatMap((fileName) => readRows(join(directory, fileName)))
-    .map(({ cells, partOfSpeech }) => ({
-      lemma: normalizeLookupKey(cells.get('lemma') ?? ''),
-      partOfSpeech,
-      forms: normalizeLookupKey(cells.get('forms') ?? '').split(' '),
-    }));
 }

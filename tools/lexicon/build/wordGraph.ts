@@ -27,6 +27,8 @@ export interface Word {
   text: string;
   gender: Gender | null;
   pronunciation: string | null;
+  /** True when an own row has the word as its headword or in a cell. */
+  isOwn: boolean;
   edges: Edge[];
   /** The summed weight of `edges`. */
   evidence: number;
@@ -66,6 +68,7 @@ export class WordGraph {
       text,
       gender: null,
       pronunciation: null,
+      isOwn: false,
       edges: [],
       evidence: 0,
       partsOfSpeech: [],
@@ -103,4 +106,8 @@ export function sumWeights(edges: Edge[], partOfSpeech: PartOfSpeech | null): nu
 
 export function hasPartOfSpeech(words: Word[], partOfSpeech: PartOfSpeech): boolean {
   return words.some((word) => word.partsOfSpeech.includes(partOfSpeech));
+}
+
+export function sumEvidence(words: Word[] = []): number {
+  return words.reduce((sum, word) => sum + word.evidence, 0);
 }

@@ -39,6 +39,8 @@ describe('lemmatization', () => {
     ['cs', 'case ending', 'knihami', 'kniha'],
     ['cs', 'past tense', 'pracovaly', 'pracovat'],
     ['cs', 'old infinitive', 'dělati', 'dělat'],
+    ['cs', 'prefixed irregular verb', 'přijdeš', 'přijít'],
+    ['cs', 'vowel alternation', 'stolem', 'stůl'],
     ['de', 'strong verb', 'ging', 'gehen'],
     ['de', 'umlaut plural', 'Häusern', 'Haus'],
     ['de', 'participle of a separable verb', 'eingeladen', 'einladen'],
@@ -84,8 +86,13 @@ describe('lemmatization', () => {
     expect(response?.lexicalEntries[0]?.translations).toContain(lookUpText('en', britishForm)?.translation);
   });
 
-  it('keeps the negation of a negated Czech verb', () => {
-    expect(lookUpText('cs', 'nezpíval')?.translation).toBe('not sing');
+  it.each<[string, Language, string]>([
+    ['nezpíval', 'en', 'not to sing'],
+    ['nebojí', 'en', 'not to be afraid'],
+    ['neřekla', 'en', 'not to say'],
+    ['nezpíval', 'pl', 'nie śpiewać'],
+  ])('negates the dictionary form of Czech "%s" in %s', (form, target, translation) => {
+    expect(lookUpText('cs', form, target)?.translation).toBe(translation);
   });
 
   it('splits a German compound into three parts', () => {
@@ -134,6 +141,19 @@ describe('ranking', () => {
 
   it('offers every lexical entry of a homograph, the more frequent first', () => {
     expect(listLemmas('en', 'saw')?.slice(0, 2)).toEqual(['see', 'saw']);
+  });
+
+  it('puts the lemma of a listed homograph first, and keeps the other reading', () => {
+    expect(listLemmas('cs', 'let')?.slice(0, 2)).toEqual(['rok', 'let']);
+  });
+
+  it('puts a lemma before its inflected form that an open dictionary lists as a headword', () => {
+    expect(lookUpText('cs', 'týdny')?.translation).toBe('week');
+  });
+
+  it('translates a dialect word but does not offer it as a translation', () => {
+    expect(lookUpText('pl', 'zawżdy')?.translation).toBe('always');
+    expect(JSON.stringify(lookUpText('en', 'always'))).not.toContain('zawżdy');
   });
 
   it('carries the entries of both letter cases', () => {

@@ -28,6 +28,8 @@ export interface Lexeme {
   partOfSpeech: PartOfSpeech | null;
   gender: Gender | null;
   pronunciation: string | null;
+  /** True when the headword is a form of `lemma`, whose record holds the translations. */
+  isReference: boolean;
   /** Grows with the logarithms of the word's frequency and of the dictionaries' evidence for this lexeme. */
   commonness: number;
   /** Added to `commonness` when the looked-up text is the headword, not one of its inflected forms. */
@@ -48,6 +50,7 @@ export interface Link {
 export type WordRecord = string[];
 
 const ITEM_SEPARATOR = '\t';
+const REFERENCE_MARK = '>';
 /** Scores and weights are stored as integer multiples of 1 / NUMBER_SCALE. */
 const NUMBER_SCALE = 500;
 const PARTS_OF_SPEECH = [null, ...partOfSpeechSchema.options];
@@ -60,7 +63,7 @@ function encodeNumber(value: number): number {
 function encodeLexeme(lexeme: Lexeme): string {
   const grammar = `${PARTS_OF_SPEECH.indexOf(lexeme.partOfSpeech)}|${GENDERS.indexOf(lexeme.gender)}`;
   const scores = `${encodeNumber(lexeme.commonness)}|${encodeNumber(lexeme.exactMatchBonus)}`;
-  return `${lexeme.lemma}|${grammar}|${lexeme.pronunciation ?? ''}|${scores}`;
+  return `${lexeme.lemma}|${grammar}|${lexeme.pronunciation ?? ''}|${scores}${lexeme.isReference ? `|${REFERENCE_MARK}` : ''}`;
 }
 
 function encodeLink({ text, partOfSpeech, weight, ownRank }: Link): string {
@@ -82,12 +85,14 @@ function splitItems(line: string | undefined, maxCount?: number): string[] {
 
 export function decodeLexemes(record: WordRecord): Lexeme[] {
   return splitItems(record[0]).map((item) => {
-    const [lemma = '', partOfSpeech, gender, pronunciation, commonness, exactMatchBonus] = item.split('|');
+    const [lemma = '', partOfSpeech, gender, pronunciation, commonness, exactMatchBonus, mark] =
+      item.split('|');
     return {
       lemma,
       partOfSpeech: PARTS_OF_SPEECH[Number(partOfSpeech)] ?? null,
       gender: GENDERS[Number(gender)] ?? null,
       pronunciation: pronunciation || null,
+      isReference: mark === REFERENCE_MARK,
       commonness: Number(commonness) / NUMBER_SCALE,
       exactMatchBonus: Number(exactMatchBonus) / NUMBER_SCALE,
     };

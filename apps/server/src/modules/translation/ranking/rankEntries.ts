@@ -1,6 +1,6 @@
 import type { LanguagePair, PartOfSpeech } from '@glosa/domain';
 import type { RankedEntry } from '@glosa/translator';
-import { decodeLexemes, decodeLinks, type Lexeme } from '../lexicon/lexiconFormat';
+import { decodeLexemes, decodeLinks, type Lexeme, type WordRecord } from '../lexicon/lexiconFormat';
 import { scoreCandidates, type WordReader } from './scoreCandidates';
 
 const MAX_TRANSLATION_COUNT = 6;
@@ -12,10 +12,14 @@ const OWN_ENTRY_BONUS = 0.3;
 /** How much an entry loses for each factor of e between the headword's best candidate and its own. */
 const WEAK_ENTRY_PENALTY = 0.5;
 
-/** Returns the entries of the headword `key`, best first. Own rows lead each entry, then the scored candidates. */
-export function rankEntries(readWord: WordReader, pair: LanguagePair, key: string): RankedEntry[] {
-  const record = readWord(pair.source, key);
-  const lexemes = decodeLexemes(record);
+/** Own rows lead each entry, then the scored candidates. */
+function createEntries(
+  readWord: WordReader,
+  pair: LanguagePair,
+  key: string,
+  record: WordRecord,
+): RankedEntry[] {
+  const lexemes = decodeLexemes(record).filter((lexeme) => !lexeme.isReference);
   if (lexemes.length === 0) return [];
   const findLexeme = (partOfSpeech: PartOfSpeech | null): Lexeme | undefined =>
     lexemes.find((lexeme) => lexeme.partOfSpeech === partOfSpeech) ?? lexemes[0];
@@ -25,7 +29,7 @@ export function rankEntries(readWord: WordReader, pair: LanguagePair, key: strin
   const candidates = scoreCandidates(readWord, pair, key, record);
   const headwordScore = candidates[0]?.score ?? 1;
 
-  const entries = lexemes.flatMap((lexeme) => {
+  return lexemes.flatMap((lexeme) => {
     const lexemeOwnLinks = ownLinks.filter((link) => findLexeme(link.partOfSpeech) === lexeme);
     const lexemeCandidates = candidates.filter((candidate) => findLexeme(candidate.partOfSpeech) === lexeme);
     const bestScore = lexemeCandidates[0]?.score ?? 0;
@@ -49,7 +53,27 @@ export function rankEntries(readWord: WordReader, pair: LanguagePair, key: strin
       inflectedScore: roundScore(score),
     };
   });
-  return entries.sort((left, right) => right.exactScore - left.exactScore);
+}
+
+/** Returns the lemma's entries with the part of speech of `reference`, or all of them when it has none. */
+function resolveReference(readWord: WordReader, pair: LanguagePair, reference: Lexeme): RankedEntry[] {
+  const entries = createEntries(readWord, pair, reference.lemma, readWord(pair.source, reference.lemma));
+  const matchingEntries = entries.filter((entry) => entry.partOfSpeech === reference.partOfSpeech);
+  return (matchingEntries.length > 0 ? matchingEntries : entries).map((entry) => ({
+    ...entry,
+    exactScore: roundScore(entry.inflectedScore + reference.exactMatchBonus),
+    inflectedScore: reference.commonness,
+  }));
+}
+
+/** Returns the entries of the headword `key`, best first. */
+export function rankEntries(readWord: WordReader, pair: LanguagePair, key: string): RankedEntry[] {
+  const record = readWord(pair.source, key);
+  return decodeLexemes(record)
+    .filter((lexeme) => lexeme.isReference)
+    .flatMap((reference) => resolveReference(readWord, pair, reference))
+    .concat(createEntries(readWord, pair, key, record))
+    .sort((left, right) => right.exactScore - left.exactScore);
 }
 
 /** Further digits would only enlarge an offline dictionary. */
