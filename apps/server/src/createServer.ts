@@ -11,6 +11,7 @@ import { ApiErrorFilter } from './common/apiError.filter';
 import { createBodyParser } from './common/createBodyParser';
 import { formatIssues } from './common/formatIssues';
 import { logRequest } from './common/logRequest';
+import { StablePrototypeAdapter } from './common/stablePrototype.adapter';
 import type { ServerConfig } from './config/serverConfig';
 
 /** Longer than the 60 seconds for which proxies commonly reuse an idle connection. */
@@ -37,7 +38,8 @@ function serveOpenApiDocument(app: NestExpressApplication): void {
 
 /** Returns the application on a migrated database. The caller starts it with `listen`. */
 export async function createServer(config: ServerConfig): Promise<NestExpressApplication> {
-  const app = await NestFactory.create<NestExpressApplication>(AppModule.forRoot(config), {
+  const adapter = new StablePrototypeAdapter();
+  const app = await NestFactory.create<NestExpressApplication>(AppModule.forRoot(config), adapter, {
     logger: new ConsoleLogger({ json: true, flattenParams: true, logLevels: [config.LOG_LEVEL] }),
     bodyParser: false,
     abortOnError: false,
