@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useLocalization } from '../hooks/contexts';
 import { useOfflineDictionary } from '../hooks/useOfflineDictionary';
-import { formatPairName } from '../locales/formatOfflineDictionary';
+import { formatPairName } from '../locales/formatWord';
 import { useTheme } from '../theme/useTheme';
 import { IconButton } from './IconButton';
 

@@ -1,4 +1,3 @@
-import type { LanguagePair } from '@glosa/domain';
 import { OfflineDictionaryError } from '@glosa/translator';
 import type { DictionaryDownload } from '../stores/dictionaryDownloadStore';
 import { getErrorMessageKey } from './getErrorMessageKey';
@@ -6,10 +5,6 @@ import type { Localization } from './localization';
 import type { MessageKey } from './messages';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
-
-export function formatPairName({ source, target }: LanguagePair, { getText }: Localization): string {
-  return `${getText(`common.languages.${source}`)} → ${getText(`common.languages.${target}`)}`;
-}
 
 /** Rounds up to a tenth of a megabyte. */
 export function formatFileSize(byteCount: number, { getText }: Localization): string {

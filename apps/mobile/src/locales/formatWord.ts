@@ -12,6 +12,10 @@ export function formatLanguagePair({ source, target }: LanguagePair): string {
   return `${source.toUpperCase()} → ${target.toUpperCase()}`;
 }
 
+export function formatPairName({ source, target }: LanguagePair, { getText }: Localization): string {
+  return `${getText(`common.languages.${source}`)} → ${getText(`common.languages.${target}`)}`;
+}
+
 /** Returns the lemma, pronunciation, part of speech and gender: `das Haus · /haʊs/ · noun`. */
 export function formatGrammar(
   { lemma, partOfSpeech, gender, pronunciation }: WordGrammar,

@@ -6,7 +6,7 @@ import { OptionSheet } from '../../components/sheet/OptionSheet';
 import { useLocalization } from '../../hooks/contexts';
 import { useTableState } from '../../hooks/useRecords';
 import { useSheet, type SheetController } from '../../hooks/useSheet';
-import { formatLanguagePair } from '../../locales/formatWord';
+import { formatLanguagePair, formatPairName } from '../../locales/formatWord';
 import { listFilterValues, type WordFilter } from '../../services/dictionary/wordFilter';
 
 interface WordFilterChipsProps {
@@ -17,7 +17,8 @@ interface WordFilterChipsProps {
 }
 
 export function WordFilterChips({ words, filter, onChange }: WordFilterChipsProps): ReactNode {
-  const { getText } = useLocalization();
+  const localization = useLocalization();
+  const { getText } = localization;
   const pairSheet = useSheet();
   const bookSheet = useSheet();
   // Includes deleted books, whose words stay in the dictionary.
@@ -35,7 +36,7 @@ export function WordFilterChips({ words, filter, onChange }: WordFilterChipsProp
   const selectedBook = filter.bookId === null ? undefined : booksById.get(filter.bookId);
   const pairOptions = pairs.map((pair) => ({
     value: formatLanguagePair(pair),
-    label: [pair.source, pair.target].map((language) => getText(`common.languages.${language}`)).join(' → '),
+    label: formatPairName(pair, localization),
   }));
   const bookOptions = bookIds
     .flatMap((bookId) => booksById.get(bookId) ?? [])

@@ -7,7 +7,8 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Skeleton } from '../../components/Skeleton';
 import { useLocalization } from '../../hooks/contexts';
 import { useOfflineDictionary } from '../../hooks/useOfflineDictionary';
-import { formatDownloadStatus, formatFileSize, formatPairName } from '../../locales/formatOfflineDictionary';
+import { formatDownloadStatus, formatFileSize } from '../../locales/formatOfflineDictionary';
+import { formatPairName } from '../../locales/formatWord';
 import { SPACING, TEXT_STYLES } from '../../theme/tokens';
 import { RemoveDictionaryButton } from './RemoveDictionaryButton';
 

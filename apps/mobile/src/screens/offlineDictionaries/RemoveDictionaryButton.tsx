@@ -6,8 +6,7 @@ import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
 import { useLocalization, useSession } from '../../hooks/contexts';
 import { useSheet } from '../../hooks/useSheet';
 import { useShowError } from '../../hooks/useToast';
-import { formatPairName } from '../../locales/formatOfflineDictionary';
-import { formatLanguagePair } from '../../locales/formatWord';
+import { formatLanguagePair, formatPairName } from '../../locales/formatWord';
 import { removeDictionary } from '../../services/offlineDictionaries/installedDictionaries';
 
 export function RemoveDictionaryButton({ pair }: { pair: LanguagePair }): ReactNode {
