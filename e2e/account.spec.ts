@@ -1,8 +1,9 @@
 import { createUniqueEmail } from '@glosa/dev/test/apiClient';
 import { createServerDependencies } from '@glosa/dev/test/createServerDependencies';
 import { startServerProcess } from '@glosa/dev/test/startServerProcess';
-import { fillField, openSettings, selectOption, signOut, submitCredentials, tapRow } from './test/account';
+import { openSettings, signOut, submitCredentials } from './test/account';
 import { getShelfBooks, startWithLibrary } from './test/bookshelf';
+import { fillField, selectOption, tapRow } from './test/controls';
 import { expect, test } from './test/fixtures';
 
 const PASSWORD = 'test-password';

@@ -2,9 +2,9 @@ import { createTestBook } from '@glosa/dev/test/recordFactories';
 import { seedRecords } from '@glosa/dev/test/seedRecords';
 import { catalogPageSchema, createBook, updateBook } from '@glosa/domain';
 import { readFile } from 'node:fs/promises';
+import { selectSheetOption } from './test/controls';
 import {
   answerCard,
-  chooseOption,
   getReviewCard,
   getWordRows,
   searchDictionary,
@@ -53,7 +53,7 @@ test('completes a review round that repeats a card answered with Again', async (
 test('practices only the filtered words when none of them is due', async ({ app, page }) => {
   await startDictionary(app, [TURTLE, { text: 'Haus', sourceLang: 'de', knownAt: Date.now() }]);
   await app.tapButton('dictionary.filters.pair');
-  await chooseOption(app, 'German → Polish');
+  await selectSheetOption(app, 'German → Polish');
 
   await app.tapButton('dictionary.review.practice');
 

@@ -1,8 +1,9 @@
 import { seedRecords } from '@glosa/dev/test/seedRecords';
-import { createReadingHistory, openSettings, selectOption, tapRow } from './test/account';
+import { createReadingHistory, openSettings } from './test/account';
 import type { AppDriver } from './test/appDriver';
+import { findTouchPoint, selectOption, tapRow } from './test/controls';
 import { expect, test } from './test/fixtures';
-import { findTouchPoint, getPageWord, swipePage } from './test/reader';
+import { getPageWord, swipePage } from './test/reader';
 import { createReaderBook, READER_BOOK_TITLE } from './test/readerBook';
 
 async function startWithHistory(app: AppDriver, pageCounts: number[]): Promise<void> {

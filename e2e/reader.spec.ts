@@ -1,9 +1,8 @@
+import { closeSheet, dragSlider, waitForSheetToClose } from './test/controls';
 import { fetchSyncedRecords } from './test/fetchSyncedRecords';
 import { expect, test } from './test/fixtures';
 import {
   chooseMenuItem,
-  closeSheet,
-  dragSlider,
   getPageWord,
   openChapter,
   searchInBook,
@@ -11,7 +10,6 @@ import {
   startReading,
   swipePage,
   tapWord,
-  waitForSheetToClose,
 } from './test/reader';
 import { READER_BOOK_TITLE } from './test/readerBook';
 

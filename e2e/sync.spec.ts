@@ -1,8 +1,9 @@
 import { createTestBook } from '@glosa/dev/test/recordFactories';
 import { seedRecords } from '@glosa/dev/test/seedRecords';
-import { openSettings, selectOption, tapRow } from './test/account';
+import { openSettings } from './test/account';
 import type { AppDriver } from './test/appDriver';
 import { getShelfBook } from './test/bookshelf';
+import { selectOption, tapRow } from './test/controls';
 import { expect, test } from './test/fixtures';
 
 /** The preview's `AppState` follows the page's visibility. */

@@ -1,7 +1,8 @@
 import type { AppDriver } from './test/appDriver';
+import { findTouchPoint, waitForSheetToClose } from './test/controls';
 import { fetchSyncedRecords } from './test/fetchSyncedRecords';
 import { expect, test } from './test/fixtures';
-import { findTouchPoint, startReading, swipePage, tapWord, waitForSheetToClose } from './test/reader';
+import { startReading, swipePage, tapWord } from './test/reader';
 import { READER_BOOK_TITLE } from './test/readerBook';
 import {
   blockLookups,

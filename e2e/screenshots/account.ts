@@ -2,14 +2,8 @@ import { createTestBook } from '@glosa/dev/test/recordFactories';
 import { seedRecords } from '@glosa/dev/test/seedRecords';
 import { markBookFinished } from '@glosa/domain';
 import { randomBytes } from 'node:crypto';
-import {
-  createReadingHistory,
-  fillField,
-  openSettings,
-  selectOption,
-  submitCredentials,
-  tapRow,
-} from '../test/account';
+import { createReadingHistory, openSettings, submitCredentials } from '../test/account';
+import { fillField, selectOption, tapRow } from '../test/controls';
 import { test } from '../test/fixtures';
 
 test('welcome and password reset', async ({ app, page, captureScreenshot }) => {

@@ -2,16 +2,9 @@ import { createTestBook } from '@glosa/dev/test/recordFactories';
 import { seedRecords } from '@glosa/dev/test/seedRecords';
 import type { WordFields } from '@glosa/mobile/test/dictionaryFixtures';
 import type { AppDriver } from '../test/appDriver';
-import {
-  answerCard,
-  chooseOption,
-  getWordRows,
-  searchDictionary,
-  startDictionary,
-  swipeWordRow,
-} from '../test/dictionary';
+import { selectSheetOption, closeSheet } from '../test/controls';
+import { answerCard, getWordRows, searchDictionary, startDictionary, swipeWordRow } from '../test/dictionary';
 import { test } from '../test/fixtures';
-import { closeSheet } from '../test/reader';
 
 const DAY_MS = 86_400_000;
 
@@ -101,7 +94,7 @@ test('dictionary: review', async ({ app, captureScreenshot }) => {
   await captureScreenshot('dictionary-review-long');
   await app.tapButton('dictionary.review.knewIt');
   await app.tapButton('dictionary.review.directions.wordToTranslation');
-  await chooseOption(app, app.getText('dictionary.review.directions.cloze'));
+  await selectSheetOption(app, app.getText('dictionary.review.directions.cloze'));
   await captureScreenshot('dictionary-review-cloze');
   await answerCard(app, 'knewIt');
   await captureScreenshot('dictionary-review-summary');

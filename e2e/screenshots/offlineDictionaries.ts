@@ -1,4 +1,4 @@
-import { tapRow } from '../test/account';
+import { closeSheet, tapRow } from '../test/controls';
 import { test } from '../test/fixtures';
 import {
   openOfflineDictionaries,
@@ -6,7 +6,7 @@ import {
   serveSmallDictionary,
   tapDictionaryAction,
 } from '../test/offlineDictionaries';
-import { closeSheet, tapWord } from '../test/reader';
+import { tapWord } from '../test/reader';
 import { getTranslationSheet, startReadingText } from '../test/translation';
 
 test('offline dictionaries: list', async ({ app, page, captureScreenshot }) => {

@@ -1,10 +1,9 @@
 import { seedRecords } from '@glosa/dev/test/seedRecords';
 import { bookSchema, moveBookPosition, pullResponseSchema } from '@glosa/domain';
+import { closeSheet, dragSlider } from '../test/controls';
 import { expect, test } from '../test/fixtures';
 import {
   chooseMenuItem,
-  closeSheet,
-  dragSlider,
   openChapter,
   searchInBook,
   selectPhrase,

@@ -1,5 +1,6 @@
+import { closeSheet, waitForSheetToClose } from '../test/controls';
 import { test } from '../test/fixtures';
-import { closeSheet, selectPhrase, tapWord, waitForSheetToClose } from '../test/reader';
+import { selectPhrase, tapWord } from '../test/reader';
 import { blockLookups, getTranslation, saveShownWord, startReadingText } from '../test/translation';
 
 test('translation: results', async ({ app, captureScreenshot }) => {

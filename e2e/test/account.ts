@@ -1,15 +1,10 @@
 import type { TestAccount } from '@glosa/dev/test/apiClient';
 import { createReadingDay, formatLocalDate, shiftLocalDate, type ReadingDay } from '@glosa/domain';
-import type { MessageKey } from '@glosa/mobile/src/locales/messages';
 import { randomUUID } from 'node:crypto';
 import type { AppDriver } from './appDriver';
+import { fillField, selectOption } from './controls';
 
 type Credentials = Pick<TestAccount, 'email' | 'password'>;
-
-export async function fillField(app: AppDriver, label: string, text: string): Promise<void> {
-  // The last match is on the topmost screen.
-  await app.page.getByLabel(label, { exact: true }).last().fill(text);
-}
 
 export async function submitCredentials(
   app: AppDriver,
@@ -20,15 +15,6 @@ export async function submitCredentials(
   await fillField(app, app.getText('auth.email'), email);
   await fillField(app, app.getText('auth.password'), password);
   await app.tapButton(`auth.${action}`);
-}
-
-export async function selectOption(app: AppDriver, label: string): Promise<void> {
-  await app.page.getByRole('radio', { name: label, exact: true }).tap();
-}
-
-/** Taps a row by its label, whatever its value is. */
-export async function tapRow(app: AppDriver, labelKey: MessageKey): Promise<void> {
-  await app.page.getByRole('button', { name: app.getText(labelKey) }).tap();
 }
 
 export async function openSettings(app: AppDriver): Promise<void> {

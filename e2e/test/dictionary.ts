@@ -2,9 +2,8 @@ import type { TestAccount } from '@glosa/dev/test/apiClient';
 import { seedRecords } from '@glosa/dev/test/seedRecords';
 import { createDictionaryWord, type WordFields } from '@glosa/mobile/test/dictionaryFixtures';
 import type { Locator } from '@playwright/test';
-import { selectOption } from './account';
 import type { AppDriver } from './appDriver';
-import { findTouchPoint, waitForSheetToClose } from './reader';
+import { findTouchPoint } from './controls';
 
 /** Stores words on the server. Unless they have a `createdAt`, the Dictionary lists them in the given order. */
 async function seedWords(
@@ -44,11 +43,6 @@ export function searchDictionary(app: AppDriver, query: string): Promise<void> {
 export async function swipeWordRow(app: AppDriver, text: string): Promise<void> {
   const start = await findTouchPoint(getWordRows(app, text), 0.8);
   await app.dragTouch(start, { x: start.x - 140, y: start.y });
-}
-
-export async function chooseOption(app: AppDriver, name: string): Promise<void> {
-  await selectOption(app, name);
-  await waitForSheetToClose(app);
 }
 
 export function getReviewCard({ page }: AppDriver): Locator {

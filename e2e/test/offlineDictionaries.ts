@@ -4,8 +4,9 @@ import {
   DICTIONARY_PAIR,
   type DictionaryServer,
 } from '@glosa/mobile/test/dictionaryServer';
-import { openSettings, tapRow } from './account';
+import { openSettings } from './account';
 import type { AppDriver } from './appDriver';
+import { tapRow } from './controls';
 import { tapWord } from './reader';
 import { getTranslation, getTranslationSheet } from './translation';
 

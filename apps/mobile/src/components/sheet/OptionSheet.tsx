@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { closeSheet } from '../../../../../e2e/test/controls';
 import type { SheetController } from '../../hooks/useSheet';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
