@@ -36,6 +36,7 @@ const PAIR_COLUMNS = [
   'translationGender',
   'rank',
 ] as const;
+const PAIR_ROW_PATTERN = new RegExp(`\\n${PAIR_COLUMNS.map(() => '([^\\t\\n]*)').join('\\t')}`, 'g');
 
 function getTablePath(name: string): string {
   return join(DATA_DIRECTORY, `${name}.tsv.gz`);
@@ -47,11 +48,19 @@ function writeTable(name: string, header: readonly string[], rows: (string | num
   writeFileSync(getTablePath(name), gzipSync(text, { level: constants.Z_BEST_COMPRESSION }));
 }
 
+function readText(name: string): string {
+  return gunzipSync(readFileSync(getTablePath(name))).toString();
+}
+
 function readLines(name: string): string[] {
-  return gunzipSync(readFileSync(getTablePath(name)))
-    .toString()
-    .split('\n')
-    .slice(1, -1);
+  return readText(name).split('\n').slice(1, -1);
+}
+
+/** Returns the element of `options`, not a copy of it, so that millions of rows share one string. */
+function parseOption<Option extends string>(options: Option[], cell: string | undefined): Option | null {
+  if (!cell) return null;
+  for (const option of options) if (option === cell) return option;
+  throw new Error(`cell must be one of ${options.join(', ')}, received "${cell}"`);
 }
 
 export function writePairTable(sourceId: string, rows: PairRow[]): void {
@@ -62,20 +71,19 @@ export function writePairTable(sourceId: string, rows: PairRow[]): void {
   );
 }
 
-export function readPairTable(sourceId: string): PairRow[] {
-  return readLines(`pairs/${sourceId}`).map((line) => {
-    const [headword = '', partOfSpeech, gender, pronunciation, translation = '', translationGender, rank] =
-      line.split('\t');
-    return {
-      headword,
-      partOfSpeech: partOfSpeech ? partOfSpeechSchema.parse(partOfSpeech) : null,
-      gender: gender ? genderSchema.parse(gender) : null,
-      pronunciation: pronunciation || null,
-      translation,
-      translationGender: translationGender ? genderSchema.parse(translationGender) : null,
-      rank: Number(rank),
+/** Yields the rows one by one, so that the garbage collector need not copy a whole table. */
+export function* readPairTable(sourceId: string): Generator<PairRow> {
+  for (const cells of readText(`pairs/${sourceId}`).matchAll(PAIR_ROW_PATTERN)) {
+    yield {
+      headword: cells[1] ?? '',
+      partOfSpeech: parseOption(partOfSpeechSchema.options, cells[2]),
+      gender: parseOption(genderSchema.options, cells[3]),
+      pronunciation: cells[4] || null,
+      translation: cells[5] ?? '',
+      translationGender: parseOption(genderSchema.options, cells[6]),
+      rank: Number(cells[7]),
     };
-  });
+  }
 }
 
 export function writeFormTable(sourceId: string, rows: FormRow[]): void {
@@ -88,7 +96,7 @@ export function readFormTable(sourceId: string): FormRow[] {
     const [lemma = '', partOfSpeech, forms = ''] = line.split('\t');
     return {
       lemma,
-      partOfSpeech: partOfSpeech ? partOfSpeechSchema.parse(partOfSpeech) : null,
+      partOfSpeech: parseOption(partOfSpeechSchema.options, partOfSpeech),
       forms: forms.split(' '),
     };
   });

@@ -21,7 +21,7 @@ const ARTICLE_PARSERS = {
 
 function createCognateRows(): PairRow[] {
   const russianWords = PAIR_SOURCES.filter(({ translationLanguage }) => translationLanguage === 'ru')
-    .flatMap(({ id }) => readPairTable(id))
+    .flatMap(({ id }) => [...readPairTable(id)])
     .map(({ translation }) => translation);
   return findCognates(
     new Set(russianWords.sort()),
