@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createDictionaryServer, DICTIONARY_PAIR } from '../../../test/dictionaryServer';
 import { renderSignedInApp } from '../../../test/renderApp';
 import { createTestDependencies, createTestSession } from '../../../test/testDependencies';
@@ -32,6 +32,8 @@ it('lists a downloaded dictionary as installed', async () => {
 
   expect(await screen.findByText('EN → PL now works offline')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'On this device' })).toBeOnTheScreen();
+  // The list is fetched again after a download.
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
 });
 
 it('offers an update when the server has another version', async () => {
