@@ -17,6 +17,17 @@ function findModifierEntry(store: LexiconStore, modifier: string): RankedEntry |
   return undefined;
 }
 
+type ModifierFinder = (modifier: string) => RankedEntry | undefined;
+
+/** Caches its results, because the splits of one word share their modifiers. */
+function createModifierFinder(store: LexiconStore): ModifierFinder {
+  const entriesByModifier = new Map<string, RankedEntry | undefined>();
+  return (modifier) => {
+    if (!entriesByModifier.has(modifier)) entriesByModifier.set(modifier, findModifierEntry(store, modifier));
+    return entriesByModifier.get(modifier);
+  };
+}
+
 /** The paradigms lack declined participles (`-geschmückten`). */
 function findHeadEntries(store: LexiconStore, head: string): RankedEntry[] {
   if (SUFFIX_PATTERN.test(head)) return [];
@@ -39,15 +50,15 @@ function listSplits(text: string): [start: string, end: string][] {
   return splits;
 }
 
-function listSingleModifiers(store: LexiconStore, text: string): RankedEntry[][] {
-  const entry = findModifierEntry(store, text);
+function listSingleModifiers(findModifier: ModifierFinder, text: string): RankedEntry[][] {
+  const entry = findModifier(text);
   return entry ? [[entry]] : [];
 }
 
-function listModifierPairs(store: LexiconStore, text: string): RankedEntry[][] {
+function listModifierPairs(findModifier: ModifierFinder, text: string): RankedEntry[][] {
   return listSplits(text).flatMap(([start, end]) => {
-    const first = findModifierEntry(store, start);
-    const second = first && findModifierEntry(store, end);
+    const first = findModifier(start);
+    const second = first && findModifier(end);
     return first && second ? [[first, second]] : [];
   });
 }
@@ -71,10 +82,11 @@ export function splitCompound(store: LexiconStore, word: string): RankedEntry[] 
   const heads = listSplits(word)
     .map(([start, end]) => ({ start, entries: findHeadEntries(store, end) }))
     .filter(({ entries }) => entries.length > 0);
+  const findModifier = createModifierFinder(store);
   for (const listModifiers of [listSingleModifiers, listModifierPairs]) {
     const [bestParts] = heads
       .flatMap(({ start, entries }) =>
-        listModifiers(store, start).map((modifiers) => appendHead(modifiers, entries)),
+        listModifiers(findModifier, start).map((modifiers) => appendHead(modifiers, entries)),
       )
       .sort((left, right) => calculateLowestScore(right) - calculateLowestScore(left));
     if (bestParts) return bestParts;
