@@ -1,5 +1,4 @@
 import { useMemo, useRef, useState } from 'react';
-import { closeSheet } from '../../../../e2e/test/controls';
 
 export interface SheetController {
   isVisible: boolean;

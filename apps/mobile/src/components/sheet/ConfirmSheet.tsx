@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { closeSheet } from '../../../../../e2e/test/controls';
 import { useLocalization } from '../../hooks/contexts';
 import type { SheetController } from '../../hooks/useSheet';
 import { AppText } from '../AppText';

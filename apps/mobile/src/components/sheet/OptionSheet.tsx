@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { closeSheet } from '../../../../../e2e/test/controls';
 import type { SheetController } from '../../hooks/useSheet';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';

@@ -3,7 +3,6 @@ import { KeyboardAvoidingView, Platform, Pressable, ScrollView, StyleSheet, View
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { closeSheet } from '../../../../../e2e/test/controls';
 import type { SheetController } from '../../hooks/useSheet';
 import { SCREEN_PADDING, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';

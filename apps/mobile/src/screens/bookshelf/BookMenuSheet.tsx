@@ -1,7 +1,6 @@
 import { getBookStatus, markBookFinished, markBookUnread, type Book } from '@glosa/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { closeSheet } from '../../../../../e2e/test/controls';
 import { AppText } from '../../components/AppText';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';

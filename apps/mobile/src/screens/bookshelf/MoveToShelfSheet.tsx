@@ -1,6 +1,5 @@
 import { updateBook, type Book, type Shelf } from '@glosa/domain';
 import type { ReactNode } from 'react';
-import { closeSheet } from '../../../../../e2e/test/controls';
 import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';

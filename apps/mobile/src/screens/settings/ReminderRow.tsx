@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { Linking } from 'react-native';
-import { closeSheet } from '../../../../../e2e/test/controls';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineError';

@@ -2,7 +2,6 @@ import { MAX_SHELF_NAME_LENGTH, shelfSchema, type Shelf } from '@glosa/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { closeSheet } from '../../../../../e2e/test/controls';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/sheet/Sheet';
 import { TextField } from '../../components/TextField';

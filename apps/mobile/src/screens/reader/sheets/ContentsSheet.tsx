@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { closeSheet } from '../../../../../../e2e/test/controls';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { useLocalization } from '../../../hooks/contexts';

@@ -6,7 +6,6 @@ import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { closeSheet } from '../../../../../../e2e/test/controls';
 import { IconButton } from '../../../components/IconButton';
 import { useLocalization, useSession } from '../../../hooks/contexts';
 import { getBookImageUri } from '../../../services/books/bookFiles';

@@ -1,7 +1,6 @@
 import type { Block } from '@glosa/book-parser';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { closeSheet } from '../../../../../../e2e/test/controls';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/sheet/Sheet';

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { FlatList, Text, View } from 'react-native';
-import { closeSheet } from '../../../../../../e2e/test/controls';
 import { AppText } from '../../../components/AppText';
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchField } from '../../../components/SearchField';

@@ -1,7 +1,6 @@
 import { LANGUAGES, type Language } from '@glosa/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { closeSheet } from '../../../../../../e2e/test/controls';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
