@@ -5,8 +5,8 @@ import typescriptEslint from 'typescript-eslint';
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '**/test/**', 'e2e/**'];
 
 const DEV_IMPORTS = {
-  group: ['@glosa/dev', '@glosa/dev/*', '@glosa/preview', '**/dev/**'],
-  message: 'Only dev/, e2e/ and tests may import dev/.',
+  group: ['@glosa/dev', '@glosa/dev/*', '@glosa/preview', '**/dev/**', '**/e2e/**'],
+  message: 'Only dev/, e2e/ and tests may import dev/ or e2e/.',
 };
 const NODE_IMPORTS = { group: ['node:*'], message: 'Hermes has no Node.js modules.' };
 const REACT_IMPORTS = {
