@@ -24,7 +24,7 @@ export function AppLogo({ size = 72 }: { size?: number }): ReactNode {
         <Svg width={size} height={size} viewBox="0 0 72 72">
           <Text
             x={36}
-            y={50}
+            y={48}
             textAnchor="middle"
             fontFamily={FONTS.serifSemiBold}
             fontSize={44}
@@ -32,7 +32,7 @@ export function AppLogo({ size = 72 }: { size?: number }): ReactNode {
           >
             {APP_NAME.charAt(0)}
           </Text>
-          <Rect x={21} y={55} width={30} height={4} rx={2} fill={UNDERLINE_COLOR} />
+          <Rect x={21} y={53} width={30} height={4} rx={2} fill={UNDERLINE_COLOR} />
         </Svg>
       </LinearGradient>
     </View>
