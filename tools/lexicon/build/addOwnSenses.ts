@@ -10,6 +10,8 @@ const OWN_WEIGHT = 2;
 const INVERTED_WEIGHT_FACTOR = 0.7;
 /** A rare headword is seldom the best translation of its own translations. */
 const RARE_HEADWORD_SHARE = 0.5;
+/** English has rows of its own, so the gloss of a rare word should not make `appoint` mean `ustanowić`. */
+const RARE_ENGLISH_GLOSS_WEIGHT_FACTOR = 0.25;
 const WEIGHT_DECAY_PER_TRANSLATION = 0.7;
 const WEIGHT_DECAY_PER_SENSE = 0.25;
 
@@ -44,7 +46,8 @@ function addSenseEdges(graph: WordGraph, sense: OwnSense, weight: number): void 
   const terms = listTerms(sense, sense.isRare && sense.language !== graph.language ? RARE_HEADWORD_SHARE : 1);
   for (const source of terms.filter(({ language }) => language === graph.language)) {
     const word = graph.getWord(source.text);
-    word.isOwn = true;
+    // English cells hold many participles and comparatives that are no lemmas: `covered`, `greater`.
+    word.isOwn ||= graph.language !== 'en' || sense.language === 'en';
     for (const { language, text, share } of terms) {
       if (language === graph.language) continue;
       addEdge(word, {
@@ -66,7 +69,9 @@ export function addOwnSenses(graph: WordGraph, senses: OwnSense[]): void {
       graph.addOwnSense(sense);
       addSenseEdges(graph, sense, weight);
     } else if (sense.isInvertible) {
-      addSenseEdges(graph, sense, weight * INVERTED_WEIGHT_FACTOR);
+      const isRareEnglishGloss = sense.isRare && graph.language === 'en';
+      const factor = isRareEnglishGloss ? RARE_ENGLISH_GLOSS_WEIGHT_FACTOR : INVERTED_WEIGHT_FACTOR;
+      addSenseEdges(graph, sense, weight * factor);
     }
   }
 }

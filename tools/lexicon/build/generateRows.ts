@@ -17,6 +17,7 @@ import { indexExpressions } from './indexExpressions';
 import type { LemmaParadigm } from './inflectWord';
 import { readOwnSenses, type OwnSense } from './ownEntries';
 import { readOwnForms, type OwnFormRow } from './ownForms';
+import { removeInflectedHeadwords } from './removeInflectedHeadwords';
 import { WordGraph, type Word } from './wordGraph';
 
 const REGULAR_ENGLISH_VERB_ENDING = /(?:..ed|ing|s)$/;
@@ -39,6 +40,7 @@ function createGraph(language: Language, ownSenses: OwnSense[], ownForms: OwnFor
     ownForms.filter(({ kind }) => kind === 'aspects'),
   );
   assignPartsOfSpeech(graph);
+  removeInflectedHeadwords(graph);
   assignPriors(graph);
   return graph;
 }

@@ -25,7 +25,7 @@ export interface OwnSense {
 
 const PINNED_FILE_NAME = /-(?:function|archaic)\b/;
 const SOURCE_ONLY_FILE_NAME = /-(?:dialect|offensive)\b/;
-const RARE_WORD_FILE_NAME = /-(?:fiction|english)\b/;
+const RARE_WORD_FILE_NAME = /-(?:fiction|modern|english)\b/;
 
 /** Returns the senses in rank order: pinned files first, then by file name and line. */
 export function readOwnSenses(ownDirectory: string): OwnSense[] {

@@ -27,7 +27,7 @@ export interface Word {
   text: string;
   gender: Gender | null;
   pronunciation: string | null;
-  /** True when an own row has the word as its headword or in a cell. */
+  /** True when an own row attests the word as a lemma. */
   isOwn: boolean;
   edges: Edge[];
   /** The summed weight of `edges`. */

@@ -89,6 +89,7 @@ describe('lemmatization', () => {
   it.each<[string, Language, string]>([
     ['nezpíval', 'en', 'not to sing'],
     ['nebojí', 'en', 'not to be afraid'],
+    ['nechceš', 'en', 'not to want'],
     ['neřekla', 'en', 'not to say'],
     ['nezpíval', 'pl', 'nie śpiewać'],
   ])('negates the dictionary form of Czech "%s" in %s', (form, target, translation) => {
@@ -130,6 +131,8 @@ describe('ranking', () => {
 
   it.each<[Language, Language, string, string]>([
     ['en', 'pl', 'house', 'dom'],
+    ['en', 'pl', 'covered', 'pokrywać'],
+    ['en', 'pl', "ship's", 'statek'],
     ['en', 'cs', 'house', 'dům'],
     ['en', 'uk', 'light', 'світло'],
     ['en', 'uk', 'our', 'наш'],
