@@ -2,7 +2,7 @@ import type { Language, PartOfSpeech } from '@glosa/domain';
 import { isGrammarNote } from '@glosa/translator';
 import { addWeight } from '../collections';
 import type { OwnSense } from './ownEntries';
-import { addEdge, type WordGraph } from './wordGraph';
+import { addEdge, type Edge, type WordGraph } from './wordGraph';
 
 /** An own row outvotes one open dictionary, but not several that agree. */
 const OWN_WEIGHT = 2;
@@ -87,6 +87,7 @@ export function removeSourceOnlyTranslations(graph: WordGraph, senses: OwnSense[
         ),
       ),
   );
-  for (const word of [...graph.vocabulary.values()].flat())
-    word.edges = word.edges.filter((edge) => !excludedTargets.has(edge.target));
+  const isRetained = (edge: Edge): boolean => !excludedTargets.has(edge.target);
+  for (const word of graph.listWords())
+    if (!word.edges.every(isRetained)) word.edges = word.edges.filter(isRetained);
 }

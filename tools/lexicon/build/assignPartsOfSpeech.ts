@@ -6,7 +6,7 @@ function listPartsOfSpeech(edges: Edge[]): PartOfSpeech[] {
   for (const { partOfSpeech } of edges) {
     if (partOfSpeech && !partsOfSpeech.includes(partOfSpeech)) partsOfSpeech.push(partOfSpeech);
   }
-  return partsOfSpeech.sort((left, right) => sumWeights(edges, right) - sumWeights(edges, left));
+  return partsOfSpeech.toSorted((left, right) => sumWeights(edges, right) - sumWeights(edges, left));
 }
 
 function inferPartOfSpeech(preferred: PartOfSpeech[], other: PartOfSpeech[]): PartOfSpeech | null {
@@ -14,14 +14,14 @@ function inferPartOfSpeech(preferred: PartOfSpeech[], other: PartOfSpeech[]): Pa
 }
 
 /** Sets each word's parts of speech, and gives an edge without one that of its two words. */
-export function assignPartsOfSpeech({ language, vocabulary }: WordGraph): void {
-  for (const word of [...vocabulary.values()].flat()) {
+export function assignPartsOfSpeech(graph: WordGraph): void {
+  for (const word of graph.listWords()) {
     word.partsOfSpeech = listPartsOfSpeech(word.edges);
     if (word.edges.every((edge) => edge.partOfSpeech !== null)) continue;
     for (const edge of word.edges) {
       // An English word often has several parts of speech, so the other word decides.
       edge.partOfSpeech ??=
-        language === 'en'
+        graph.language === 'en'
           ? inferPartOfSpeech(edge.target.partsOfSpeech, word.partsOfSpeech)
           : inferPartOfSpeech(word.partsOfSpeech, edge.target.partsOfSpeech);
     }

@@ -33,14 +33,14 @@ export interface Headword {
   words: Word[];
   ownSenses: OwnSense[];
   isIrregularVerbForm: boolean;
-  /** The words of the lemmas of which the key is also an inflected form. */
-  lemmaWords: Word[];
+  /** The own words of the lemmas of which the key is also an inflected form. */
+  ownLemmaWords: Word[];
 }
 
-function isListedInflection({ words, lemmaWords }: Headword): boolean {
+function isListedInflection({ words, ownLemmaWords }: Headword): boolean {
   return (
     !words.some((word) => word.isOwn) &&
-    lemmaWords.some((lemma) => lemma.isOwn && sumEvidence(words) < MIN_LEMMA_EVIDENCE_SHARE * lemma.evidence)
+    ownLemmaWords.some((lemma) => sumEvidence(words) < MIN_LEMMA_EVIDENCE_SHARE * lemma.evidence)
   );
 }
 
@@ -74,7 +74,8 @@ function createLexeme(headword: Headword, partOfSpeech: PartOfSpeech | null): Le
     pronunciation: word.pronunciation,
     isReference: false,
     commonness:
-      Math.log1p(sumWeights(word.edges, partOfSpeech)) + FREQUENCY_COMMONNESS_FACTOR * word.logFrequency,
+      Math.log1p(sumWeights(word.edges, partOfSpeech)) +
+      FREQUENCY_COMMONNESS_FACTOR * (word.logFrequency ?? 0),
   };
   return Object.assign(lexeme, { exactMatchBonus: selectExactMatchBonus(headword, lexeme, ownSense) });
 }

@@ -15,8 +15,8 @@ import { createLinks } from './createLinks';
 import { encodeMorphology, type StoredValue } from './encodeMorphology';
 import { indexExpressions } from './indexExpressions';
 import type { LemmaParadigm } from './inflectWord';
-import { readOwnSenses, type OwnSense } from './ownEntries';
-import { readOwnForms, type OwnFormRow } from './ownForms';
+import type { OwnSense } from './ownEntries';
+import type { OwnFormRow } from './ownForms';
 import { removeInflectedHeadwords } from './removeInflectedHeadwords';
 import { WordGraph, type Word } from './wordGraph';
 
@@ -52,33 +52,43 @@ function indexReferenceLexemes(ownForms: OwnFormRow[]): Map<string, Lexeme[]> {
   return lexemesByForm;
 }
 
-/** Yields the lexicon's rows for one source language. With a null `ownDirectory` they hold open data only. */
-export function* generateRows(language: Language, ownDirectory: string | null): Generator<StoredValue> {
-  const ownForms = ownDirectory ? readOwnForms(ownDirectory, language) : [];
-  const graph = createGraph(language, ownDirectory ? readOwnSenses(ownDirectory) : [], ownForms);
+function indexByRoot(paradigms: LemmaParadigm[]): Map<string, LemmaParadigm[]> {
+  const paradigmsByRoot = new Map<string, LemmaParadigm[]>();
+  for (const paradigm of paradigms) appendValue(paradigmsByRoot, paradigm.root, paradigm);
+  return paradigmsByRoot;
+}
+
+/** Yields the lexicon's rows for one source language. */
+export function* generateRows(
+  language: Language,
+  ownSenses: OwnSense[],
+  ownForms: OwnFormRow[],
+): Generator<StoredValue> {
+  const graph = createGraph(language, ownSenses, ownForms);
 
   const irregularRows = FORM_SOURCES.filter((source) => source.language === language)
     .flatMap(({ id }) => readFormTable(id))
     .concat(ownForms.filter(({ kind }) => kind !== 'aspects'));
-  const paradigmsByRoot = new Map<string, LemmaParadigm[]>();
-  for (const paradigm of collectParadigms(language, graph.vocabulary, irregularRows))
-    appendValue(paradigmsByRoot, paradigm.root, paradigm);
+  const paradigms = collectParadigms(language, graph.vocabulary, irregularRows);
+  const paradigmsByRoot = indexByRoot(paradigms);
   assignFrequencies(graph.vocabulary, paradigmsByRoot, readFrequencyTable(language));
   yield* encodeMorphology(paradigmsByRoot);
 
   const irregularVerbForms = new Set(language === 'en' ? listIrregularVerbForms(irregularRows) : []);
   const referenceLexemes = indexReferenceLexemes(ownForms);
-  const getWords = (key: string): Word[] => graph.vocabulary.get(key) ?? [];
-  for (const key of new Set([...graph.vocabulary.keys(), ...referenceLexemes.keys()])) {
-    const words = getWords(key);
-    const ownSenses = graph.getOwnSenses(key);
+  const getOwnWords = (key: string): Word[] => graph.vocabulary.get(key)?.filter((word) => word.isOwn) ?? [];
+  const ownParadigmsByRoot = indexByRoot(paradigms.filter(({ lemma }) => getOwnWords(lemma).length > 0));
+  for (const [key, words] of graph.vocabulary) {
+    const headwordSenses = graph.getOwnSenses(key);
     const lexemes = createLexemes({
       words,
-      ownSenses,
+      ownSenses: headwordSenses,
       isIrregularVerbForm: irregularVerbForms.has(key),
-      lemmaWords: key.includes(' ') ? [] : findLemmaKeys(paradigmsByRoot, key).flatMap(getWords),
+      ownLemmaWords: key.includes(' ') ? [] : findLemmaKeys(ownParadigmsByRoot, key).flatMap(getOwnWords),
     }).concat(referenceLexemes.get(key) ?? []);
-    yield ['words', key, encodeWordRecord(lexemes, createLinks(words, ownSenses))];
+    yield ['words', key, encodeWordRecord(lexemes, createLinks(words, headwordSenses))];
   }
+  for (const [key, lexemes] of referenceLexemes)
+    if (!graph.vocabulary.has(key)) yield ['words', key, encodeWordRecord(lexemes, createLinks([], []))];
   yield* indexExpressions(graph);
 }

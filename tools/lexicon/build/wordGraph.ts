@@ -34,8 +34,8 @@ export interface Word {
   evidence: number;
   /** Those of `edges`, the heaviest first. Set by `assignPartsOfSpeech`. */
   partsOfSpeech: PartOfSpeech[];
-  /** Set by `assignFrequencies`. */
-  logFrequency: number;
+  /** Set by `assignFrequencies`. Null for a word without a listed form. */
+  logFrequency: number | null;
 }
 
 /** Words by look-up key. */
@@ -58,6 +58,10 @@ export class WordGraph {
     return this.ownSenses.get(key) ?? [];
   }
 
+  *listWords(): Generator<Word> {
+    for (const words of this.vocabulary.values()) yield* words;
+  }
+
   getWord(text: string): Word {
     const key = text.toLowerCase();
     const words = this.vocabulary.get(key);
@@ -72,7 +76,7 @@ export class WordGraph {
       edges: [],
       evidence: 0,
       partsOfSpeech: [],
-      logFrequency: 0,
+      logFrequency: null,
     };
     if (words) words.push(word);
     else this.vocabulary.set(key, [word]);
@@ -86,7 +90,8 @@ export class WordGraph {
       text,
       partsOfSpeech: [],
       evidence: 0,
-      prior: 1,
+      // After an integer, a fraction would make V8 change the layout of every translation.
+      prior: NaN,
     }));
   }
 }
@@ -96,8 +101,9 @@ export function addEdge(word: Word, edge: Edge): void {
   word.edges.push(edge);
   word.evidence += weight;
   target.evidence += weight;
+  // `concat` allocates the exact length, and a spread reserves 16 further elements for each translation.
   if (partOfSpeech && !target.partsOfSpeech.includes(partOfSpeech))
-    target.partsOfSpeech = [...target.partsOfSpeech, partOfSpeech];
+    target.partsOfSpeech = target.partsOfSpeech.concat(partOfSpeech);
 }
 
 export function sumWeights(edges: Edge[], partOfSpeech: PartOfSpeech | null): number {
