@@ -1,6 +1,6 @@
 import { OBJECT_REPLACEMENT_CHARACTER } from '@glosa/book-parser';
 import { z } from 'zod';
-import { listBlocks } from './describeBook';
+import { getPlainText } from './describeBook';
 import type { BookResult } from './readBooks';
 
 /** A null value is not checked. */
@@ -44,11 +44,7 @@ function compareBook(entry: ManifestEntry, result: BookResult | undefined): stri
   if ('error' in result) return [`${result.error.code}: ${result.error.message}`];
 
   const { book } = result;
-  const text = collapseText(
-    listBlocks(book)
-      .map((block) => block.text)
-      .join(' '),
-  );
+  const text = collapseText(getPlainText(book));
   const mismatches = [
     ...compareField('title', book.metadata.title, entry.title),
     ...compareField('author', book.metadata.author, entry.author),
