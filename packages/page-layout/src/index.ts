@@ -1,4 +1,3 @@
-export { findFloorIndex } from './binarySearch';
 export { applyEmphasis, type Font } from './font';
 export * from './fontMetrics';
 export * from './hitTesting';

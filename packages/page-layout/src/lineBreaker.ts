@@ -1,5 +1,4 @@
-import type { TextRange } from '@glosa/text';
-import { findFloorIndex } from './binarySearch';
+import { findFloorIndex, type TextRange } from '@glosa/text';
 import type { Hyphenator } from './layoutOptions';
 import type { StyledText } from './styledText';
 import { findCharacterBreaks, findDashBreaks, findHyphenationBreaks, type WordBreak } from './wordBreaks';

@@ -1,6 +1,5 @@
 import type { Section } from '@glosa/book-parser';
-import type { TextRange } from '@glosa/text';
-import { findFloorIndex } from './binarySearch';
+import { findFloorIndex, type TextRange } from '@glosa/text';
 import type { LayoutOptions } from './layoutOptions';
 import type { Page } from './page';
 import { breakPages } from './pageBreaker';

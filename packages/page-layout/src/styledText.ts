@@ -1,6 +1,5 @@
 import type { Link, StyledRun, TableBlock, TextBlock } from '@glosa/book-parser';
-import type { TextRange } from '@glosa/text';
-import { findFloorIndex } from './binarySearch';
+import { findFloorIndex, type TextRange } from '@glosa/text';
 import { createFont, type Font, type FontStyle } from './font';
 import type { LayoutOptions } from './layoutOptions';
 

@@ -1,3 +1,4 @@
+export { findFloorIndex, findPartitionIndex } from './binarySearch';
 export { foldSearchText } from './foldSearchText';
 export { cleanLookupText, normalizeLookupKey } from './lookupText';
 export { findSentence, splitSentences } from './sentences';

@@ -1,15 +1,12 @@
+import { findFloorIndex } from '@glosa/text';
 import type { Block } from '../bookContent';
 
 /** Returns the index of the block that contains `offset`, or of the last block if `offset` is past the end. */
 export function findBlockIndex(blocks: readonly Block[], offset: number): number {
-  let lowIndex = 0;
-  let highIndex = blocks.length - 1;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.ceil((lowIndex + highIndex) / 2);
-    if ((blocks[middleIndex]?.offset ?? Infinity) <= offset) lowIndex = middleIndex;
-    else highIndex = middleIndex - 1;
-  }
-  return lowIndex;
+  return Math.max(
+    0,
+    findFloorIndex(blocks, offset, (block) => block.offset),
+  );
 }
 
 /** Like `findBlockIndex`, but an anchor after a block's last character belongs to the next block. */

@@ -1,4 +1,5 @@
 import type { LanguagePair } from '@glosa/domain';
+import { findPartitionIndex } from '@glosa/text';
 import type { LexiconStore } from '../lexiconStore';
 import {
   BLOCK_COUNT_OFFSET,
@@ -57,20 +58,12 @@ function readIndex(readRange: RangeReader): DictionaryIndex {
   readBytes(getBlockOffset(blockCount) - 1, 1);
 
   function readBlock(rowPrefix: Uint8Array): Uint8Array {
-    let lowIndex = 0;
-    let highIndex = blockCount - 1;
-    while (lowIndex < highIndex) {
-      const middleIndex = (lowIndex + highIndex + 1) >> 1;
-      const order = compareKeyBytes(
-        rowPrefix,
-        indexBytes,
-        getOffset(middleIndex),
-        getOffset(middleIndex + 1),
-      );
-      if (order < 0) highIndex = middleIndex - 1;
-      else lowIndex = middleIndex;
-    }
-    return readBytes(getBlockOffset(lowIndex), getBlockOffset(lowIndex + 1) - getBlockOffset(lowIndex));
+    const nextBlockIndex = findPartitionIndex(
+      blockCount,
+      (index) => compareKeyBytes(rowPrefix, indexBytes, getOffset(index), getOffset(index + 1)) >= 0,
+    );
+    const blockIndex = Math.max(0, nextBlockIndex - 1);
+    return readBytes(getBlockOffset(blockIndex), getBlockOffset(blockIndex + 1) - getBlockOffset(blockIndex));
   }
 
   return { keyFilter: indexBytes.subarray(getOffset(blockCount)), readBlock };

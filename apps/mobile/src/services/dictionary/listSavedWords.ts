@@ -1,4 +1,5 @@
 import type { SavedWord } from '@glosa/domain';
+import { findPartitionIndex } from '@glosa/text';
 import type { RecordTableState } from '../records/recordTable';
 
 /** Above this number of changed records, sorting again is faster than moving each one. */
@@ -21,15 +22,10 @@ function sortWords(records: SavedWord[]): SavedWord[] {
 }
 
 function findInsertionIndex(sortedWords: SavedWord[], word: SavedWord): number {
-  let lowIndex = 0;
-  let highIndex = sortedWords.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    const middleWord = sortedWords[middleIndex];
-    if (middleWord && compareByRecency(middleWord, word) < 0) lowIndex = middleIndex + 1;
-    else highIndex = middleIndex;
-  }
-  return lowIndex;
+  return findPartitionIndex(sortedWords.length, (index) => {
+    const listedWord = sortedWords[index];
+    return listedWord !== undefined && compareByRecency(listedWord, word) < 0;
+  });
 }
 
 /** A write replaces a record at its index or appends one, so comparing references finds the changes. */

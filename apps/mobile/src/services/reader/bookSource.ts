@@ -1,6 +1,5 @@
 import type { Block, Section } from '@glosa/book-parser';
-import { findFloorIndex } from '@glosa/page-layout';
-import type { TextRange } from '@glosa/text';
+import { findFloorIndex, type TextRange } from '@glosa/text';
 import type { BookManifest } from '../books/bookFiles';
 
 /** The current section, its neighbors, and those of a note or the spoken sentence. */

@@ -1,7 +1,6 @@
 import type { Block } from '@glosa/book-parser';
 import { MAX_LOOKUP_LENGTH, MAX_LOOKUP_WORD_COUNT } from '@glosa/domain';
-import { findFloorIndex } from '@glosa/page-layout';
-import { findWordAt, tokenizeText, type TextRange } from '@glosa/text';
+import { findFloorIndex, findWordAt, tokenizeText, type TextRange } from '@glosa/text';
 
 /** Only this many characters on each side are tokenized, so that a long paragraph costs no more. */
 const WINDOW_RADIUS = 2 * MAX_LOOKUP_LENGTH;
