@@ -1,11 +1,21 @@
 import type { Language } from '@glosa/domain';
 import type { Word, WordGraph } from './wordGraph';
 
+const CZECH_NEGATED_NON_INFINITIVE = /^ne\S+(?<!t|[oíé]ci)(?: s[ei])?$/;
+const ENGLISH_NEGATION = / not\b|n't\b/;
+
+/** `nechce` has no part of speech, because it is listed under the English phrase `does not want`. */
+function isNegatedCzechVerbForm({ key, partsOfSpeech: [partOfSpeech], edges }: Word): boolean {
+  if (!CZECH_NEGATED_NON_INFINITIVE.test(key)) return false;
+  return partOfSpeech
+    ? partOfSpeech === 'verb'
+    : edges.some(({ target }) => ENGLISH_NEGATION.test(target.text));
+}
+
 const INFLECTED_HEADWORD_TESTS: Partial<Record<Language, (word: Word) => boolean>> = {
   // A possessive, listed as the translation of an adjective: `ship's`.
   en: ({ key }) => /^\S+'s$/.test(key),
-  // A negated verb other than an infinitive: `nechce`, listed as `does not want`.
-  cs: ({ key, partsOfSpeech }) => partsOfSpeech[0] === 'verb' && /^ne\S+(?<!t|[oíé]ci)$/.test(key),
+  cs: isNegatedCzechVerbForm,
 };
 
 /** Removes the headwords that would keep a rewrite rule from reducing a form to its lemma. */
