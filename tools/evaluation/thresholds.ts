@@ -2,15 +2,18 @@ import type { LanguagePair } from '@glosa/domain';
 import { calculateMean, type PairScores } from './report';
 import { METRICS, type Scores } from './scorePair';
 
-const MIN_MEAN_SCORES: Scores = { coverage: 96, top1: 77, top5: 90 };
-const MIN_PAIR_SCORES: Scores = { coverage: 90, top1: 66, top5: 82 };
+const MIN_MEAN_SCORES: Scores = { coverage: 97, top1: 78, top5: 90.5 };
+const MIN_PAIR_SCORES: Scores = { coverage: 95.5, top1: 69, top5: 84 };
 
 /** By source language, or by pair. */
 const MIN_SCORE_OVERRIDES: Partial<Record<string, Partial<Scores>>> = {
   en: { coverage: 98.5 },
+  // The Ukrainian text has historical spellings.
+  uk: { coverage: 90.5 },
   'en-pl': { top1: 73 },
-  'en-uk': { top1: 72 },
-  'en-cs': { top1: 69 },
+  'en-uk': { top1: 73 },
+  'en-cs': { top1: 70 },
+  'de-cs': { top1: 71 },
 };
 
 function getMinScores({ source, target }: LanguagePair): Scores {
