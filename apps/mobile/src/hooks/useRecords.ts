@@ -1,9 +1,8 @@
 import { createDefaultSettings, type RecordsByType, type RecordType, type Settings } from '@glosa/domain';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import type { LocalBook } from '../services/books/bookFiles';
-import type { Unsubscribe } from '../services/dependencies';
 import type { RecordTable, RecordTableState } from '../services/records/recordTable';
 import { useSession } from './contexts';
 import { useThrowToBoundary } from './useThrowToBoundary';
@@ -12,10 +11,6 @@ export interface RecordList<StoredRecord> {
   /** Includes tombstones: filter by `deletedAt`. */
   records: StoredRecord[];
   isLoaded: boolean;
-}
-
-function skipSubscription(): Unsubscribe {
-  return () => undefined;
 }
 
 function useLoadedTable<Type extends RecordType>(type: Type): RecordTable<RecordsByType[Type]> {
@@ -35,10 +30,27 @@ export function useRecord<Type extends RecordType>(
   );
 }
 
-/** Follows changes only while the screen is focused, so that a page turn does not render the screens below it. */
+/**
+ * Follows changes only while the screen is focused, so that a page turn does not render the screens below it.
+ * `useIsFocused` would render the whole screen as it loses the focus, which delays the next one.
+ */
 export function useTableState<Type extends RecordType>(type: Type): RecordTableState<RecordsByType[Type]> {
   const { store } = useLoadedTable(type);
-  return useSyncExternalStore(useIsFocused() ? store.subscribe : skipSubscription, store.getState);
+  const navigation = useNavigation();
+  const subscribeWhileFocused = useCallback(
+    (onChange: () => void) => {
+      const removeStoreListener = store.subscribe(() => {
+        if (navigation.isFocused()) onChange();
+      });
+      const removeFocusListener = navigation.addListener('focus', onChange);
+      return () => {
+        removeStoreListener();
+        removeFocusListener();
+      };
+    },
+    [navigation, store],
+  );
+  return useSyncExternalStore(subscribeWhileFocused, store.getState);
 }
 
 export function useRecordList<Type extends RecordType>(type: Type): RecordList<RecordsByType[Type]> {

@@ -74,6 +74,25 @@ describe('layout changes', () => {
     expect(reader.getPageText()).toBe('c');
   });
 
+  it('replaces the neighbours of the previous layout when they are loaded', async () => {
+    const reader = await openReader(4);
+    await reader.actions.loadNeighbors();
+    reader.actions.setLayoutOptions(createLayoutOptions({ height: 30 }));
+    await reader.actions.loadNeighbors();
+    expect(reader.getState().neighbors).toMatchObject([
+      { slot: -1, page: { start: 2 } },
+      { slot: 1, page: { start: 6 } },
+    ]);
+  });
+
+  it('turns to a page of the new layout before the neighbours are loaded', async () => {
+    const reader = await openReader(4);
+    await reader.actions.loadNeighbors();
+    reader.actions.setLayoutOptions(createLayoutOptions({ height: 30 }));
+    await reader.actions.turnPage(1);
+    expect(reader.getPageText()).toBe('d');
+  });
+
   it('saves no position', async () => {
     const reader = await openReader(4);
     reader.actions.setLayoutOptions(createLayoutOptions({ fontSize: 30 }));

@@ -192,7 +192,10 @@ export function createReaderStore(options: ReaderStoreOptions): ReaderStore {
 
   async function loadPageAt(offset: number): Promise<Page | null> {
     if (offset < 0 || offset >= source.charCount) return null;
-    return getLayout(await source.loadSectionAt(offset)).getPageAt(offset);
+    const layout = getLayout(await source.loadSectionAt(offset));
+    // The footer would otherwise count a new section's pages during the turn into it.
+    layout.countPages();
+    return layout.getPageAt(offset);
   }
 
   async function revealOffset(offset: number): Promise<void> {
@@ -226,7 +229,8 @@ export function createReaderStore(options: ReaderStoreOptions): ReaderStore {
       if (newOptions === layoutOptions) return;
       layoutOptions = newOptions;
       layouts = new WeakMap();
-      setState(moveAnchor(currentSection, anchorOffset));
+      // The neighbours are off screen, so they stay mounted until `loadNeighbors` updates their words.
+      setState(({ neighbors }) => ({ ...moveAnchor(currentSection, anchorOffset), neighbors }));
     },
   };
   return { ...store, actions };

@@ -23,6 +23,7 @@ import { TaskProgressBar } from './TaskProgressBar';
 import { useBookActions } from './useBookActions';
 import { useBookQuery } from './useBookQuery';
 import { useIsLibraryLoading } from './useIsLibraryLoading';
+import { useLayoutResourcePreload } from './useLayoutResourcePreload';
 
 export function BookshelfScreen(): ReactNode {
   const { getText } = useLocalization();
@@ -51,6 +52,7 @@ export function BookshelfScreen(): ReactNode {
 
   const hasBooks = books.length > 0;
   const currentBook = query === null ? findCurrentBook(books) : undefined;
+  useLayoutResourcePreload(currentBook ?? books[0]);
   const downloadingBook = books.find(({ catalogId }) => catalogId && catalogId === download.activeCatalogId);
   const listHeader = (
     <>

@@ -2,6 +2,7 @@ import type { Book } from '@glosa/domain';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { useBookLanguagePair } from '../../hooks/useBookLanguagePair';
 import { usePageThemeName } from '../../hooks/useReaderAppearance';
 import { useSheet } from '../../hooks/useSheet';
 import type { OpenedBook } from '../../services/reader/openBook';
@@ -28,6 +29,7 @@ export function ReaderView({ book, openedBook, onReadError }: ReaderViewProps): 
   // Android rejects the deactivation when its activity has already been destroyed.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const model = useReaderModel(book, openedBook, onReadError);
+  const sourceLanguage = useBookLanguagePair(book).source;
   const [pageThemeName] = usePageThemeName();
   const isPlayerOpen = useStore(model.readAloudStore, (state) => state.language !== null);
   const selection = useStore(model.selectionStore, (state) => state.selection);
@@ -49,7 +51,12 @@ export function ReaderView({ book, openedBook, onReadError }: ReaderViewProps): 
   return (
     <ReaderContext value={model}>
       <ReaderTopBar bookTitle={book.title} onShowSheet={showSheet} />
-      <Pager book={book} translationSheetHeight={translationSheetHeight} onShowSheet={showSheet} />
+      <Pager
+        bookLanguage={book.language}
+        sourceLanguage={sourceLanguage}
+        translationSheetHeight={translationSheetHeight}
+        onShowSheet={showSheet}
+      />
       {isPlayerOpen ? (
         <ReadAloudPlayer />
       ) : (

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { usePreference } from '../../hooks/usePreference';
 import { usePageFontSize } from '../../hooks/useReaderAppearance';
-import { createHyphenator, loadFontMetrics } from '../../services/reader/layoutResources';
+import { createHyphenator, loadFontMetrics, PAGE_TYPEFACES } from '../../services/reader/layoutResources';
 import { usePageFrame } from './usePageFrame';
 
 export function useLayoutOptions(book: Book): LayoutOptions {
@@ -20,7 +20,7 @@ export function useLayoutOptions(book: Book): LayoutOptions {
     () => ({
       width,
       height,
-      typeface: typeface === 'serif' ? 'Literata' : 'Inter',
+      typeface: PAGE_TYPEFACES[typeface],
       fontSize,
       lineSpacing,
       isJustified: textAlignment === 'justified',

@@ -1,7 +1,9 @@
 /// <reference types="expo/types/metro-require" />
 /* eslint-disable @typescript-eslint/no-require-imports --
    Metro evaluates a module on its first `require`. Imports would evaluate 1.6 MB of tables at startup. */
-import type { FontFace, FontMetrics, Hyphenator } from '@glosa/page-layout';
+import type { FontFace, FontMetrics, Hyphenator, Typeface } from '@glosa/page-layout';
+
+export const PAGE_TYPEFACES = { serif: 'Literata', sans: 'Inter' } as const;
 
 const METRICS_LOADERS: Record<FontFace, () => FontMetrics> = {
   Literata_400Regular: () =>
@@ -44,4 +46,12 @@ export function loadFontMetrics(face: FontFace): FontMetrics {
 export function createHyphenator(language: string): Hyphenator | null {
   const loadHyphenation = HYPHENATION_LOADERS[language];
   return loadHyphenation ? (word) => loadHyphenation().hyphenateSync(word) : null;
+}
+
+/** Evaluates the tables that nearly every chapter needs: the text, italic and heading faces, and the patterns. */
+export function preloadLayoutResources(typeface: Typeface, language: string): void {
+  for (const variant of ['400Regular', '400Regular_Italic', '600SemiBold'] as const) {
+    loadFontMetrics(`${typeface}_${variant}`);
+  }
+  HYPHENATION_LOADERS[language]?.();
 }

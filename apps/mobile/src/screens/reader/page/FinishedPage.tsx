@@ -1,20 +1,23 @@
-import type { Book } from '@glosa/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ShelvedBookCover } from '../../../components/ShelvedBookCover';
 import { useLocalization } from '../../../hooks/contexts';
+import { useRecord } from '../../../hooks/useRecords';
 import { SPACING } from '../../../theme/tokens';
 import { BookshelfButton } from '../BookshelfButton';
+import { useReader } from '../readerContext';
 import { usePageFrame } from '../usePageFrame';
 
 const COVER_WIDTH = 132;
 /** A phone in landscape has no room for the cover. */
 const MIN_HEIGHT_WITH_COVER = 440;
 
-export function FinishedPage({ book }: { book: Book }): ReactNode {
+export function FinishedPage(): ReactNode {
   const { getText } = useLocalization();
   const { height } = usePageFrame();
+  const book = useRecord('book', useReader().bookId);
+  if (!book) return null;
   return (
     <View style={styles.page}>
       {height >= MIN_HEIGHT_WITH_COVER && <ShelvedBookCover book={book} width={COVER_WIDTH} />}

@@ -44,14 +44,6 @@ export function usePageSwipe(slotWidth: number): PageSwipe {
     [position, readerStore, targetSlot],
   );
 
-  // Mounting a page during the slide would drop frames.
-  const pageWithoutNeighbors = useReaderState((state) => (state.hasLoadedNeighbors ? null : state.page));
-  useEffect(() => {
-    if (!pageWithoutNeighbors) return;
-    const timeoutId = setTimeout(() => void actions.loadNeighbors(), MOTION_DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [actions, pageWithoutNeighbors]);
-
   const swipeGesture = useMemo(() => {
     const { loadNeighbors, turnToSlot } = actions;
 
