@@ -20,7 +20,7 @@ async function readOnePage(app: AppDriver): Promise<void> {
   await app.openBook(READER_BOOK_TITLE);
   await findTouchPoint(getPageWord(app, 'ferry'));
   await swipePage(app);
-  await expect(app.page.getByTestId('reader-page')).not.toContainText('I. The Harbour');
+  await expect(app.page.getByTestId('reader-page-number')).toHaveText(/^Page 2 of/);
   await app.tapButton('common.back');
   await app.openTab('profile');
 }

@@ -5,6 +5,8 @@ import type { MessageKey } from '@glosa/mobile/src/locales/messages';
 import { getDeviceKey } from '@glosa/mobile/src/services/storageKeys';
 
 const DRAG_STEP_COUNT = 8;
+/** A release in motion starts a fling, and Chromium suppresses the tap that follows one. */
+const RELEASE_DELAY_MS = 120;
 
 export interface Point {
   x: number;
@@ -88,6 +90,7 @@ export class AppDriver {
       const point = { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
       await client.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
     }
+    await this.page.waitForTimeout(RELEASE_DELAY_MS);
     await client.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await client.detach();
   }
