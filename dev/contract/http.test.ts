@@ -1,4 +1,4 @@
-import { COLLECTION_PATHS } from '@glosa/domain';
+import { COLLECTION_PATHS, MAX_PUSH_BODY_BYTES } from '@glosa/domain';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { API_IMPLEMENTATIONS, type ContractApi } from '../test/apiImplementations';
 
@@ -49,6 +49,40 @@ describe.each(API_IMPLEMENTATIONS)('$name API', ({ startApi }) => {
     });
 
     expect(response).toMatchObject({ status: 413, body: { code: 'payload_too_large' } });
+  });
+
+  it('answers payload_too_large to a push that is still uploading', async () => {
+    const { token } = await api.createAccount();
+    const body = { items: ['x'.repeat(4 * MAX_PUSH_BODY_BYTES)] };
+
+    const response = await api.sendRequest('PUT', '/words', { token, body });
+
+    expect(response).toMatchObject({ status: 413, body: { code: 'payload_too_large' } });
+  });
+
+  describe.each([
+    ['POST', '/auth/signout'],
+    ['DELETE', '/account'],
+  ])('%s %s', (method, path) => {
+    it.each<Record<string, string>>([
+      {},
+      { 'Content-Type': 'application/json' },
+      { 'Content-Type': 'application/x-www-form-urlencoded' },
+    ])('accepts an empty body with headers %j', async (headers) => {
+      const { token } = await api.createAccount();
+
+      expect((await api.sendRequest(method, path, { token, headers })).status).toBe(204);
+    });
+  });
+
+  it.each([
+    ['200 characters', 'x'.repeat(200), 'id: Too big'],
+    ['201 characters', 'x'.repeat(201), 'max param length'],
+    ['malformed percent-encoding', '%E0%A4%A', 'not a valid url component'],
+  ])('answers invalid_request to a path parameter with %s', async (_title, id, expectedMessage) => {
+    const { body } = await api.sendRequest('GET', `/catalog/${id}/epub`);
+
+    expect(body).toEqual({ code: 'invalid_request', message: expect.stringContaining(expectedMessage) });
   });
 
   it.each([

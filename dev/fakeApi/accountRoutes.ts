@@ -1,27 +1,23 @@
 import { settingsSchema } from '@glosa/domain';
 import { parseRequest } from '@glosa/server/common/parseRequest';
 import { mergePushedSettings, serializeUser } from '@glosa/server/modules/account/userSettings';
-import { Router } from 'express';
+import type { FastifyInstance } from 'fastify';
 import { authenticateRequest, type AccountStore } from './accountStore';
 
-export function createAccountRouter(accounts: AccountStore): Router {
-  const router = Router();
-
-  router.get('/', (request, response) => {
-    response.json(serializeUser(authenticateRequest(accounts, request).account));
+export function registerAccountRoutes(app: FastifyInstance, accounts: AccountStore): void {
+  app.get('/account', (request, reply) => {
+    reply.send(serializeUser(authenticateRequest(accounts, request).account));
   });
 
-  router.put('/', (request, response) => {
+  app.put('/account', (request, reply) => {
     const { account } = authenticateRequest(accounts, request);
     const pushedSettings = parseRequest(settingsSchema, request.body);
     account.settings = mergePushedSettings(account.settings, pushedSettings, Date.now());
-    response.json(serializeUser(account));
+    reply.send(serializeUser(account));
   });
 
-  router.delete('/', (request, response) => {
+  app.delete('/account', (request, reply) => {
     accounts.delete(authenticateRequest(accounts, request).account.email);
-    response.status(204).end();
+    reply.status(204).send();
   });
-
-  return router;
 }

@@ -3,7 +3,7 @@ import { serializeUser } from '@glosa/server/modules/account/userSettings';
 import { AuthError } from '@glosa/server/modules/auth/authError';
 import { parseBearerToken } from '@glosa/server/modules/auth/parseBearerToken';
 import type { CollectionRecord } from '@glosa/server/modules/sync/pushBatch';
-import type { Request } from 'express';
+import type { FastifyRequest } from 'fastify';
 import { randomUUID } from 'node:crypto';
 
 export interface StoredRecord {
@@ -34,7 +34,7 @@ export function createSession(account: FakeAccount): AuthResponse {
 
 export function authenticateRequest(
   accounts: AccountStore,
-  request: Request,
+  request: FastifyRequest,
 ): { account: FakeAccount; token: string } {
   const token = parseBearerToken(request.headers.authorization) ?? '';
   const account = [...accounts.values()].find(({ tokens }) => tokens.has(token));

@@ -9,18 +9,17 @@ import { createInitialSettings, serializeUser } from '@glosa/server/modules/acco
 import { AuthError } from '@glosa/server/modules/auth/authError';
 import { createResetCode } from '@glosa/server/modules/auth/createResetCode';
 import { createResetMessage } from '@glosa/server/modules/auth/resetMessage';
-import { Router } from 'express';
+import type { FastifyInstance } from 'fastify';
 import { randomUUID } from 'node:crypto';
 import type { ReceivedMessage } from '../fakeSmtp/mailbox';
 import { authenticateRequest, createSession, type AccountStore, type FakeAccount } from './accountStore';
 
-export function createAuthRouter(
+export function registerAuthRoutes(
+  app: FastifyInstance,
   accounts: AccountStore,
   onMessage: (message: ReceivedMessage) => void,
-): Router {
-  const router = Router();
-
-  router.post('/signup', (request, response) => {
+): void {
+  app.post('/auth/signup', (request, reply) => {
     const { email, password, ...settingsFields } = parseRequest(signUpRequestSchema, request.body);
     if (accounts.has(email)) throw new AuthError('email_taken');
     const account: FakeAccount = {
@@ -33,46 +32,44 @@ export function createAuthRouter(
       records: [],
     };
     accounts.set(email, account);
-    response.status(201).json(createSession(account));
+    reply.status(201).send(createSession(account));
   });
 
-  router.post('/signin', (request, response) => {
+  app.post('/auth/signin', (request, reply) => {
     const { email, password } = parseRequest(signInRequestSchema, request.body);
     const account = accounts.get(email);
     if (account?.password !== password) throw new AuthError('invalid_credentials');
-    response.json(createSession(account));
+    reply.send(createSession(account));
   });
 
-  router.post('/refresh', (request, response) => {
+  app.post('/auth/refresh', (request, reply) => {
     const { account, token } = authenticateRequest(accounts, request);
-    response.json({ token, user: serializeUser(account), serverTime: Date.now() });
+    reply.send({ token, user: serializeUser(account), serverTime: Date.now() });
   });
 
-  router.post('/signout', (request, response) => {
+  app.post('/auth/signout', (request, reply) => {
     const { account, token } = authenticateRequest(accounts, request);
     account.tokens.delete(token);
-    response.status(204).end();
+    reply.status(204).send();
   });
 
-  router.post('/reset', (request, response) => {
+  app.post('/auth/reset', (request, reply) => {
     const account = accounts.get(parseRequest(resetRequestSchema, request.body).email);
     if (account) {
       account.resetCode = createResetCode();
       const message = createResetMessage(account.resetCode, account.settings.uiLanguage ?? 'en');
       onMessage({ recipient: account.email, ...message });
     }
-    response.status(204).end();
+    reply.status(204).send();
   });
 
-  router.post('/reset/confirm', (request, response) => {
+  app.post('/auth/reset/confirm', (request, reply) => {
     const { email, code, password } = parseRequest(resetConfirmRequestSchema, request.body);
     const account = accounts.get(email);
     if (account?.resetCode !== code) throw new AuthError('invalid_reset_code');
     account.password = password;
     account.resetCode = null;
     account.tokens.clear();
-    response.json(createSession(account));
+    reply.send(createSession(account));
   });
-
-  return router;
 }

@@ -15,7 +15,7 @@ import {
 } from '@glosa/server/modules/catalog/catalogEntry';
 import type { Edition } from '@glosa/server/modules/catalog/import/parseEdition';
 import { splitSearchTerms } from '@glosa/server/modules/catalog/searchTerms';
-import { Router, type Request } from 'express';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 const COMPARATORS: Record<CatalogQuery['sort'], (left: EditionDetails, right: EditionDetails) => number> = {
   title: (left, right) => left.sortTitle.localeCompare(right.sortTitle),
@@ -45,25 +45,22 @@ function listSubjects(editions: Edition[]): CatalogSubjects {
   return { subjects: subjects.slice(0, MAX_CATALOG_SUBJECT_COUNT) };
 }
 
-function getEdition(editions: Edition[], request: Request): Edition {
+function getEdition(editions: Edition[], request: FastifyRequest): Edition {
   const { id } = parseRequest(catalogFileParametersSchema, request.params);
   const edition = editions.find(({ details }) => details.id === id);
   if (!edition) throw new EditionNotFoundError(id);
   return edition;
 }
 
-export function createCatalogRouter(editions: Edition[]): Router {
-  return Router()
-    .get('/', (request, response) =>
-      response.json(searchEntries(editions, parseRequest(catalogQuerySchema, request.query))),
-    )
-    .get('/subjects', (_request, response) => response.json(listSubjects(editions)))
-    .get('/:id/epub', (request, response) => {
-      const { epub } = getEdition(editions, request);
-      response.type('epub').send(epub);
-    })
-    .get('/:id/cover', (request, response) => {
-      const { cover } = getEdition(editions, request);
-      response.type('jpeg').send(cover);
-    });
+export function registerCatalogRoutes(app: FastifyInstance, editions: Edition[]): void {
+  app.get('/catalog', (request) => searchEntries(editions, parseRequest(catalogQuerySchema, request.query)));
+  app.get('/catalog/subjects', () => listSubjects(editions));
+  app.get('/catalog/:id/epub', (request, reply) => {
+    const { epub } = getEdition(editions, request);
+    reply.type('application/epub+zip').send(epub);
+  });
+  app.get('/catalog/:id/cover', (request, reply) => {
+    const { cover } = getEdition(editions, request);
+    reply.type('image/jpeg').send(cover);
+  });
 }

@@ -1,8 +1,11 @@
 import { apiErrorCodeSchema } from '@glosa/domain';
 import { ApiError } from '@glosa/server/common/apiError';
-import type { RequestHandler } from 'express';
+import type { preHandlerAsyncHookHandler } from 'fastify';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { z } from 'zod';
+
+/** The route that replaces the faults. No fault applies to it. */
+export const FAULTS_PATH = '/fake/faults';
 
 export const faultsSchema = z.strictObject({
   delayMs: z.int().min(0).optional(),
@@ -13,14 +16,13 @@ export const faultsSchema = z.strictObject({
 });
 export type Faults = z.infer<typeof faultsSchema>;
 
-export function createFaultMiddleware(getFaults: () => Faults): RequestHandler {
-  return async (request, response, next) => {
+export function createFaultHook(getFaults: () => Faults): preHandlerAsyncHookHandler {
+  return async (request, reply) => {
     const { delayMs, failure, pathPrefix = '/' } = getFaults();
-    if (!request.path.startsWith(pathPrefix)) return next();
+    if (request.url === FAULTS_PATH || !request.url.startsWith(pathPrefix)) return;
 
     if (delayMs) await sleep(delayMs);
-    if (failure === 'disconnect') response.destroy();
+    if (failure === 'disconnect') reply.hijack().raw.destroy();
     else if (failure) throw new ApiError(failure, `The fake API is set to fail with ${failure}`);
-    else next();
   };
 }

@@ -13,13 +13,13 @@ import {
   type BuiltDictionary,
 } from '@glosa/server/modules/offlineDictionaries/buildDictionary';
 import { createNounSource } from '@glosa/translator/test/createNounSource';
-import { Router } from 'express';
+import type { FastifyInstance } from 'fastify';
 import { authenticateRequest, type AccountStore } from './accountStore';
 import { NOUNS } from './translationRoutes';
 
 const VERSION = 'fake';
 
-export function createOfflineDictionaryRouter(accounts: AccountStore): Router {
+export function registerOfflineDictionaryRoutes(app: FastifyInstance, accounts: AccountStore): void {
   const buildsByPairId = new Map<string, BuiltDictionary>();
 
   function listDictionaries(): OfflineDictionaryList {
@@ -35,19 +35,21 @@ export function createOfflineDictionaryRouter(accounts: AccountStore): Router {
     return { status: 'preparing' };
   }
 
-  return Router()
-    .use((request, _response, next) => {
-      authenticateRequest(accounts, request);
-      next();
-    })
-    .get('/', (_request, response) => response.json(listDictionaries()))
-    .post('/:source/:target', (request, response) =>
-      response.json(prepareDictionary(parseRequest(offlineDictionaryParametersSchema, request.params))),
-    )
-    .get('/files/:sha256', (request, response) => {
-      const { sha256 } = parseRequest(offlineDictionaryFileParametersSchema, request.params);
-      const build = [...buildsByPairId.values()].find(({ dictionary }) => dictionary.sha256 === sha256);
-      if (!build) throw new ApiError('not_found', `No offline dictionary has sha256 ${sha256}`);
-      response.set('Content-Encoding', 'gzip').send(build.gzipContent);
-    });
+  app.get('/offline-dictionaries', (request) => {
+    authenticateRequest(accounts, request);
+    return listDictionaries();
+  });
+
+  app.post('/offline-dictionaries/:source/:target', (request) => {
+    authenticateRequest(accounts, request);
+    return prepareDictionary(parseRequest(offlineDictionaryParametersSchema, request.params));
+  });
+
+  app.get('/offline-dictionaries/files/:sha256', (request, reply) => {
+    authenticateRequest(accounts, request);
+    const { sha256 } = parseRequest(offlineDictionaryFileParametersSchema, request.params);
+    const build = [...buildsByPairId.values()].find(({ dictionary }) => dictionary.sha256 === sha256);
+    if (!build) throw new ApiError('not_found', `No offline dictionary has sha256 ${sha256}`);
+    reply.header('Content-Encoding', 'gzip').send(build.gzipContent);
+  });
 }

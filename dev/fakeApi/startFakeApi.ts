@@ -1,23 +1,23 @@
+import { fastifyCors } from '@fastify/cors';
 import type { BookFile } from '@glosa/book-parser';
-import { COLLECTION_PATHS, COLLECTION_TYPES } from '@glosa/domain';
-import { ApiError } from '@glosa/server/common/apiError';
-import { createBodyParser } from '@glosa/server/common/createBodyParser';
+import { COLLECTION_TYPES } from '@glosa/domain';
+import { ApiError, createClientError, MIN_SERVER_ERROR_STATUS } from '@glosa/server/common/apiError';
+import { CORS_METHODS, FASTIFY_OPTIONS } from '@glosa/server/common/fastifyOptions';
 import { parseRequest } from '@glosa/server/common/parseRequest';
+import { registerBodyParser } from '@glosa/server/common/registerBodyParser';
+import { sendApiError } from '@glosa/server/common/sendApiError';
 import { parseEdition, type Edition } from '@glosa/server/modules/catalog/import/parseEdition';
-import cors from 'cors';
-import express, { type ErrorRequestHandler } from 'express';
-import { once } from 'node:events';
-import { z } from 'zod';
+import { fastify, type FastifyError } from 'fastify';
 import type { ReceivedMessage } from '../fakeSmtp/mailbox';
 import { getListeningPort, LOOPBACK_ADDRESS } from '../network';
-import { createAccountRouter } from './accountRoutes';
+import { registerAccountRoutes } from './accountRoutes';
 import type { AccountStore } from './accountStore';
-import { createAuthRouter } from './authRoutes';
-import { createCatalogRouter } from './catalogRoutes';
-import { createFaultMiddleware, faultsSchema, type Faults } from './faults';
-import { createOfflineDictionaryRouter } from './offlineDictionaryRoutes';
-import { createSyncRouter } from './syncRoutes';
-import { createTranslationRouter } from './translationRoutes';
+import { registerAuthRoutes } from './authRoutes';
+import { registerCatalogRoutes } from './catalogRoutes';
+import { createFaultHook, FAULTS_PATH, faultsSchema, type Faults } from './faults';
+import { registerOfflineDictionaryRoutes } from './offlineDictionaryRoutes';
+import { registerSyncRoutes } from './syncRoutes';
+import { registerTranslationRoutes } from './translationRoutes';
 
 export interface FakeApiOptions {
   /** Receives the e-mail that the real API would send. */
@@ -36,23 +36,14 @@ export interface FakeApi {
   close: () => Promise<void>;
 }
 
-const bodyParserErrorSchema = z.object({ type: z.string(), message: z.string() });
-
-function convertToApiError(error: unknown): ApiError | null {
+function convertToApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) return error;
-  const { data } = bodyParserErrorSchema.safeParse(error);
-  if (!data) return null;
-  return new ApiError(
-    data.type === 'entity.too.large' ? 'payload_too_large' : 'invalid_request',
-    data.message,
-  );
+  if (error.statusCode && error.statusCode < MIN_SERVER_ERROR_STATUS) {
+    return createClientError(error.statusCode, error.message);
+  }
+  console.error(error);
+  return new ApiError('internal_error', error.message);
 }
-
-const sendError: ErrorRequestHandler = (error: unknown, _request, response, next) => {
-  const apiError = convertToApiError(error);
-  if (apiError) response.status(apiError.status).type('json').json(apiError.toBody());
-  else next(error);
-};
 
 /** Starts an in-memory implementation of the API. */
 export async function startFakeApi({
@@ -64,39 +55,41 @@ export async function startFakeApi({
   const editions: Edition[] = [];
   let activeFaults: Faults = {};
 
-  const app = express();
-  app.use(cors(), createBodyParser());
-  app.put('/fake/faults', (request, response) => {
-    activeFaults = parseRequest(faultsSchema, request.body);
-    response.json(activeFaults);
+  const app = fastify({ ...FASTIFY_OPTIONS, forceCloseConnections: true });
+  await app.register(fastifyCors, { methods: CORS_METHODS });
+  registerBodyParser(app);
+  app.addHook(
+    'preHandler',
+    createFaultHook(() => activeFaults),
+  );
+  app.setErrorHandler<FastifyError | ApiError>((error, _request, reply) =>
+    sendApiError(reply, convertToApiError(error)),
+  );
+  app.setNotFoundHandler((request) => {
+    throw new ApiError('not_found', `Cannot ${request.method} ${request.url}`);
   });
-  app.use(createFaultMiddleware(() => activeFaults));
-  app.get('/health', (_request, response) => response.json({ status: 'ok' }));
-  app.use('/auth', createAuthRouter(accounts, onMessage));
-  app.use('/account', createAccountRouter(accounts));
-  app.use('/catalog', createCatalogRouter(editions));
-  app.use('/translate', createTranslationRouter(accounts));
-  app.use('/offline-dictionaries', createOfflineDictionaryRouter(accounts));
-  for (const type of COLLECTION_TYPES) app.use(COLLECTION_PATHS[type], createSyncRouter(accounts, type));
-  app.use((request) => {
-    throw new ApiError('not_found', `Cannot ${request.method} ${request.path}`);
-  });
-  app.use(sendError);
 
-  const server = app.listen(port, host);
-  await once(server, 'listening');
+  app.put(FAULTS_PATH, (request) => {
+    activeFaults = parseRequest(faultsSchema, request.body);
+    return activeFaults;
+  });
+  app.get('/health', () => ({ status: 'ok' }));
+  registerAuthRoutes(app, accounts, onMessage);
+  registerAccountRoutes(app, accounts);
+  registerCatalogRoutes(app, editions);
+  registerTranslationRoutes(app, accounts);
+  registerOfflineDictionaryRoutes(app, accounts);
+  for (const type of COLLECTION_TYPES) registerSyncRoutes(app, accounts, type);
+
+  await app.listen({ port, host });
   return {
-    url: `http://${LOOPBACK_ADDRESS}:${getListeningPort(server)}`,
+    url: `http://${LOOPBACK_ADDRESS}:${getListeningPort(app.server)}`,
     setFaults(faults) {
       activeFaults = faults;
     },
     async importEdition(file) {
       editions.push(await parseEdition(file));
     },
-    async close() {
-      server.close();
-      server.closeAllConnections();
-      await once(server, 'close');
-    },
+    close: () => app.close(),
   };
 }

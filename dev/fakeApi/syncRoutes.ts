@@ -1,4 +1,5 @@
 import {
+  COLLECTION_PATHS,
   PULL_PAGE_SIZE,
   pullQuerySchema,
   pushRequestSchema,
@@ -12,7 +13,7 @@ import {
   shouldIncludeTotals,
   type StatsResponse,
 } from '@glosa/server/modules/sync/statsTotals';
-import { Router } from 'express';
+import type { FastifyInstance } from 'fastify';
 import { authenticateRequest, type AccountStore, type FakeAccount } from './accountStore';
 
 function listRecords(account: FakeAccount, type: CollectionType): CollectionRecord[] {
@@ -44,18 +45,14 @@ function pushRecords(account: FakeAccount, type: CollectionType, pushedItems: un
   return { results };
 }
 
-export function createSyncRouter(accounts: AccountStore, type: CollectionType): Router {
-  const router = Router();
-
-  router.get('/', (request, response) => {
+export function registerSyncRoutes(app: FastifyInstance, accounts: AccountStore, type: CollectionType): void {
+  app.get(COLLECTION_PATHS[type], (request, reply) => {
     const { account } = authenticateRequest(accounts, request);
-    response.json(pullRecords(account, type, parseRequest(pullQuerySchema, request.query).cursor));
+    reply.send(pullRecords(account, type, parseRequest(pullQuerySchema, request.query).cursor));
   });
 
-  router.put('/', (request, response) => {
+  app.put(COLLECTION_PATHS[type], (request, reply) => {
     const { account } = authenticateRequest(accounts, request);
-    response.json(pushRecords(account, type, parseRequest(pushRequestSchema, request.body).items));
+    reply.send(pushRecords(account, type, parseRequest(pushRequestSchema, request.body).items));
   });
-
-  return router;
 }

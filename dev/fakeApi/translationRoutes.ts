@@ -7,7 +7,7 @@ import {
 import { ApiError } from '@glosa/server/common/apiError';
 import { parseRequest } from '@glosa/server/common/parseRequest';
 import { normalizeLookupKey } from '@glosa/text';
-import { Router } from 'express';
+import type { FastifyInstance } from 'fastify';
 import { authenticateRequest, type AccountStore } from './accountStore';
 
 export const NOUNS: Record<Language, string>[] = [
@@ -45,9 +45,9 @@ function translateText({ text, source, target }: TranslateRequest): TranslateRes
   };
 }
 
-export function createTranslationRouter(accounts: AccountStore): Router {
-  return Router().post('/', (request, response) => {
+export function registerTranslationRoutes(app: FastifyInstance, accounts: AccountStore): void {
+  app.post('/translate', (request) => {
     authenticateRequest(accounts, request);
-    response.json(translateText(parseRequest(translateRequestSchema, request.body)));
+    return translateText(parseRequest(translateRequestSchema, request.body));
   });
 }

@@ -1,33 +1,46 @@
-import { COLLECTION_PATHS } from '@glosa/domain';
+import { fastifyAccepts } from '@fastify/accepts';
+import { fastifyCompress } from '@fastify/compress';
+import { fastifyEtag } from '@fastify/etag';
+import { fastifyHelmet } from '@fastify/helmet';
 import { ConsoleLogger, StandardSchemaValidationPipe } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
-import type { NestExpressApplication } from '@nestjs/platform-express';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
-import compression from 'compression';
-import helmet from 'helmet';
 import { AppModule } from './app.module';
 import { ApiError } from './common/apiError';
 import { ApiErrorFilter } from './common/apiError.filter';
-import { createBodyParser } from './common/createBodyParser';
+import { CORS_METHODS, FASTIFY_OPTIONS } from './common/fastifyOptions';
 import { formatIssues } from './common/formatIssues';
 import { logRequest } from './common/logRequest';
-import { StablePrototypeAdapter } from './common/stablePrototype.adapter';
+import { isCollectionPath, registerBodyParser } from './common/registerBodyParser';
 import type { ServerConfig } from './config/serverConfig';
 
-/** Longer than the 60 seconds for which proxies commonly reuse an idle connection. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
-
-function registerMiddleware(app: NestExpressApplication, config: ServerConfig): void {
-  app.set('trust proxy', config.TRUST_PROXY_HOPS);
-  app.use(logRequest);
-  // Catalog covers are embedded by other origins.
-  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
-  app.enableCors({ origin: config.CORS_ORIGINS, exposedHeaders: ['Retry-After'] });
-  app.use(Object.values(COLLECTION_PATHS), compression());
-  app.use(createBodyParser());
+function createAdapter(config: ServerConfig): FastifyAdapter {
+  const adapter = new FastifyAdapter({
+    ...FASTIFY_OPTIONS,
+    // A hop count is safe only while clients cannot reach the process directly (docs/deployment.md).
+    trustProxy: (_address, hopIndex) => hopIndex < config.TRUST_PROXY_HOPS,
+  });
+  const fastify = adapter.getInstance();
+  // Unlike a Fastify hook, the listener also sees the requests that the router rejects.
+  fastify.server.prependListener('request', logRequest);
+  registerBodyParser(fastify);
+  fastify.addHook('onRoute', (route) => {
+    if (!isCollectionPath(route.url)) route.compress = false;
+  });
+  return adapter;
 }
 
-function serveOpenApiDocument(app: NestExpressApplication): void {
+async function registerPlugins(app: NestFastifyApplication, config: ServerConfig): Promise<void> {
+  app.enableCors({ origin: config.CORS_ORIGINS, methods: CORS_METHODS, exposedHeaders: ['Retry-After'] });
+  // Catalog covers are embedded by other origins.
+  await app.register(fastifyHelmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  await app.register(fastifyCompress, { globalDecompression: false });
+  await app.register(fastifyEtag, { weak: true });
+  await app.register(fastifyAccepts);
+}
+
+function serveOpenApiDocument(app: NestFastifyApplication): void {
   const header = new DocumentBuilder().setTitle('Glosa API').addBearerAuth().build();
   SwaggerModule.setup('openapi', app, () => SwaggerModule.createDocument(app, header), {
     ui: false,
@@ -37,15 +50,14 @@ function serveOpenApiDocument(app: NestExpressApplication): void {
 }
 
 /** Returns the application on a migrated database. The caller starts it with `listen`. */
-export async function createServer(config: ServerConfig): Promise<NestExpressApplication> {
-  const adapter = new StablePrototypeAdapter();
-  const app = await NestFactory.create<NestExpressApplication>(AppModule.forRoot(config), adapter, {
+export async function createServer(config: ServerConfig): Promise<NestFastifyApplication> {
+  const adapter = createAdapter(config);
+  const app = await NestFactory.create<NestFastifyApplication>(AppModule.forRoot(config), adapter, {
     logger: new ConsoleLogger({ json: true, flattenParams: true, logLevels: [config.LOG_LEVEL] }),
     bodyParser: false,
     abortOnError: false,
   });
-  app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
-  registerMiddleware(app, config);
+  await registerPlugins(app, config);
   app.useGlobalFilters(new ApiErrorFilter());
   app.useGlobalPipes(
     new StandardSchemaValidationPipe({

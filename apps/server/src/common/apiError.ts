@@ -14,6 +14,10 @@ const STATUS_BY_CODE: Record<ApiErrorCode, number> = {
   service_unavailable: 503,
 };
 
+const CODE_BY_STATUS: Partial<Record<number, ApiErrorCode>> = { 404: 'not_found', 413: 'payload_too_large' };
+
+export const MIN_SERVER_ERROR_STATUS = 500;
+
 /** An error whose code and message are sent to the client. */
 export class ApiError extends Error {
   readonly status: number;
@@ -36,4 +40,9 @@ export class RateLimitError extends ApiError {
   constructor(readonly retryAfterSeconds: number) {
     super('rate_limited', `Too many attempts; retry after ${retryAfterSeconds} seconds`);
   }
+}
+
+/** Returns the API's error for a 4xx `status` that the framework raised. */
+export function createClientError(status: number, message: string): ApiError {
+  return new ApiError(CODE_BY_STATUS[status] ?? 'invalid_request', message);
 }

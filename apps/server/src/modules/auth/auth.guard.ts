@@ -1,12 +1,12 @@
 import { createParamDecorator, Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
-import type { Request } from 'express';
+import type { FastifyRequest } from 'fastify';
 import { Public } from '../../common/public.decorator';
 import { AuthError } from './authError';
 import { parseBearerToken } from './parseBearerToken';
 import { SessionService, type Session } from './session.service';
 
-interface AuthenticatedRequest extends Request {
+interface AuthenticatedRequest extends FastifyRequest {
   session?: Session;
 }
 

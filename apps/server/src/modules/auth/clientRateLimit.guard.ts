@@ -6,13 +6,13 @@ import {
   type ExecutionContext,
 } from '@nestjs/common';
 import { minutes, normalizeIp } from '@nestjs/throttler';
-import type { Request } from 'express';
+import type { FastifyRequest } from 'fastify';
 import { SERVER_CONFIG, type ServerConfig } from '../../config/serverConfig';
 import { AttemptCounterService } from './attemptCounter.service';
 
 /** An IPv6 client controls a whole subnet, so the subnet is its address. */
 function getClientAddress(context: ExecutionContext): string {
-  return normalizeIp(context.switchToHttp().getRequest<Request>().ip ?? '');
+  return normalizeIp(context.switchToHttp().getRequest<FastifyRequest>().ip);
 }
 
 export const ClientAddress = createParamDecorator((_data: unknown, context) => getClientAddress(context));

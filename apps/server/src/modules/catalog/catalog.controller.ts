@@ -8,9 +8,9 @@ import {
   type CatalogQuery,
   type CatalogSubjects,
 } from '@glosa/domain';
-import { Controller, Get, Header, HttpStatus, Param, Query, Res, StreamableFile } from '@nestjs/common';
+import { Controller, Get, Header, Param, Query, Res, StreamableFile } from '@nestjs/common';
 import { ApiOkResponse, ApiProduces } from '@nestjs/swagger';
-import type { Response } from 'express';
+import type { FastifyReply } from 'fastify';
 import { Public } from '../../common/public.decorator';
 import { CatalogService, type CatalogFileType } from './catalog.service';
 
@@ -41,35 +41,25 @@ export class CatalogController {
   @ApiProduces(MEDIA_TYPES.epub)
   getEpub(
     @Param({ schema: catalogFileParametersSchema }) { id }: CatalogFileParameters,
-    @Res({ passthrough: true }) response: Response,
-  ): Promise<StreamableFile | undefined> {
-    return this.streamFile(id, 'epub', response);
+    @Res({ passthrough: true }) reply: FastifyReply,
+  ): Promise<StreamableFile> {
+    return this.streamFile(id, 'epub', reply);
   }
 
   @Get(':id/cover')
   @ApiProduces(MEDIA_TYPES.cover)
   getCover(
     @Param({ schema: catalogFileParametersSchema }) { id }: CatalogFileParameters,
-    @Res({ passthrough: true }) response: Response,
-  ): Promise<StreamableFile | undefined> {
-    return this.streamFile(id, 'cover', response);
+    @Res({ passthrough: true }) reply: FastifyReply,
+  ): Promise<StreamableFile> {
+    return this.streamFile(id, 'cover', reply);
   }
 
-  private async streamFile(
-    id: string,
-    type: CatalogFileType,
-    response: Response,
-  ): Promise<StreamableFile | undefined> {
+  private async streamFile(id: string, type: CatalogFileType, reply: FastifyReply): Promise<StreamableFile> {
     const byteCount = await this.catalog.getFileByteCount(id, type);
-    response.set({ 'Cache-Control': FILE_CACHE_CONTROL, ETag: `"${id}"` });
-    if (response.req.fresh) {
-      response.status(HttpStatus.NOT_MODIFIED);
-      return undefined;
-    }
+    // @fastify/etag answers 304 to a matching `If-None-Match`, and the stream is then never read.
+    reply.headers({ 'Cache-Control': FILE_CACHE_CONTROL, ETag: `"${id}"` });
     const stream = this.catalog.createFileStream(id, type, byteCount);
-    // The default handler would send the error's message as a response with the cache headers above.
-    return new StreamableFile(stream, { type: MEDIA_TYPES[type], length: byteCount }).setErrorHandler(() =>
-      response.destroy(),
-    );
+    return new StreamableFile(stream, { type: MEDIA_TYPES[type], length: byteCount });
   }
 }

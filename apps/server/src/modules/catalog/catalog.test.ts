@@ -6,9 +6,11 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { Readable } from 'node:stream';
 import sharp from 'sharp';
-import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { DatabaseService } from '../../database/database.service';
+import { CatalogService } from './catalog.service';
 import { createEditionId } from './import/editionKeys';
 import { listEpubPaths } from './import/epubFiles';
 import { importEdition } from './import/importEdition';
@@ -124,6 +126,19 @@ describe('catalog files', () => {
     const { headers } = await server.sendRequest('GET', `/catalog/${id}/${fileType}`);
 
     expect(headers.get('Cache-Control')).toBe('public, max-age=31536000, immutable');
+  });
+
+  it("omits the file's cache headers from the error of a failed stream", async () => {
+    const id = await importFile(await createCatalogFile({ title: 'Erewhon' }));
+    const stream: Readable = new Readable({
+      read: () => stream.destroy(new Error('The chunk query failed')),
+    });
+    vi.spyOn(server.app.get(CatalogService), 'createFileStream').mockReturnValueOnce(stream);
+
+    const { body, headers } = await server.sendRequest('GET', `/catalog/${id}/epub`);
+
+    expect(body).toMatchObject({ code: 'internal_error' });
+    expect([headers.get('Cache-Control'), headers.get('ETag')?.includes(id)]).toEqual(['no-store', false]);
   });
 
   it('answers 304 to a matching If-None-Match', async () => {

@@ -20,7 +20,7 @@ import {
   StreamableFile,
 } from '@nestjs/common';
 import { ApiBearerAuth, ApiOkResponse, ApiProduces } from '@nestjs/swagger';
-import type { Response } from 'express';
+import type { FastifyReply } from 'fastify';
 import { OfflineDictionariesService } from './offlineDictionaries.service';
 
 @ApiBearerAuth()
@@ -48,11 +48,11 @@ export class OfflineDictionariesController {
   @ApiProduces('application/octet-stream')
   async getFile(
     @Param({ schema: offlineDictionaryFileParametersSchema }) { sha256 }: OfflineDictionaryFileParameters,
-    @Res({ passthrough: true }) response: Response,
+    @Res({ passthrough: true }) reply: FastifyReply,
   ): Promise<StreamableFile> {
     const { stream, byteCount } = await this.dictionaries.openGzipContent(sha256);
     // The phone's HTTP client inflates natively. `no-store` keeps a second copy out of its cache.
-    response.set({ 'Content-Encoding': 'gzip', 'Cache-Control': 'no-store' });
-    return new StreamableFile(stream, { length: byteCount }).setErrorHandler(() => response.destroy());
+    reply.headers({ 'Content-Encoding': 'gzip', 'Cache-Control': 'no-store' });
+    return new StreamableFile(stream, { length: byteCount });
   }
 }
