@@ -16,6 +16,8 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 module.exports = {
+  // On a cold cache, every worker would transform the same React Native modules.
+  maxWorkers: 1,
   testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
