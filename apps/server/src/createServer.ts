@@ -1,7 +1,6 @@
 import { fastifyAccepts } from '@fastify/accepts';
 import { fastifyCompress } from '@fastify/compress';
 import { fastifyEtag } from '@fastify/etag';
-import { fastifyHelmet } from '@fastify/helmet';
 import { ConsoleLogger, StandardSchemaValidationPipe } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
@@ -31,10 +30,10 @@ function createAdapter(config: ServerConfig): FastifyAdapter {
   return adapter;
 }
 
-async function registerPlugins(app: NestFastifyApplication, config: ServerConfig): Promise<void> {
+async function registerMiddleware(app: NestFastifyApplication, config: ServerConfig): Promise<void> {
   app.enableCors({ origin: config.CORS_ORIGINS, methods: CORS_METHODS, exposedHeaders: ['Retry-After'] });
   // Catalog covers are embedded by other origins.
-  await app.register(fastifyHelmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  app.useSecurityHeaders({ crossOriginResourcePolicy: { policy: 'cross-origin' } });
   await app.register(fastifyCompress, { globalDecompression: false });
   await app.register(fastifyEtag, { weak: true });
   await app.register(fastifyAccepts);
@@ -57,7 +56,7 @@ export async function createServer(config: ServerConfig): Promise<NestFastifyApp
     bodyParser: false,
     abortOnError: false,
   });
-  await registerPlugins(app, config);
+  await registerMiddleware(app, config);
   app.useGlobalFilters(new ApiErrorFilter());
   app.useGlobalPipes(
     new StandardSchemaValidationPipe({
