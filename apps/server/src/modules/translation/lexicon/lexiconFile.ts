@@ -19,6 +19,8 @@ export class LexiconFile {
     // libsql ignores its `readonly` option. `immutable` skips file locks: a build replaces the file, never edits it.
     this.database = new Database(`${pathToFileURL(path).href}?mode=ro&immutable=1`);
     this.database.exec(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
+    // One read transaction for the connection's lifetime; otherwise each look-up opens and closes its own.
+    this.database.exec('BEGIN');
     this.valueQuery = this.database.prepare('SELECT value FROM lexicon WHERE key = ?').raw();
   }
 
