@@ -4,6 +4,8 @@ import { ScreenScrollView } from './Screen';
 import { SPACING } from '../theme/tokens';
 
 const MAX_FORM_WIDTH = 460;
+/** In a shorter view, as in landscape, scrolling to the end would hide the focused field. */
+const MIN_AUTO_SCROLL_HEIGHT = 260;
 
 /** Scrolls to its end when the keyboard shortens it, so that the fields and their button stay visible. */
 export function FormScrollView({ children }: PropsWithChildren): ReactNode {
@@ -11,7 +13,8 @@ export function FormScrollView({ children }: PropsWithChildren): ReactNode {
   const heightRef = useRef(0);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.height < heightRef.current) scrollViewRef.current?.scrollToEnd();
+    const isShortened = layout.height < heightRef.current;
+    if (isShortened && layout.height >= MIN_AUTO_SCROLL_HEIGHT) scrollViewRef.current?.scrollToEnd();
     heightRef.current = layout.height;
   }
 
