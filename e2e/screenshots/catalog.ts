@@ -8,7 +8,7 @@ test('catalog', async ({ app, page, captureScreenshot }) => {
   await page.waitForFunction(() => [...document.images].every((image) => image.complete));
   await captureScreenshot('catalog-list');
 
-  await page.getByRole('button', { name: 'Children', exact: true }).tap();
+  await page.getByRole('button', { name: app.getText('catalog.subjects.Children'), exact: true }).tap();
   await captureScreenshot('catalog-subject');
 
   await searchCatalog(app, 'dragons');
