@@ -13,10 +13,9 @@ export interface PreviewServer {
 }
 
 /** Builds and serves the production export of the preview. `PREVIEW_URL` names a running preview to use instead. */
-export async function startPreviewServer(): Promise<PreviewServer> {
+export async function startPreviewServer(exportArguments: string[] = []): Promise<PreviewServer> {
   if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, close: () => undefined };
-  // Minifying would lengthen a cold export and obscure stack traces.
-  await exportExpoProject('dev/preview', ['--platform', 'web', '--no-minify']);
+  await exportExpoProject('dev/preview', ['--platform', 'web', ...exportArguments]);
   const server = express().use(express.static(OUTPUT_DIRECTORY)).listen(0, LOOPBACK_ADDRESS);
   await once(server, 'listening');
   return { url: `http://${LOOPBACK_ADDRESS}:${getListeningPort(server)}`, close: () => void server.close() };

@@ -4,7 +4,8 @@ import { startServerProcess } from '@glosa/dev/test/startServerProcess';
 
 /** Starts the preview and the real API on a temporary database, and returns the teardown. */
 export default async function startServers(): Promise<() => Promise<void>> {
-  const preview = await startPreviewServer();
+  // Minifying would lengthen a cold export and obscure stack traces.
+  const preview = await startPreviewServer(['--no-minify']);
   const dependencies = await createServerDependencies();
   const api = await startServerProcess({
     ...dependencies.environment,
