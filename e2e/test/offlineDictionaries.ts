@@ -40,8 +40,8 @@ export async function serveSmallDictionary({ page }: AppDriver): Promise<Diction
 /** Waits for the shown translation, swipes the sheet down, then opens it on `word`. */
 export async function reopenTranslationSheet(app: AppDriver, word: string): Promise<void> {
   await getTranslation(app).click({ trial: true });
-  const { y } = await getTranslationSheet(app).evaluate((sheet) => sheet.getBoundingClientRect());
-  await app.dragTouch({ x: 8, y }, { x: 8, y: y + 200 });
+  const { x, y } = await getTranslationSheet(app).evaluate((sheet) => sheet.getBoundingClientRect());
+  await app.dragTouch({ x: x + 8, y }, { x: x + 8, y: y + 200 });
   await getTranslationSheet(app).waitFor({ state: 'hidden' });
   await tapWord(app, word);
   await getTranslation(app).waitFor();

@@ -20,7 +20,7 @@ const REFERENCES = `
 <blockquote><p>The tide goes out, the tide comes in,<br/>The lamp is lit, the nights begin.</p></blockquote>
 <ol><li>Trim the wick.</li><li>Wind the clock.</li></ol>
 <table><tr><th>Day</th><th>High water</th></tr><tr><td>Monday</td><td>6:10</td></tr></table>
-<table>${`<tr>${'<td>Northwesterly</td>'.repeat(5)}</tr>`.repeat(4)}</table>`;
+<table>${`<tr>${'<td>Northwesterly</td>'.repeat(9)}</tr>`.repeat(4)}</table>`;
 
 const CHART = `<svg xmlns="http://www.w3.org/2000/svg" width="600" height="360" viewBox="0 0 600 360">
 <rect width="600" height="360" fill="#cfe2f9"/><path d="M0 0h260q-30 130-130 170T0 360z" fill="#e6d3a3"/>
