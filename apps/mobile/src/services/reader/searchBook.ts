@@ -55,7 +55,7 @@ function searchBlock(block: Block, foldedQuery: string, maxCount: number): Searc
   return results;
 }
 
-/** Ignores letter case and accents. `onProgress` receives the results so far, after each section that has any. */
+/** Ignores letter case and accents. `onProgress` receives the results so far, after each section with a match. */
 export async function searchBook(
   source: BookSource,
   query: string,
