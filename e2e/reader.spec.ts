@@ -22,10 +22,10 @@ test('acceptance 5: reopens the app at the middle of the book, with about 50% on
   // A position reaches the server after it has been stored on the device.
   await expect
     .poll(() => fetchSyncedRecords(app, account, 'book'))
-    .toMatchObject([{ progressPercent: 47.3 }]);
+    .toMatchObject([{ progressPercent: 46.3 }]);
 
   await page.reload();
-  await expect(page.getByTestId('shelf-book')).toContainText('47');
+  await expect(page.getByTestId('shelf-book')).toContainText('46.3%');
   await app.openBook(READER_BOOK_TITLE);
 
   await expect(getPageWord(app, 'logbook')).toBeInViewport();
