@@ -5,6 +5,7 @@ import { DEMO_ACCOUNT } from '../demo/seedDemoAccount';
 import { ROOT_DIRECTORY } from '../paths';
 import { findLanAddress } from './findLanAddress';
 import type { Ports } from './ports';
+import { waitForServer } from './waitForServer';
 
 const LAN_ADDRESS = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? findLanAddress(networkInterfaces());
 
@@ -40,7 +41,9 @@ export function createAppCommands(ports: Ports): ConcurrentlyCommandInput[] {
   ];
 }
 
-export function printStartupSummary(ports: Ports): void {
+/** Waits for the preview, so that its address works when it is printed. */
+export async function printStartupSummary(ports: Ports): Promise<void> {
+  await waitForServer(`http://localhost:${ports.PREVIEW_PORT}/status`);
   console.log(`
   Preview     http://localhost:${ports.PREVIEW_PORT}
   Phone       exp://${LAN_ADDRESS}:${ports.METRO_PORT} (or scan the QR code)

@@ -8,10 +8,10 @@ import { SERVER_ARGUMENTS } from '../paths';
 import { createAppCommands, printStartupSummary } from './appCommands';
 import { ensureDatabase } from './ensureDatabase';
 import { resolvePorts, type Ports } from './ports';
+import { runCommands } from './runCommands';
 import { runLauncher } from './runLauncher';
 import { runNpmScript } from './runNpmScript';
-import { startCommands } from './startCommands';
-import { waitForApi } from './waitForApi';
+import { waitForServer } from './waitForServer';
 
 function createApiCommand(ports: Ports, smtpUrl: string): ConcurrentlyCommandInput {
   const watchOptions = '--watch apps/server/src --watch packages --ext ts --ignore "*.test.ts"';
@@ -34,9 +34,9 @@ function createApiCommand(ports: Ports, smtpUrl: string): ConcurrentlyCommandInp
 
 async function completeStartup(ports: Ports): Promise<void> {
   const apiUrl = `http://${LOOPBACK_ADDRESS}:${ports.PORT}`;
-  await waitForApi(apiUrl);
+  await waitForServer(`${apiUrl}/health`);
   await seedDemoAccount(apiUrl);
-  printStartupSummary(ports);
+  await printStartupSummary(ports);
 }
 
 await runLauncher(async () => {
@@ -46,11 +46,7 @@ await runLauncher(async () => {
   runNpmScript('catalog:build');
 
   const smtpServer = await startFakeSmtpServer(printMessage);
-  const commands = startCommands([createApiCommand(ports, smtpServer.url), ...createAppCommands(ports)]);
-  try {
-    await Promise.race([completeStartup(ports), commands.exit]);
-    await commands.exit;
-  } finally {
-    await commands.stop();
-  }
+  await runCommands([createApiCommand(ports, smtpServer.url), ...createAppCommands(ports)], () =>
+    completeStartup(ports),
+  );
 });

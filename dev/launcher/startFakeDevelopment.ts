@@ -5,9 +5,9 @@ import { printMessage } from '../fakeSmtp/mailbox';
 import { ALL_INTERFACES_ADDRESS } from '../network';
 import { createAppCommands, printStartupSummary } from './appCommands';
 import { resolvePorts } from './ports';
+import { runCommands } from './runCommands';
 import { runLauncher } from './runLauncher';
 import { runNpmScript } from './runNpmScript';
-import { startCommands } from './startCommands';
 
 await runLauncher(async () => {
   const ports = await resolvePorts(process.env);
@@ -15,6 +15,5 @@ await runLauncher(async () => {
   const api = await startFakeApi({ onMessage: printMessage, host: ALL_INTERFACES_ADDRESS, port: ports.PORT });
   for (const file of await readBundledFiles()) await api.importEdition(file);
   await seedDemoAccount(api.url);
-  printStartupSummary(ports);
-  await startCommands(createAppCommands(ports)).exit;
+  await runCommands(createAppCommands(ports), () => printStartupSummary(ports));
 });
