@@ -3,6 +3,7 @@ export * from './bookContent';
 export { type BookFile, checkBookFile, isArchiveFileName } from './bookFile';
 export { BookParseError, type BookParseErrorCode } from './bookParseError';
 export { concatenateBytes } from './bytes';
+export { ImportTask, type ParseOptions } from './importTask';
 export { MAX_FILE_BYTE_COUNT } from './limits';
 export { parseBook } from './parseBook';
-export type { ParseOptions } from './parseTask';
+export { yieldThread } from './yieldThread';

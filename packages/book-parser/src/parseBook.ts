@@ -6,10 +6,10 @@ import type { BookDraft } from './content/bookDraft';
 import { parseEpub } from './epub/parseEpub';
 import { parseFb2 } from './fb2/parseFb2';
 import { parseMobi } from './mobi/parseMobi';
-import { type ParseOptions, ParseTask } from './parseTask';
+import { type ParseOptions, ImportTask } from './importTask';
 import { parseTxt } from './txt/parseTxt';
 
-const PARSERS: Record<BookFormat, (bytes: Uint8Array, task: ParseTask) => Promise<BookDraft>> = {
+const PARSERS: Record<BookFormat, (bytes: Uint8Array, task: ImportTask) => Promise<BookDraft>> = {
   epub: parseEpub,
   fb2: parseFb2,
   mobi: parseMobi,
@@ -26,7 +26,7 @@ export async function parseBook(
   if (!format) {
     throw new BookParseError('unsupported_format', `fileName must name one book, received "${fileName}"`);
   }
-  const task = new ParseTask(options);
+  const task = new ImportTask(options);
   task.checkCancellation();
   const book = await assembleBook(await PARSERS[format](bytes, task), format, fileName, task);
   task.checkCancellation();

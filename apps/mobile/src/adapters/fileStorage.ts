@@ -1,6 +1,6 @@
+import { yieldThread } from '@glosa/book-parser';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { FileStorage } from '../services/dependencies';
-import { yieldThread } from '../services/yieldThread';
 
 const WRITE_CHUNK_BYTE_COUNT = 2 * 1024 * 1024;
 

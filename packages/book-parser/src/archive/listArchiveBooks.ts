@@ -1,6 +1,6 @@
 import { type BookFile, checkBookFile, getBaseName, getBookFormat } from '../bookFile';
 import { BookParseError } from '../bookParseError';
-import { type ParseOptions, ParseTask } from '../parseTask';
+import { type ParseOptions, ImportTask } from '../importTask';
 import { openZipArchive, type ZipArchive } from './zipArchive';
 
 export interface ArchiveBook {
@@ -43,7 +43,7 @@ export async function listArchiveBooks(
   { signal }: ParseOptions = {},
 ): Promise<ArchiveBook[]> {
   checkBookFile(fileName, bytes.length);
-  const archive = await openZipArchive(bytes, new ParseTask({ signal }));
+  const archive = await openZipArchive(bytes, new ImportTask({ signal }));
   const bookPaths = listBookPaths(archive);
   if (isSingleEpub(archive, bookPaths)) {
     return [

@@ -2,7 +2,7 @@ import JSZip from 'jszip';
 import { BookParseError } from '../bookParseError';
 import { concatenateBytes, readAscii } from '../bytes';
 import { checkLimit } from '../limits';
-import type { ParseTask } from '../parseTask';
+import type { ImportTask } from '../importTask';
 import { decodeEntryName } from './decodeEntryName';
 
 declare module 'jszip' {
@@ -30,10 +30,10 @@ export class ZipArchive {
   readonly paths: string[] = [];
   private readonly entries = new Map<string, JSZip.JSZipObject>();
   private readonly pathsByKey = new Map<string, string>();
-  private readonly task: ParseTask;
+  private readonly task: ImportTask;
   private readonly counter: InflationCounter;
 
-  constructor(zip: JSZip, task: ParseTask, counter: InflationCounter) {
+  constructor(zip: JSZip, task: ImportTask, counter: InflationCounter) {
     this.task = task;
     this.counter = counter;
     for (const entry of Object.values(zip.files)) {
@@ -109,7 +109,7 @@ function readDeclaredEntryCount(bytes: Uint8Array): number {
 
 export async function openZipArchive(
   bytes: Uint8Array,
-  task: ParseTask,
+  task: ImportTask,
   counter: InflationCounter = { byteCount: 0 },
 ): Promise<ZipArchive> {
   task.checkCancellation();

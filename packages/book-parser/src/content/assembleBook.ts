@@ -1,6 +1,6 @@
 import type { BookContent, BookFormat } from '../bookContent';
 import { BookParseError } from '../bookParseError';
-import type { ParseTask } from '../parseTask';
+import type { ImportTask } from '../importTask';
 import type { BookDraft } from './bookDraft';
 import { loadCover, resolveImages } from './resolveImages';
 import { resolveLinks } from './resolveLinks';
@@ -12,7 +12,7 @@ export async function assembleBook(
   draft: BookDraft,
   format: BookFormat,
   fileName: string,
-  task: ParseTask,
+  task: ImportTask,
 ): Promise<BookContent> {
   draft.builder.endBlock();
   const { blocks, offset: charCount } = draft.builder;

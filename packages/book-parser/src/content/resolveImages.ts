@@ -1,6 +1,6 @@
 import { imageMeta } from 'image-meta';
 import type { BookContent, BookImage, ImageBlock } from '../bookContent';
-import type { ParseTask } from '../parseTask';
+import type { ImportTask } from '../importTask';
 import type { BookDraft } from './bookDraft';
 
 interface MeasuredImage {
@@ -40,7 +40,7 @@ export async function loadCover(draft: BookDraft): Promise<BookContent['cover']>
 }
 
 /** Replaces each image's placeholder with an image block. A damaged image remains a separator. */
-export async function resolveImages(draft: BookDraft, task: ParseTask): Promise<BookImage[]> {
+export async function resolveImages(draft: BookDraft, task: ImportTask): Promise<BookImage[]> {
   const { blocks } = draft.builder;
   const imagesByKey = new Map<string, MeasuredImage | undefined>();
   for (const { blockIndex, imageKey, description } of draft.images) {

@@ -1,5 +1,5 @@
 import type { Block, Link } from '../bookContent';
-import type { ParseTask } from '../parseTask';
+import type { ImportTask } from '../importTask';
 import type { PendingLink } from './blockBuilder';
 import type { Anchor, BookDraft } from './bookDraft';
 import { findAnchorBlockIndex, findBlockIndex } from './findBlockIndex';
@@ -48,7 +48,7 @@ function createNoteLink(anchor: Anchor, blocks: readonly Block[], noteIndexes: S
 }
 
 /** Sets `link` on the runs of every link whose target exists. */
-export async function resolveLinks(draft: BookDraft, task: ParseTask): Promise<void> {
+export async function resolveLinks(draft: BookDraft, task: ImportTask): Promise<void> {
   const { blocks } = draft.builder;
   const lastOffset = getEndOffset(blocks.at(-1)) - 1;
   const notes: { link: PendingLink; anchor: Anchor }[] = [];

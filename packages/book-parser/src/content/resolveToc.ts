@@ -1,5 +1,5 @@
 import type { Block, TocEntry } from '../bookContent';
-import type { ParseTask } from '../parseTask';
+import type { ImportTask } from '../importTask';
 import { parseHeadingLabel } from '../txt/headingLabels';
 import type { PendingTocEntry } from './bookDraft';
 import { findAnchorBlockIndex } from './findBlockIndex';
@@ -38,7 +38,7 @@ function getLabelledParagraphDepth({ type, text }: Block): number | undefined {
 async function deriveEntries(
   blocks: readonly Block[],
   getDepth: (block: Block) => number | undefined,
-  task: ParseTask,
+  task: ImportTask,
 ): Promise<TocEntry[]> {
   const entries: TocEntry[] = [];
   await task.visitItems(blocks, (block) => {
@@ -52,7 +52,7 @@ async function deriveEntries(
 async function locateEntries(
   pendingEntries: readonly PendingTocEntry[],
   blocks: readonly Block[],
-  task: ParseTask,
+  task: ImportTask,
 ): Promise<TocEntry[]> {
   const reversedEntries: TocEntry[] = [];
   await task.visitItems(pendingEntries.slice(0, MAX_ENTRY_COUNT).reverse(), (entry) => {
@@ -82,7 +82,7 @@ function convertTitleToHeading(block: Block | undefined, { title, depth }: TocEn
 export async function resolveToc(
   declaredEntries: readonly PendingTocEntry[],
   blocks: readonly Block[],
-  task: ParseTask,
+  task: ImportTask,
 ): Promise<TocEntry[]> {
   let entries = await locateEntries(declaredEntries, blocks, task);
   for (const getDepth of [getHeadingDepth, getLabelledParagraphDepth]) {

@@ -5,7 +5,7 @@ import { HtmlConverter, type ReferenceResolver } from '../html/htmlConverter';
 import { parseStylesheet, type Stylesheet } from '../html/stylesheet';
 import { findElement, parseTree } from '../markup/elementTree';
 import { type Attributes, parseMarkup } from '../markup/parseMarkup';
-import type { ParseTask } from '../parseTask';
+import type { ImportTask } from '../importTask';
 import { checkEpubEncryption } from './checkEpubEncryption';
 import { listCoverPaths } from './listCoverPaths';
 import { readEpubMetadata } from './readEpubMetadata';
@@ -16,7 +16,7 @@ import { getAnchorKey, resolveHref } from './resolveHref';
 const RASTER_MEDIA_TYPE = /^image\/(?!svg)/;
 const MARKUP_MEDIA_TYPE = /html|xml|^text\/|^$/i;
 
-async function readStylesheets(archive: ZipArchive, task: ParseTask): Promise<Map<string, Stylesheet>> {
+async function readStylesheets(archive: ZipArchive, task: ImportTask): Promise<Map<string, Stylesheet>> {
   const stylesheets = new Map<string, Stylesheet>();
   for (const path of archive.paths.filter((entryPath) => hasExtension(entryPath, 'css'))) {
     stylesheets.set(path, parseStylesheet(new TextDecoder().decode(await archive.readBytes(path))));
@@ -30,7 +30,7 @@ function resolveImagePath(archive: ZipArchive, basePath: string, attributes: Att
 }
 
 /** Outside the archive, an SVG cannot load the raster image that it wraps, so that image replaces it. */
-async function readImage(archive: ZipArchive, path: string, task: ParseTask): Promise<Uint8Array> {
+async function readImage(archive: ZipArchive, path: string, task: ImportTask): Promise<Uint8Array> {
   const bytes = await archive.readBytes(path);
   if (!hasExtension(path, 'svg')) return bytes;
   const wrappedImage = findElement(await parseTree(bytes, 'xml', task), 'image');
@@ -54,7 +54,7 @@ function createResolver(
   };
 }
 
-export async function parseEpub(bytes: Uint8Array, task: ParseTask): Promise<BookDraft> {
+export async function parseEpub(bytes: Uint8Array, task: ImportTask): Promise<BookDraft> {
   const archive = await openZipArchive(bytes, task);
   await checkEpubEncryption(archive, task);
   const epubPackage = await readPackage(archive, task);

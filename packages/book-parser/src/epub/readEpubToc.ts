@@ -9,7 +9,7 @@ import {
   type TreeElement,
 } from '../markup/elementTree';
 import type { MarkupSyntax } from '../markup/parseMarkup';
-import type { ParseTask } from '../parseTask';
+import type { ImportTask } from '../importTask';
 import type { ManifestItem } from './readPackage';
 import { getAnchorKey, resolveHref } from './resolveHref';
 
@@ -54,7 +54,7 @@ export async function readEpubToc(
   archive: ZipArchive,
   items: readonly ManifestItem[],
   { anchors }: BookDraft,
-  task: ParseTask,
+  task: ImportTask,
 ): Promise<PendingTocEntry[]> {
   for (const format of [NAVIGATION_DOCUMENT, NCX]) {
     const tocItem = items.find((item) => format.isTocItem(item));

@@ -1,7 +1,7 @@
 import type { ZipArchive } from '../archive/zipArchive';
 import { BookParseError } from '../bookParseError';
 import { findElement, findElements, parseTree, type TreeElement } from '../markup/elementTree';
-import type { ParseTask } from '../parseTask';
+import type { ImportTask } from '../importTask';
 import { resolveHref } from './resolveHref';
 
 export interface ManifestItem {
@@ -19,7 +19,7 @@ export interface EpubPackage {
   spine: ManifestItem[];
 }
 
-async function findPackagePath(archive: ZipArchive, task: ParseTask): Promise<string> {
+async function findPackagePath(archive: ZipArchive, task: ImportTask): Promise<string> {
   const containerPath = archive.findPath('META-INF/container.xml');
   const container = containerPath
     ? await parseTree(await archive.readBytes(containerPath), 'xml', task)
@@ -38,7 +38,7 @@ function listDocuments(archive: ZipArchive): ManifestItem[] {
   return paths.map((path) => ({ id: path, path, mediaType: 'text/html', properties: '' }));
 }
 
-export async function readPackage(archive: ZipArchive, task: ParseTask): Promise<EpubPackage> {
+export async function readPackage(archive: ZipArchive, task: ImportTask): Promise<EpubPackage> {
   const packagePath = await findPackagePath(archive, task);
   const root = await parseTree(await archive.readBytes(packagePath), 'xml', task);
   const itemsById = new Map<string | undefined, ManifestItem>();

@@ -1,12 +1,12 @@
 import { Buffer } from 'buffer';
 import { concatenateBytes } from '../bytes';
-import type { ParseTask } from '../parseTask';
+import type { ImportTask } from '../importTask';
 
 const CHUNK_LENGTH = 64 * 1024;
 const GROUP_LENGTH = 4;
 
 /** Decodes in chunks, because `Buffer` is plain JavaScript on Hermes and an image can be megabytes long. */
-export async function decodeBase64(base64: string, task: ParseTask): Promise<Uint8Array> {
+export async function decodeBase64(base64: string, task: ImportTask): Promise<Uint8Array> {
   const chunks: Uint8Array[] = [];
   let remainder = '';
   for (let offset = 0; offset < base64.length; offset += CHUNK_LENGTH) {

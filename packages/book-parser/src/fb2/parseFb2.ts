@@ -3,7 +3,7 @@ import { BookDraft } from '../content/bookDraft';
 import { findElement, findElements, getText, TreeBuilder } from '../markup/elementTree';
 import { type MarkupHandler, parseMarkup, removeNamespacePrefix } from '../markup/parseMarkup';
 import { stripMarkup } from '../markup/stripMarkup';
-import type { ParseTask } from '../parseTask';
+import type { ImportTask } from '../importTask';
 import { decodeBase64 } from './decodeBase64';
 import { Fb2BodyConverter } from './fb2BodyConverter';
 import { getReferencedId } from './fb2Elements';
@@ -34,7 +34,7 @@ function createDocumentHandler(draft: BookDraft, treeBuilder: TreeBuilder): Mark
   };
 }
 
-export async function parseFb2(bytes: Uint8Array, task: ParseTask): Promise<BookDraft> {
+export async function parseFb2(bytes: Uint8Array, task: ImportTask): Promise<BookDraft> {
   const draft = new BookDraft();
   const treeBuilder = new TreeBuilder();
   const handler = createDocumentHandler(draft, treeBuilder);

@@ -1,4 +1,4 @@
-import type { ParseTask } from '../parseTask';
+import type { ImportTask } from '../importTask';
 import {
   type Attributes,
   type MarkupHandler,
@@ -39,7 +39,7 @@ export class TreeBuilder implements MarkupHandler {
 export async function parseTree(
   bytes: Uint8Array,
   syntax: MarkupSyntax,
-  task: ParseTask,
+  task: ImportTask,
 ): Promise<TreeElement> {
   const treeBuilder = new TreeBuilder();
   await parseMarkup(bytes, syntax, treeBuilder, task);

@@ -2,7 +2,7 @@ import { Parser, type ParserOptions } from 'htmlparser2';
 import { decodeChunks } from '../encoding/decodeChunks';
 import { readDeclaredEncoding } from '../encoding/detectEncoding';
 import { checkLimit } from '../limits';
-import type { ParseTask } from '../parseTask';
+import type { ImportTask } from '../importTask';
 
 export type Attributes = Readonly<Record<string, string | undefined>>;
 export type MarkupSyntax = 'html' | 'xml';
@@ -63,7 +63,7 @@ export async function parseMarkup(
   bytes: Uint8Array,
   syntax: MarkupSyntax,
   handler: MarkupHandler,
-  task: ParseTask,
+  task: ImportTask,
   onProgress?: (fraction: number) => void,
 ): Promise<void> {
   const parser = createMarkupParser(handler, syntax);

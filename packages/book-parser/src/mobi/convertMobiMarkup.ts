@@ -2,14 +2,14 @@ import type { BookDraft } from '../content/bookDraft';
 import { CHUNK_BYTE_COUNT, createDecoder, decodeChunks } from '../encoding/decodeChunks';
 import { HtmlConverter, type ReferenceResolver } from '../html/htmlConverter';
 import { createMarkupParser, type MarkupHandler } from '../markup/parseMarkup';
-import type { ParseTask } from '../parseTask';
+import type { ImportTask } from '../importTask';
 import { getPositionKey, type MobiMarkup } from './mobiMarkup';
 import { DECOMPRESSION_END_FRACTION } from './readMobiText';
 
 /** Longer than any link, so that a link across two chunks is found. */
 const CHUNK_OVERLAP_LENGTH = 64;
 
-async function listLinkPositions(markup: MobiMarkup, encoding: string, task: ParseTask): Promise<number[]> {
+async function listLinkPositions(markup: MobiMarkup, encoding: string, task: ImportTask): Promise<number[]> {
   const positions: number[] = [];
   let overlap = '';
   for (const { bytes } of markup.documents) {
@@ -57,7 +57,7 @@ export async function convertMobiMarkup(
   markup: MobiMarkup,
   encoding: string,
   tocPositions: readonly number[],
-  task: ParseTask,
+  task: ImportTask,
 ): Promise<void> {
   const linkPositions = await listLinkPositions(markup, encoding, task);
   const remainingPositions = [...new Set(linkPositions.concat(tocPositions))].sort(

@@ -1,4 +1,4 @@
-import type { ParseTask } from '../parseTask';
+import type { ImportTask } from '../importTask';
 import { readAscii } from '../bytes';
 import { checkLimit } from '../limits';
 import type { BinaryRecord } from './binaryRecord';
@@ -84,7 +84,7 @@ function readEntry(
 export async function readMobiIndex(
   database: PalmDatabase,
   headerIndex: number,
-  task: ParseTask,
+  task: ImportTask,
 ): Promise<MobiIndex> {
   const header = database.readRecord(headerIndex, 'INDX');
   const tagTable = readTagTable(header);

@@ -2,7 +2,7 @@ import { readAscii } from '../bytes';
 import { BookDraft } from '../content/bookDraft';
 import { createDecoder } from '../encoding/decodeChunks';
 import { stripMarkup } from '../markup/stripMarkup';
-import type { ParseTask } from '../parseTask';
+import type { ImportTask } from '../importTask';
 import { parseTxt } from '../txt/parseTxt';
 import { convertMobiMarkup } from './convertMobiMarkup';
 import { EXTH_TYPES, type MobiHeader, readExthNumber, readMobiHeader } from './mobiHeader';
@@ -27,7 +27,7 @@ async function readToc(
   database: PalmDatabase,
   header: MobiHeader,
   markup: MobiMarkup,
-  task: ParseTask,
+  task: ImportTask,
 ): Promise<MobiTocEntry[]> {
   if (header.tocRecordIndex === undefined) return [];
   const index = await readMobiIndex(database, header.tocRecordIndex, task);
@@ -42,7 +42,7 @@ async function readToc(
   return toc;
 }
 
-async function convertText(database: PalmDatabase, header: MobiHeader, task: ParseTask): Promise<BookDraft> {
+async function convertText(database: PalmDatabase, header: MobiHeader, task: ImportTask): Promise<BookDraft> {
   const text = await readMobiText(database, header, task);
   const isPlainPalmDoc = !header.isKf8 && !/<[a-z]/i.test(readAscii(text, 0, MARKUP_PREFIX_BYTE_COUNT));
   if (isPlainPalmDoc) return parseTxt(text, task);
@@ -66,7 +66,7 @@ async function convertText(database: PalmDatabase, header: MobiHeader, task: Par
 }
 
 /** An image key is the image's index, counted from the first image record. */
-export async function parseMobi(bytes: Uint8Array, task: ParseTask): Promise<BookDraft> {
+export async function parseMobi(bytes: Uint8Array, task: ImportTask): Promise<BookDraft> {
   const database = new PalmDatabase(bytes);
   const firstHeader = readMobiHeader(database, 0);
   // A combined file holds a MOBI 6 book, the images, and then the richer KF8 book.

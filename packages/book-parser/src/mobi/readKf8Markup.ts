@@ -1,6 +1,6 @@
 import { BookParseError } from '../bookParseError';
 import { parseStylesheet, type Stylesheet } from '../html/stylesheet';
-import type { ParseTask } from '../parseTask';
+import type { ImportTask } from '../importTask';
 import { BinaryRecord } from './binaryRecord';
 import type { MobiHeader } from './mobiHeader';
 import { type IndexEntry, readMobiIndex } from './mobiIndex';
@@ -55,7 +55,7 @@ async function assembleDocuments(
   text: BinaryRecord,
   skeletons: readonly IndexEntry[],
   fragments: readonly Fragment[],
-  task: ParseTask,
+  task: ImportTask,
 ): Promise<MobiDocument[]> {
   const documents: MobiDocument[] = [];
   let fragmentIndex = 0;
@@ -85,7 +85,7 @@ async function readFlows(
   database: PalmDatabase,
   header: MobiHeader,
   text: BinaryRecord,
-  task: ParseTask,
+  task: ImportTask,
 ): Promise<Map<number | undefined, string>> {
   const flows = new Map<number | undefined, string>();
   if (header.flowRecordIndex === undefined) return flows;
@@ -107,7 +107,7 @@ export async function readKf8Markup(
   database: PalmDatabase,
   header: MobiHeader,
   textBytes: Uint8Array,
-  task: ParseTask,
+  task: ImportTask,
 ): Promise<MobiMarkup> {
   const text = new BinaryRecord(textBytes);
   const readEntries = async (recordIndex: number | undefined): Promise<IndexEntry[]> =>

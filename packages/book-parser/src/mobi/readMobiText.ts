@@ -1,7 +1,7 @@
 import { BookParseError } from '../bookParseError';
 import { concatenateBytes } from '../bytes';
 import { checkLimit } from '../limits';
-import type { ParseTask } from '../parseTask';
+import type { ImportTask } from '../importTask';
 import type { BinaryRecord } from './binaryRecord';
 import { HuffCdicDecoder } from './huffCdic';
 import type { MobiHeader } from './mobiHeader';
@@ -53,7 +53,7 @@ function removeTrailingEntries(record: BinaryRecord, flags: number): Uint8Array 
 export async function readMobiText(
   database: PalmDatabase,
   header: MobiHeader,
-  task: ParseTask,
+  task: ImportTask,
 ): Promise<Uint8Array> {
   const decompressRecord = createDecompressor(database, header);
   const chunks: Uint8Array[] = [];

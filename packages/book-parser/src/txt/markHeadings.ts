@@ -1,4 +1,4 @@
-import type { ParseTask } from '../parseTask';
+import type { ImportTask } from '../importTask';
 import { HEADING_RANK, type HeadingLabel, parseHeadingLabel } from './headingLabels';
 import { getMatchRatio, isUpperCase, startsInLowerCase } from './lineFeatures';
 import type { TextLayout } from './measureLayout';
@@ -101,7 +101,7 @@ function isFollowedByBody(paragraphs: readonly Paragraph[], index: number, layou
 export async function markHeadings(
   paragraphs: readonly Paragraph[],
   layout: TextLayout,
-  task: ParseTask,
+  task: ImportTask,
 ): Promise<void> {
   const ranksByHeading = new Map<Paragraph, number>();
   await task.visitItems(paragraphs, (paragraph, index) => {

@@ -1,6 +1,6 @@
 import type { BlockBuilder, BlockFormat, InlineStyle } from '../content/blockBuilder';
 import { BookDraft } from '../content/bookDraft';
-import type { ParseTask } from '../parseTask';
+import type { ImportTask } from '../importTask';
 import { endsWithHyphen, startsInLowerCase } from './lineFeatures';
 import { markHeadings } from './markHeadings';
 import { measureLayout, type TextLayout } from './measureLayout';
@@ -44,7 +44,7 @@ function writeBlock(builder: BlockBuilder, text: string, format: BlockFormat): v
 
 async function readParagraphs(
   bytes: Uint8Array,
-  task: ParseTask,
+  task: ImportTask,
 ): Promise<{ paragraphs: Paragraph[]; layout: TextLayout }> {
   const lines = await readLines(bytes, task, (fraction) => task.setProgress(fraction, 0, READ_END_FRACTION));
   const layout = measureLayout(lines);
@@ -54,7 +54,7 @@ async function readParagraphs(
   return { paragraphs, layout };
 }
 
-export async function parseTxt(bytes: Uint8Array, task: ParseTask): Promise<BookDraft> {
+export async function parseTxt(bytes: Uint8Array, task: ImportTask): Promise<BookDraft> {
   const { paragraphs, layout } = await readParagraphs(bytes, task);
   const draft = new BookDraft();
   await task.visitItems(paragraphs, (paragraph, index) => {

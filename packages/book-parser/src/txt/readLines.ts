@@ -2,7 +2,7 @@ import { BookParseError } from '../bookParseError';
 import { findSplitIndex, MAX_BLOCK_LENGTH } from '../content/blockBuilder';
 import { decodeChunks } from '../encoding/decodeChunks';
 import { checkLimit } from '../limits';
-import type { ParseTask } from '../parseTask';
+import type { ImportTask } from '../importTask';
 
 /** A line that is not blank. */
 export interface Line {
@@ -30,7 +30,7 @@ function checkIsText(sample: string): void {
 
 export async function readLines(
   bytes: Uint8Array,
-  task: ParseTask,
+  task: ImportTask,
   onProgress: (fraction: number) => void,
 ): Promise<Line[]> {
   const lines: Line[] = [];

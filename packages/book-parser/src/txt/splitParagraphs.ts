@@ -1,4 +1,4 @@
-import type { ParseTask } from '../parseTask';
+import type { ImportTask } from '../importTask';
 import { parseHeadingLabel } from './headingLabels';
 import { endsSentence, getMatchRatio, startsInLowerCase } from './lineFeatures';
 import type { TextLayout } from './measureLayout';
@@ -119,7 +119,7 @@ function splitGroup(lines: Line[], layout: TextLayout): Paragraph[] {
 export async function splitParagraphs(
   lines: readonly Line[],
   layout: TextLayout,
-  task: ParseTask,
+  task: ImportTask,
 ): Promise<Paragraph[]> {
   const paragraphs: Paragraph[] = [];
   let group: Line[] = [];

@@ -1,11 +1,7 @@
-import { BookParseError, type BookContent, type ParseOptions } from '@glosa/book-parser';
+import { ImportTask, type BookContent, type ParseOptions } from '@glosa/book-parser';
 import { z } from 'zod';
 import type { UserSession } from '../session/userSession';
 import { getUserDirectory } from '../storageKeys';
-import { yieldThread } from '../yieldThread';
-
-/** A phone's file writes are synchronous, so a sequence of them yields after this long. */
-const TIME_SLICE_MS = 30;
 
 export const MANIFEST_PATH = 'manifest.json';
 
@@ -65,31 +61,24 @@ export function listContentFiles({ cover, toc, sections, images, charCount }: Bo
   ];
 }
 
-function checkCancellation(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) throw new BookParseError('cancelled', 'signal was aborted during a write');
-}
-
-/** The caller must hold `userDirectoryMutex`. */
+/** Yields between the writes, which are synchronous on a phone. The caller must hold `userDirectoryMutex`. */
 export async function writePendingFiles(
   session: UserSession,
   bookId: string,
   files: PendingFile[],
-  { signal, onProgress }: ParseOptions,
+  options: ParseOptions,
 ): Promise<void> {
-  let sliceEndTime = Date.now() + TIME_SLICE_MS;
+  const task = new ImportTask(options);
   for (const [index, { relativePath, getContent }] of files.entries()) {
-    if (Date.now() >= sliceEndTime) {
-      onProgress?.(index / files.length);
-      await yieldThread();
-      sliceEndTime = Date.now() + TIME_SLICE_MS;
-    }
-    checkCancellation(signal);
+    task.setProgress(index / files.length);
+    await task.yieldIfDue();
+    task.checkCancellation();
     await session.dependencies.fileStorage.writeFile(
       resolveBookPath(session, bookId, relativePath),
       getContent(),
     );
   }
-  checkCancellation(signal);
+  task.checkCancellation();
 }
 
 /** Writes the original, the parsed content and the `LocalBook`. The caller must hold `userDirectoryMutex`. */

@@ -1,9 +1,14 @@
-import { checkBookFile, isArchiveFileName, listArchiveBooks, type ArchiveBook } from '@glosa/book-parser';
+import {
+  checkBookFile,
+  isArchiveFileName,
+  listArchiveBooks,
+  yieldThread,
+  type ArchiveBook,
+} from '@glosa/book-parser';
 import type { Book } from '@glosa/domain';
 import type { PickedFile } from '../dependencies';
 import { logError } from '../logError';
 import type { UserSession } from '../session/userSession';
-import { yieldThread } from '../yieldThread';
 import { getBookErrorCode, isBookError, type BookErrorCode } from './BookFileError';
 import { importBook, type ImportOptions } from './importBook';
 

@@ -1,4 +1,4 @@
-import { yieldThread } from '../yieldThread';
+import { yieldThread } from '@glosa/book-parser';
 
 const CHUNK_SIZE = 500;
 

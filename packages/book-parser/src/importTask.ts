@@ -1,4 +1,5 @@
 import { BookParseError } from './bookParseError';
+import { yieldThread } from './yieldThread';
 
 export interface ParseOptions {
   signal?: AbortSignal;
@@ -10,8 +11,8 @@ export interface ParseOptions {
 const TIME_SLICE_MS = 40;
 const ITEM_COUNT_PER_CLOCK_READ = 8;
 
-/** Cooperative scheduling, cancellation and progress reporting for one file. */
-export class ParseTask {
+/** Cooperative scheduling, cancellation and progress reporting for parsing or storing one book. */
+export class ImportTask {
   private readonly options: ParseOptions;
   private sliceEndTime = Date.now() + TIME_SLICE_MS;
   private fraction = 0;
@@ -49,8 +50,7 @@ export class ParseTask {
 
   async yieldThread(): Promise<void> {
     this.options.onProgress?.(this.fraction);
-    // setImmediate is a microtask in React Native, so it would not let touch events through.
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldThread();
     this.checkCancellation();
     this.sliceEndTime = Date.now() + TIME_SLICE_MS;
   }
