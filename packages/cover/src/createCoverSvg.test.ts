@@ -6,8 +6,12 @@ function getLines(title: string, author = ''): string[] {
   return layOutCoverText(title, author).map((line) => line.text);
 }
 
-it('wraps the title and capitalizes the author', () => {
-  expect(getLines('Pride and Prejudice', 'Jane Austen')).toEqual(['Pride and', 'Prejudice', 'JANE AUSTEN']);
+it.each(['Pride and Prejudice', 'Pride_and_Prejudice'])('wraps the title %s', (title) => {
+  expect(getLines(title)).toEqual(['Pride and', 'Prejudice']);
+});
+
+it('sets the author in upper case', () => {
+  expect(getLines('Emma', 'Jane Austen')).toEqual(['Emma', 'JANE AUSTEN']);
 });
 
 it('reduces the font size until a long word fits', () => {

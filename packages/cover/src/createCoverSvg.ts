@@ -4,6 +4,7 @@ import { MOTIF_NAMES, MOTIFS, type MotifName } from './motifs';
 import { PALETTE_NAMES, PALETTES, type PaletteName } from './palettes';
 
 const DRAWINGS = { ...MOTIFS, ...ILLUSTRATIONS };
+const HASH_MULTIPLIERS = { palette: 31, motif: 131 };
 const TITLE_COLOR = '#FFFAF0';
 const FONT_FAMILIES = { title: 'Literata_600SemiBold', author: 'Inter_500Medium' };
 
@@ -49,8 +50,8 @@ function chooseByHash<Item>(items: readonly [Item, ...Item[]], text: string, mul
 export function createCoverSvg({
   title,
   author,
-  palette = chooseByHash(PALETTE_NAMES, title, 31),
-  motif = chooseByHash(MOTIF_NAMES, title, 131),
+  palette = chooseByHash(PALETTE_NAMES, title, HASH_MULTIPLIERS.palette),
+  motif = chooseByHash(MOTIF_NAMES, title, HASH_MULTIPLIERS.motif),
   gradientId = 'background',
   drawText = drawTextElement,
 }: CoverOptions): string {
