@@ -90,9 +90,10 @@ export class BlockBuilder {
       this.addSeparator();
       return;
     }
-    const block: TextBlock = { ...this.format, offset: this.blockOffset, text };
+    const block: TextBlock = { offset: this.blockOffset, text, ...this.format };
     block.type = getTypeByShape(block, lineBreakCount);
-    if (runs.length > 0) block.runs = runs;
+    // The copy has none of the spare capacity that `push` allocates.
+    if (runs.length > 0) block.runs = runs.slice();
     if (STARTS_RIGHT_TO_LEFT.test(text)) block.isRightToLeft = true;
     this.addBlock(block);
   }

@@ -1,7 +1,7 @@
 import { startsInLowerCase } from './lineFeatures';
 
-/** Ranks of headings, from the outermost. */
-export const HEADING_RANK = { volume: 1, part: 2, chapter: 3, section: 4 };
+/** Ranks of headings, from the outermost. A `named` one, such as a preface, is beside the outermost of the book. */
+export const HEADING_RANK = { named: 0, volume: 1, part: 2, chapter: 3, section: 4 };
 
 export interface HeadingLabel {
   rank: number;
@@ -49,7 +49,9 @@ const NUMBER_WORD_STEMS = `one$ two$ three four five six seven eigh nine ten$ el
 const NUMBER_WORD = new RegExp(`^(?:${NUMBER_WORD_STEMS.split(/\s+/).join('|')})`);
 
 /** Ukrainian texts type Roman numerals with the Cyrillic І and Х. */
-const NUMERAL = /^(?:\d{1,3}|C{0,3}[IVXLІХ]{1,8}|X?C[IVX]{0,4})$/;
+const NUMERAL = /^(?:\d{1,3}|(?=.)C{0,3}(?:XC)?[IVXLІХ]{0,8})$/;
+/** Without a keyword before it, such a number is a year. */
+const FOUR_DIGIT_NUMBER = /^\d{4}$/;
 /** Up to two leading words, and the rest of the line. */
 const LEADING_WORDS = /^([^\s.:,—–]+)(?:\s+(?:the\s+)?([^\s.:,—–]+))?\s*(.*)$/i;
 /** A work's name before the label, as in "Inferno • Canto I". */
@@ -58,6 +60,15 @@ const MAX_HEADING_LINE_LENGTH = 160;
 
 function isNumber(word: string): boolean {
   return NUMERAL.test(word.toUpperCase()) || NUMBER_WORD.test(word.toLowerCase());
+}
+
+/** Matches a keyword and a number in either order, as in "Chapter 2" and "Erstes Kapitel". */
+function getKeywordRank(firstWord: string, secondWord: string): number | undefined {
+  const leadingRank = RANKS_BY_KEYWORD.get(firstWord.toLowerCase());
+  if (leadingRank)
+    return isNumber(secondWord) || FOUR_DIGIT_NUMBER.test(secondWord) ? leadingRank : undefined;
+  const trailingRank = RANKS_BY_KEYWORD.get(secondWord.toLowerCase());
+  return trailingRank && isNumber(firstWord) ? trailingRank : undefined;
 }
 
 /** Rejects the rest of a sentence such as "Chapter 2 describes" or "Part one, however". */
@@ -73,11 +84,8 @@ export function parseHeadingLabel(line: string): HeadingLabel | undefined {
   const suffix = match?.[3] ?? '';
   const hasTitle = suffix.length > 1;
 
-  const leadingRank = RANKS_BY_KEYWORD.get(firstWord.toLowerCase());
-  const rank = leadingRank ?? RANKS_BY_KEYWORD.get(secondWord.toLowerCase());
-  if (rank && isNumber(leadingRank ? secondWord : firstWord) && isTitleSuffix(suffix)) {
-    return { rank, type: 'keyword', hasTitle };
-  }
+  const rank = getKeywordRank(firstWord, secondWord);
+  if (rank && isTitleSuffix(suffix)) return { rank, type: 'keyword', hasTitle };
   if (secondWord !== '') return undefined;
   if (!hasTitle && SECTION_NAMES.has(firstWord.toLowerCase()))
     return { rank: HEADING_RANK.chapter, type: 'name', hasTitle };

@@ -7,10 +7,10 @@ import type { Paragraph } from './splitParagraphs';
 const MAX_HEADING_LINE_COUNT = 3;
 const MAX_TITLE_LENGTH = 70;
 const MAX_UPPER_CASE_TITLE_LENGTH = 140;
-/** Less text than this after an unlabelled title means that it is a line of a title page. */
+/** Less text than this after an unlabeled title means that it is a line of a title page. */
 const MIN_BODY_LENGTH = 120;
-/** With this many labelled headings, the file's other short lines are headings only in upper case. */
-const MIN_LABELLED_HEADING_COUNT = 3;
+/** With this many numbered headings, the other short lines are headings only in upper case. */
+const MIN_NUMBERED_HEADING_COUNT = 3;
 const MAX_TITLE_LOWER_CASE_RATIO = 0.5;
 
 const UPPER_CASE_TITLE = /^["“'‘«_]?[\p{L}\d].*[^,;:]$/u;
@@ -52,16 +52,16 @@ function getLabel(paragraph: Paragraph | undefined): HeadingLabel | undefined {
 }
 
 /** Moves the lines of `title` into the heading, which leaves `title` empty. */
-function convertToHeading(paragraph: Paragraph, title?: Paragraph): void {
+function convertToHeading(paragraph: Paragraph, rank: number, title?: Paragraph): void {
   const texts = [paragraph, ...(title ? [title] : [])].map(joinLines);
   paragraph.type = 'heading';
-  paragraph.level = 1;
+  paragraph.rank = rank;
   paragraph.lines = texts.map((text) => ({ text, indent: 0, precedingBlankCount: 0 }));
   if (title) title.lines = [];
 }
 
 /** Marks "Chapter 2", "Preface" or "II." at `index`, with a title that follows it. Returns its label. */
-function markLabelledHeading(paragraphs: readonly Paragraph[], index: number): HeadingLabel | undefined {
+function markLabeledHeading(paragraphs: readonly Paragraph[], index: number): HeadingLabel | undefined {
   const paragraph = paragraphs[index];
   const label = getLabel(paragraph);
   if (!paragraph || !label || index === paragraphs.length - 1) return undefined;
@@ -72,7 +72,7 @@ function markLabelledHeading(paragraphs: readonly Paragraph[], index: number): H
   // Two equal headings with no text between them are lines of a printed table of contents.
   if (label.type !== 'name' && nextLabel && nextLabel.type !== 'name' && nextLabel.rank <= label.rank)
     return undefined;
-  convertToHeading(paragraph, title);
+  convertToHeading(paragraph, label.type === 'name' ? HEADING_RANK.named : label.rank, title);
   return label;
 }
 
@@ -97,31 +97,28 @@ function isFollowedByBody(paragraphs: readonly Paragraph[], index: number, layou
   return true;
 }
 
-/** Finds the headings, and changes `paragraphs` in place. */
+/** Finds the headings among the first `paragraphCount` of `paragraphs`, and mutates them. */
 export async function markHeadings(
   paragraphs: readonly Paragraph[],
+  paragraphCount: number,
   layout: TextLayout,
   task: ImportTask,
 ): Promise<void> {
-  const ranksByHeading = new Map<Paragraph, number>();
-  await task.visitItems(paragraphs, (paragraph, index) => {
-    const label = markLabelledHeading(paragraphs, index);
-    // A preface or an epilogue keeps level 1, beside the outermost divisions.
-    if (label && label.type !== 'name') ranksByHeading.set(paragraph, label.rank);
+  const candidates = paragraphs.slice(0, paragraphCount);
+  let numberedHeadingCount = 0;
+  await task.visitItems(candidates, (paragraph, index) => {
+    const label = markLabeledHeading(paragraphs, index);
+    if (label && label.type !== 'name') numberedHeadingCount++;
   });
 
-  const requiresUpperCase = ranksByHeading.size >= MIN_LABELLED_HEADING_COUNT;
-  await task.visitItems(paragraphs, (paragraph, index) => {
+  const requiresUpperCase = numberedHeadingCount >= MIN_NUMBERED_HEADING_COUNT;
+  await task.visitItems(candidates, (paragraph, index) => {
     const isSetOffTitle =
       getBlankCount(paragraph) > layout.paragraphSpacing &&
       isTitle(paragraph) &&
       (!requiresUpperCase || isUpperCase(joinLines(paragraph)));
     if (!isSetOffTitle && !(layout.isMostlyVerse && isPoemTitle(paragraph, paragraphs[index + 1]))) return;
     if (!isFollowedByBody(paragraphs, index, layout)) return;
-    convertToHeading(paragraph);
-    ranksByHeading.set(paragraph, HEADING_RANK.chapter);
+    convertToHeading(paragraph, HEADING_RANK.chapter);
   });
-
-  const ranks = [...new Set(ranksByHeading.values())].sort((first, second) => first - second);
-  ranksByHeading.forEach((rank, heading) => (heading.level = ranks.indexOf(rank) + 1));
 }

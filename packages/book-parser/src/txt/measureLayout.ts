@@ -1,7 +1,7 @@
 import { endsSentence, endsWithHyphen, getMatchRatio, isMidClauseBreak } from './lineFeatures';
 import type { Line } from './readLines';
 
-/** The typing conventions of a whole file. */
+/** The typing conventions of a file, or of one batch of a large file. */
 export interface TextLayout {
   isHardWrapped: boolean;
   isMostlyVerse: boolean;

@@ -1,5 +1,5 @@
 import iconv from 'iconv-lite';
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { describeBlocks, getBookText, listBlocks, listRuns, listTocTitles } from '../../test/bookQueries';
 import { type BookContent, parseBook } from '..';
 
@@ -72,7 +72,7 @@ describe('TXT encodings', () => {
 });
 
 describe('TXT paragraphs', () => {
-  it.each(['\n', '\r\n', '\r', '\r\r\n', '\n\n'])(
+  it.each(['\n', '\r\n', '\r', '\r\r\n', '\n\n', '\v'])(
     'joins prose that is wrapped with %j',
     async (lineEnding) => {
       const book = await parseText(`${PROSE}\n\n${PROSE}\n`.replaceAll('\n', lineEnding));
@@ -138,6 +138,9 @@ describe('TXT headings', () => {
     ['CHAPTER 1\n\nLoomings.', 'CHAPTER 1. Loomings.'],
     ["STAVE I:  MARLEY'S GHOST", "STAVE I: MARLEY'S GHOST"],
     ['Chapter Twenty-One', 'Chapter Twenty-One'],
+    ['Chapter 1001', 'Chapter 1001'],
+    ['Chapter CXC', 'Chapter CXC'],
+    ['Chapter CC', 'Chapter CC'],
     ['Розділ перший', 'Розділ перший'],
     ['Erstes Kapitel', 'Erstes Kapitel'],
     ['II.', 'II.'],
@@ -148,12 +151,16 @@ describe('TXT headings', () => {
     expect(listTocTitles(await parseText(`${PROSE}\n\n${heading}\n\n${PROSE}`))).toEqual([expected]);
   });
 
-  it.each(['Chapter 2 describes the river', 'Part of it was true.', 'I did', '"NEVER!"', '2. Add the flour'])(
-    'does not take %j for a heading',
-    async (line) => {
-      expect((await parseText(`${PROSE}\n\n${line}\n\n${PROSE}`)).toc).toEqual([]);
-    },
-  );
+  it.each([
+    'Chapter 2 describes the river',
+    'Part of it was true.',
+    'I did',
+    '"NEVER!"',
+    '2. Add the flour',
+    '1914',
+  ])('does not take %j for a heading', async (line) => {
+    expect((await parseText(`${PROSE}\n\n${line}\n\n${PROSE}`)).toc).toEqual([]);
+  });
 
   it('finds chapters in a text without blank lines', async () => {
     const book = await parseText(`Chapter 1\n${PROSE}\nChapter 2\n${PROSE}`);
@@ -170,5 +177,28 @@ describe('TXT headings', () => {
       `Chapter 1. Rain${separator}Chapter 2. Snow\n\nChapter 1\n\n${PROSE}\n\nChapter 2\n\n${PROSE}`,
     );
     expect(listTocTitles(book)).toEqual(['Chapter 1', 'Chapter 2']);
+  });
+});
+
+describe('a TXT of several batches', () => {
+  const chapterNumbers = Array.from({ length: 2_600 }, (_, index) => index + 1);
+  const paragraphs = [PROSE, PROSE, PROSE, PROSE];
+  let book: BookContent;
+
+  beforeAll(async () => {
+    const chapters = chapterNumbers.flatMap((number) => [`Chapter ${number}`, 'Rain', ...paragraphs]);
+    book = await parseText(['PART ONE', ...chapters].join('\n\n'));
+  });
+
+  it('has every heading and paragraph once', () => {
+    const chapterBlocks = chapterNumbers.flatMap((number) => [
+      `heading: Chapter ${number}\nRain`,
+      ...paragraphs.map(() => PROSE_BLOCK),
+    ]);
+    expect(describeBlocks(book)).toEqual(['heading: PART ONE', ...chapterBlocks]);
+  });
+
+  it('nests its last chapter in the part that its first batch opens', () => {
+    expect(listTocTitles(book).at(-1)).toBe('  Chapter 2600. Rain');
   });
 });

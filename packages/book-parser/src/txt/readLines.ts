@@ -2,7 +2,6 @@ import { BookParseError } from '../bookParseError';
 import { findSplitIndex, MAX_BLOCK_LENGTH } from '../content/blockBuilder';
 import { decodeChunks } from '../encoding/decodeChunks';
 import { checkLimit } from '../limits';
-import type { ImportTask } from '../importTask';
 
 /** A line that is not blank. */
 export interface Line {
@@ -12,8 +11,8 @@ export interface Line {
   precedingBlankCount: number;
 }
 
-/** CR CR LF is what a text-mode transfer makes of CR LF. */
-const LINE_ENDING = /\r{0,2}\n|[\r\f\u0085\u2028\u2029]/;
+/** CR CR LF is what a text-mode transfer makes of CR LF, and a vertical tab is Word's manual line break. */
+const LINE_ENDING = /\r{0,2}\n|[\r\v\f\u0085\u2028\u2029]/;
 const CONTROL_CHARACTER = /[\0-\x08\x0E-\x19]/g;
 const MAX_CONTROL_CHARACTER_RATIO = 0.03;
 const TAB_WIDTH = 4;
@@ -28,12 +27,10 @@ function checkIsText(sample: string): void {
   }
 }
 
-export async function readLines(
-  bytes: Uint8Array,
-  task: ImportTask,
-  onProgress: (fraction: number) => void,
-): Promise<Line[]> {
-  const lines: Line[] = [];
+/** Decodes lazily. `fraction` is the share of `bytes` that has been read, which is 1 in the last chunk. */
+export function* readLines(bytes: Uint8Array): Generator<{ lines: Line[]; fraction: number }> {
+  let lines: Line[] = [];
+  let lineCount = 0;
   let precedingBlankCount = 0;
   const addLine = (rawLine: string): void => {
     const text = rawLine.trim();
@@ -48,7 +45,7 @@ export async function readLines(
 
   let remainder = '';
   for (const { text, fraction } of decodeChunks(bytes)) {
-    if (lines.length === 0) checkIsText(text);
+    if (lineCount === 0) checkIsText(text);
     // The LF that completes a line ending can be in the next chunk.
     const trailingReturns = /\r*$/.exec(text.slice(-2))?.[0] ?? '';
     const rawLines = (remainder + text.slice(0, text.length - trailingReturns.length)).split(LINE_ENDING);
@@ -59,10 +56,10 @@ export async function readLines(
       addLine(remainder.slice(0, splitIndex));
       remainder = remainder.slice(splitIndex);
     }
-    checkLimit('textLineCount', lines.length);
-    onProgress(fraction);
-    await task.yieldIfDue();
+    if (fraction === 1) addLine(remainder);
+    lineCount += lines.length;
+    checkLimit('textLineCount', lineCount);
+    yield { lines, fraction };
+    lines = [];
   }
-  addLine(remainder);
-  return lines;
 }

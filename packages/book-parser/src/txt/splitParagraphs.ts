@@ -7,8 +7,8 @@ import type { Line } from './readLines';
 export interface Paragraph {
   type: 'paragraph' | 'verse' | 'quote' | 'heading';
   lines: Line[];
-  /** The rank of a heading. */
-  level?: number;
+  /** A value of `HEADING_RANK`. */
+  rank?: number;
 }
 
 const MAX_VERSE_LINE_LENGTH = 100;
