@@ -29,6 +29,7 @@ export function describeBook(book: BookContent, options: DetailOptions): object 
     hasCover: book.cover !== null,
     tocEntryCount: book.toc.length,
     charCount: book.charCount,
+    ...(book.missingPartCount > 0 && { missingPartCount: book.missingPartCount }),
     ...(options.text && { text: getPlainText(book) }),
     ...(options.toc && { toc: book.toc }),
     ...(options.blocks && { blocks: listBlocks(book) }),

@@ -42,6 +42,7 @@ export function createTestDependencies(overrides: Partial<AppDependencies> = {})
     hashBytes: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
     subscribeToReconnect: () => () => undefined,
     playHaptic: () => undefined,
+    hasNativeAnimationDriver: true,
     ...overrides,
   };
 }

@@ -15,6 +15,7 @@ const PARAMETERS = { seed: 20_270_108, numRuns: 150 };
 
 const HTML = `<style>.c > i { font-weight: bold }</style><h1 id="top">Title</h1><img src="cover.png" recindex="1"/>
 <p class="c">Één <i>two</i><a href="#n">[1]</a><br/>three &amp; <a href="#top" filepos=12>four</a></p><hr/>
+<svg viewBox="0 0 8 4"><title>Map</title><path/></svg><img src="data:,%3Csvg viewBox='0 0 8 4'/>"/>
 <ol><li>Item</li></ol><table><tr><td id="cell">a</td><td><a href="#cell">b</a></td></tr></table><p id="n">A note.</p>`;
 const FB2_BODY = `<section><title><p>Title</p></title><image l:href="#image.png"/>
 <poem><stanza><v>One<a l:href="#n" type="note">1</a></v><v><emphasis>Two</emphasis></v></stanza></poem></section>`;

@@ -1,12 +1,12 @@
+import { escapeXml } from '../src/markup/escapeXml';
 import { createZip } from './createZip';
-import { escapeXml } from './escapeXml';
 import { createImage } from './sampleImage';
 
 export interface EpubChapter {
   /** The title in the contents. It is not added to the text. */
   title: string;
-  /** The content of `<body>`. Chapter N, from 1, is `OEBPS/chapterN.xhtml`. */
-  html: string;
+  /** The content of `<body>`. Chapter N, from 1, is `OEBPS/chapterN.xhtml`. With null, the archive lacks that file. */
+  html: string | null;
 }
 
 export interface EpubOptions {
@@ -68,7 +68,9 @@ export function createEpub({
     'OEBPS/nav.xhtml': createXhtml(`<nav epub:type="toc"><ol>${tocItems.join('')}</ol></nav>`),
     'OEBPS/style.css': css,
     ...(hasCover && { 'OEBPS/cover.png': createImage() }),
-    ...Object.fromEntries(documents.map(({ id, html }) => [`OEBPS/${id}.xhtml`, createXhtml(html)])),
+    ...Object.fromEntries(
+      documents.flatMap(({ id, html }) => (html === null ? [] : [[`OEBPS/${id}.xhtml`, createXhtml(html)]])),
+    ),
     ...files,
   });
 }

@@ -1,5 +1,5 @@
 import iconv from 'iconv-lite';
-import { escapeXml } from './escapeXml';
+import { escapeXml } from '../src/markup/escapeXml';
 import { SAMPLE_IMAGE_BASE64 } from './sampleImage';
 
 export interface Fb2Options {

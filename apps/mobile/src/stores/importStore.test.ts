@@ -1,4 +1,4 @@
-import { createZip } from '@glosa/book-parser/test';
+import { createEpub, createZip } from '@glosa/book-parser/test';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import type { StoreApi } from 'zustand/vanilla';
 import { createPickedFile, createTextFile, listShelvedTitles } from '../../test/bookImport';
@@ -47,6 +47,19 @@ it('reports each book of an archive and continues after a corrupt one', async ()
     { fileName: 'c.txt', status: 'duplicate' },
     { fileName: 'd.txt', status: 'added' },
   ]);
+});
+
+it('reports an EPUB that lacks a chapter as incomplete', async () => {
+  const chapters = [
+    { title: 'One', html: 'Text.' },
+    { title: 'Two', html: null },
+  ];
+
+  const report = await importFiles(
+    createPickedFile({ fileName: 'a.epub', bytes: await createEpub({ chapters }) }),
+  );
+
+  expect(report?.outcomes).toMatchObject([{ status: 'incomplete', missingPartCount: 1 }]);
 });
 
 it('reports an archive without books', async () => {

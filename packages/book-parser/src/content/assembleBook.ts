@@ -20,7 +20,7 @@ export async function assembleBook(
   if (blocks.every((block) => block.type === 'separator')) {
     throw new BookParseError('corrupt_book', `"${fileName}" contains no text and no images`);
   }
-  const cover = await loadCover(draft);
+  const cover = await loadCover(draft, task);
   await resolveLinks(draft, task);
   const metadata = resolveMetadata(draft.metadata, blocks, fileName);
   await task.yieldIfDue();
@@ -28,5 +28,6 @@ export async function assembleBook(
   await task.yieldIfDue();
   const breakOffsets = draft.pageBreakOffsets.concat(toc.map((entry) => entry.offset));
   const sections = splitSections(blocks, breakOffsets, charCount);
-  return { format, metadata, cover, toc, sections, images, charCount };
+  const { missingPartCount } = draft;
+  return { format, metadata, cover, toc, sections, images, charCount, missingPartCount };
 }

@@ -13,6 +13,7 @@ export interface Anchor {
 interface PendingImage {
   /** The index of the separator that stands in for the image until it is read. */
   blockIndex: number;
+  /** A `data:` URL, or an argument of `readImage`. */
   imageKey: string;
   description: string;
 }
@@ -33,6 +34,7 @@ export class BookDraft {
   readonly pageBreakOffsets: number[] = [];
   toc: PendingTocEntry[] = [];
   metadata: Partial<BookMetadata> = {};
+  missingPartCount = 0;
   /** Candidates in order of preference: the first decodable image is the cover. */
   coverImageKeys: string[] = [];
   readImage?: (imageKey: string) => Promise<Uint8Array | undefined>;

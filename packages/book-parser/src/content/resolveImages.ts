@@ -1,5 +1,6 @@
 import { imageMeta } from 'image-meta';
 import type { BookContent, BookImage, ImageBlock } from '../bookContent';
+import { decodeDataUrl, isDataUrl } from '../encoding/dataUrl';
 import type { ImportTask } from '../importTask';
 import type { BookDraft } from './bookDraft';
 
@@ -26,14 +27,15 @@ async function loadImage(
   draft: BookDraft,
   imageKey: string,
   baseName: string,
+  task: ImportTask,
 ): Promise<MeasuredImage | undefined> {
-  const bytes = await draft.readImage?.(imageKey);
+  const bytes = await (isDataUrl(imageKey) ? decodeDataUrl(imageKey, task) : draft.readImage?.(imageKey));
   return bytes && measureImage(bytes, baseName);
 }
 
-export async function loadCover(draft: BookDraft): Promise<BookContent['cover']> {
+export async function loadCover(draft: BookDraft, task: ImportTask): Promise<BookContent['cover']> {
   for (const imageKey of draft.coverImageKeys) {
-    const cover = await loadImage(draft, imageKey, 'cover');
+    const cover = await loadImage(draft, imageKey, 'cover', task);
     if (cover) return cover.image;
   }
   return null;
@@ -45,7 +47,7 @@ export async function resolveImages(draft: BookDraft, task: ImportTask): Promise
   const imagesByKey = new Map<string, MeasuredImage | undefined>();
   for (const { blockIndex, imageKey, description } of draft.images) {
     if (!imagesByKey.has(imageKey)) {
-      imagesByKey.set(imageKey, await loadImage(draft, imageKey, String(imagesByKey.size)));
+      imagesByKey.set(imageKey, await loadImage(draft, imageKey, String(imagesByKey.size), task));
     }
     await task.yieldIfDue();
     const measuredImage = imagesByKey.get(imageKey);

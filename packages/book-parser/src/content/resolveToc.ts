@@ -6,7 +6,7 @@ import { findAnchorBlockIndex } from './findBlockIndex';
 import { normalizeLabel } from './normalizeText';
 
 const MAX_TITLE_LENGTH = 300;
-const MAX_LABELLED_PARAGRAPH_LENGTH = 80;
+const MAX_LABELED_PARAGRAPH_LENGTH = 80;
 /** Later entries are left out. */
 const MAX_ENTRY_COUNT = 20_000;
 
@@ -29,8 +29,8 @@ function getHeadingDepth(block: Block): number | undefined {
   return block.type === 'heading' ? block.level : undefined;
 }
 
-function getLabelledParagraphDepth({ type, text }: Block): number | undefined {
-  const isCandidate = type === 'paragraph' && text.length <= MAX_LABELLED_PARAGRAPH_LENGTH;
+function getLabeledParagraphDepth({ type, text }: Block): number | undefined {
+  const isCandidate = type === 'paragraph' && text.length <= MAX_LABELED_PARAGRAPH_LENGTH;
   const label = isCandidate ? parseHeadingLabel(text) : undefined;
   return label?.type === 'keyword' ? label.rank : undefined;
 }
@@ -85,7 +85,7 @@ export async function resolveToc(
   task: ImportTask,
 ): Promise<TocEntry[]> {
   let entries = await locateEntries(declaredEntries, blocks, task);
-  for (const getDepth of [getHeadingDepth, getLabelledParagraphDepth]) {
+  for (const getDepth of [getHeadingDepth, getLabeledParagraphDepth]) {
     if (entries.length > 1) break;
     const derivedEntries = await deriveEntries(blocks, getDepth, task);
     if (derivedEntries.length > entries.length) entries = derivedEntries;

@@ -190,6 +190,26 @@ describe('EPUB references', () => {
   });
 });
 
+describe('EPUB with missing files', () => {
+  const missingChapter = { title: 'Lost', html: null };
+
+  it('reads the chapters that it has and counts the others', async () => {
+    const book = await parseSample({
+      chapters: [missingChapter, { title: 'Two', html: 'Found.' }, missingChapter],
+    });
+    expect(describeBlocks(book)).toEqual(['paragraph: Found.']);
+    expect(book.missingPartCount).toBe(2);
+  });
+
+  it.each<[string, EpubOptions, number]>([
+    ['only its navigation document', { chapters: [missingChapter] }, 1],
+    ['its chapter under another name', { files: createPackage({ chapterHref: 'missing.xhtml' }) }, 0],
+    ['no file for a font', { files: createPackage({ manifest: '<item id="font" href="font.otf"/>' }) }, 0],
+  ])('counts the missing parts of a book that has %s', async (_name, options, expectedCount) => {
+    expect((await parseSample(options)).missingPartCount).toBe(expectedCount);
+  });
+});
+
 describe('EPUB encryption', () => {
   it('rejects encrypted text as DRM', async () => {
     const files = createEncryptionFile('OEBPS/chapter1.xhtml', 'http://www.w3.org/2001/04/xmlenc#aes128-cbc');

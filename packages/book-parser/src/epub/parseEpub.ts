@@ -1,7 +1,8 @@
 import { openZipArchive, type ZipArchive } from '../archive/zipArchive';
 import { hasExtension } from '../bookFile';
 import { BookDraft } from '../content/bookDraft';
-import { HtmlConverter, type ReferenceResolver } from '../html/htmlConverter';
+import { HtmlConverter } from '../html/htmlConverter';
+import { getImageUrl, type ReferenceResolver } from '../html/references';
 import { parseStylesheet, type Stylesheet } from '../html/stylesheet';
 import { findElement, parseTree } from '../markup/elementTree';
 import { type Attributes, parseMarkup } from '../markup/parseMarkup';
@@ -26,7 +27,7 @@ async function readStylesheets(archive: ZipArchive, task: ImportTask): Promise<M
 }
 
 function resolveImagePath(archive: ZipArchive, basePath: string, attributes: Attributes): string | undefined {
-  return resolveHref(archive, basePath, attributes.src ?? attributes['xlink:href'] ?? attributes.href)?.path;
+  return resolveHref(archive, basePath, getImageUrl(attributes))?.path;
 }
 
 /** Outside the archive, an SVG cannot load the raster image that it wraps, so that image replaces it. */
@@ -75,6 +76,7 @@ export async function parseEpub(bytes: Uint8Array, task: ImportTask): Promise<Bo
       task.setProgress((index + fraction) / spine.length),
     );
   }
+  draft.missingPartCount = epubPackage.missingPartCount;
   draft.metadata = readEpubMetadata(root);
   draft.toc = await readEpubToc(archive, items, draft, task);
   draft.coverImageKeys = listCoverPaths(archive, epubPackage, draft);

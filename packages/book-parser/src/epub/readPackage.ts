@@ -17,6 +17,8 @@ export interface EpubPackage {
   root: TreeElement;
   items: ManifestItem[];
   spine: ManifestItem[];
+  /** The number of spine items that the archive lacks. */
+  missingPartCount: number;
 }
 
 async function findPackagePath(archive: ZipArchive, task: ImportTask): Promise<string> {
@@ -38,23 +40,29 @@ function listDocuments(archive: ZipArchive): ManifestItem[] {
   return paths.map((path) => ({ id: path, path, mediaType: 'text/html', properties: '' }));
 }
 
+function countUnlistedDocuments(documents: readonly ManifestItem[], items: readonly ManifestItem[]): number {
+  const listedPaths = new Set(items.map((item) => item.path));
+  return documents.filter(({ path }) => !listedPaths.has(path)).length;
+}
+
 export async function readPackage(archive: ZipArchive, task: ImportTask): Promise<EpubPackage> {
   const packagePath = await findPackagePath(archive, task);
   const root = await parseTree(await archive.readBytes(packagePath), 'xml', task);
   const itemsById = new Map<string | undefined, ManifestItem>();
+  const missingIds = new Set<string | undefined>();
   for (const { attributes } of findElements(findElement(root, 'manifest'), 'item')) {
     const { id = '', href, 'media-type': mediaType = '', properties = '' } = attributes;
     const path = resolveHref(archive, packagePath, href)?.path;
-    if (path !== undefined) itemsById.set(id, { id, path, mediaType, properties });
+    if (path === undefined) missingIds.add(id);
+    else itemsById.set(id, { id, path, mediaType, properties });
     if (task.isYieldDue) await task.yieldThread();
   }
-  const spine = findElements(root, 'itemref').flatMap(
-    ({ attributes }) => itemsById.get(attributes.idref) ?? [],
-  );
-  return {
-    path: packagePath,
-    root,
-    items: [...itemsById.values()],
-    spine: spine.length > 0 ? [...new Set(spine)] : listDocuments(archive),
-  };
+  const items = [...itemsById.values()];
+  const spineIds = [...new Set(findElements(root, 'itemref').map(({ attributes }) => attributes.idref))];
+  const declaredSpine = spineIds.flatMap((id) => itemsById.get(id) ?? []);
+  const spine = declaredSpine.length > 0 ? declaredSpine : listDocuments(archive);
+  const missingItemCount = spineIds.filter((id) => missingIds.has(id) && !itemsById.has(id)).length;
+  // A document that the manifest does not list is taken to be a missing item under another name.
+  const missingPartCount = Math.max(missingItemCount - countUnlistedDocuments(spine, items), 0);
+  return { path: packagePath, root, items, spine, missingPartCount };
 }

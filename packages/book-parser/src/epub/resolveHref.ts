@@ -1,17 +1,10 @@
 import type { ZipArchive } from '../archive/zipArchive';
+import { decodePercentEscapes } from '../encoding/decodePercentEscapes';
 
 interface EntryReference {
   path: string;
   /** Empty for a reference to the whole entry. */
   fragment: string;
-}
-
-/** Unlike `decodeURIComponent`, accepts a literal `%`, which real file names contain. */
-function decodePercentEscapes(text: string): string {
-  return text.replace(/(?:%[\da-f]{2})+/gi, (escapes) => {
-    const hexBytes = escapes.slice(1).split('%');
-    return new TextDecoder().decode(Uint8Array.from(hexBytes, (hexByte) => Number.parseInt(hexByte, 16)));
-  });
 }
 
 function joinPath(basePath: string, relativePath: string): string {

@@ -1,10 +1,10 @@
 import { BookParseError } from '../bookParseError';
 import { BookDraft } from '../content/bookDraft';
+import { decodeBase64 } from '../encoding/decodeBase64';
 import { findElement, findElements, getText, TreeBuilder } from '../markup/elementTree';
 import { type MarkupHandler, parseMarkup, removeNamespacePrefix } from '../markup/parseMarkup';
 import { stripMarkup } from '../markup/stripMarkup';
 import type { ImportTask } from '../importTask';
-import { decodeBase64 } from './decodeBase64';
 import { Fb2BodyConverter } from './fb2BodyConverter';
 import { getReferencedId } from './fb2Elements';
 import { readFb2Metadata } from './readFb2Metadata';

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { createEpub } from '../../test';
+import { createEpub, createImage } from '../../test';
 import { describeBlocks, listBlocks, listNoteTexts, listRuns } from '../../test/bookQueries';
+import { SAMPLE_IMAGE_BASE64 } from '../../test/sampleImage';
 import { type BookContent, parseBook } from '..';
 
 async function parseHtml(html: string, css = ''): Promise<BookContent> {
@@ -66,6 +67,7 @@ describe('HTML blocks', () => {
       ['verse: a\nb', 'paragraph: c'],
     ],
     ['preformatted text', '<pre>a\nb\n\nc</pre>', ['verse: a\nb', 'verse: c']],
+    ['preformatted text with CR line endings', '<pre>a\rb</pre>', ['verse: a\nb']],
     [
       'a data table',
       '<table><tr><td/><td>b</td></tr><tr><td>c</td><td><p>d</p><p>e</p></td></tr></table>',
@@ -83,6 +85,11 @@ describe('HTML blocks', () => {
     ]);
   });
 
+  it('splits a long table between rows', async () => {
+    const book = await parseHtml(`<table>${'<tr><td>a</td><td>b</td></tr>'.repeat(1_002)}</table>`);
+    expect(describeBlocks(book)).toEqual([`table: ${'a\tb\n'.repeat(1_000).trim()}`, 'table: a\tb\na\tb']);
+  });
+
   it('numbers and nests list items', async () => {
     const book = await parseHtml('<ol start="3"><li>a<ul><li>b</li></ul></li><li>\n<p>c</p></li></ol>');
     expect(listBlocks(book)).toMatchObject([
@@ -90,6 +97,58 @@ describe('HTML blocks', () => {
       { text: 'b', marker: '•', level: 2 },
       { text: 'c', marker: '4.', level: 1 },
     ]);
+  });
+});
+
+describe('HTML images', () => {
+  it.each([
+    ['base64', `<img src="data:image/png;base64,${SAMPLE_IMAGE_BASE64}"/>`],
+    ['wrapped base64', `<img src="DATA:;base64,${SAMPLE_IMAGE_BASE64.replace(/.{70}/g, '$&\n')}"/>`],
+    ['percent-encoded base64', `<img src="data:;base64,${SAMPLE_IMAGE_BASE64.replace(/.{70}/g, '$&%0A')}"/>`],
+    ['an SVG wrapper', `<svg><rect/><image xlink:href="data:;base64,${SAMPLE_IMAGE_BASE64}"/></svg>`],
+  ])('decodes a data URL with %s', async (_name, html) => {
+    expect((await parseHtml(html)).images).toEqual([{ name: '0.png', bytes: createImage() }]);
+  });
+
+  it('decodes a data URL with percent-encoded SVG', async () => {
+    const book = await parseHtml(`<img src="data:image/svg+xml,%3Csvg viewBox='0 0 8 4'/%3E"/>`);
+    expect(listBlocks(book)).toMatchObject([{ imageName: '0.svg', width: 8, height: 4 }]);
+  });
+
+  it('converts a damaged data URL to a separator', async () => {
+    expect(describeBlocks(await parseHtml('<p>a</p><img src="data:"/>'))).toEqual([
+      'paragraph: a',
+      'separator',
+    ]);
+  });
+
+  it.each([
+    ['<svg viewBox="0 0 80 40"><title>A map</title><path/></svg>', 80, 40],
+    ['<svg:svg width="1in" height="2in"><svg:desc>A map</svg:desc><svg:path/></svg:svg>', 96, 192],
+    ['<svg aria-label="A map"><svg><path/></svg></svg>', 300, 150],
+  ])('converts %s to an image of %i by %i pixels', async (html, width, height) => {
+    expect(listBlocks(await parseHtml(html))).toMatchObject([
+      { imageName: '0.svg', width, height, description: 'A map' },
+    ]);
+  });
+
+  it('stores an inline drawing as a standalone SVG file', async () => {
+    const book = await parseHtml(
+      '<svg xmlns="x" viewBox="0 0 8 4" epub:type="map" onload="run()"><clipPath/><rect width="100%" id="%41&amp;"/></svg>',
+    );
+    expect(new TextDecoder().decode(book.images[0]?.bytes)).toBe(
+      '<svg xmlns="http://www.w3.org/2000/svg" xmlns:xlink="http://www.w3.org/1999/xlink" viewBox="0 0 8 4">' +
+        '<clipPath></clipPath><rect width="100%" id="%41&#38;"></rect></svg>',
+    );
+  });
+
+  it.each([
+    ['a drawing with a label', '<svg><path/><text>b</text></svg>', ['paragraph: b', 'image']],
+    ['a drawing of text only', '<svg><text>b</text></svg>', ['paragraph: b']],
+    ['a drawing of definitions only', '<svg><defs><path/></defs></svg>', []],
+    ['a hidden drawing', '<svg style="display: none"><path/></svg>', []],
+  ])('converts %s', async (_name, html, expected) => {
+    expect(describeBlocks(await parseHtml(`<p>a</p>${html}`))).toEqual(['paragraph: a', ...expected]);
   });
 });
 

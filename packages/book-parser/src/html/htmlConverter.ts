@@ -6,22 +6,15 @@ import {
 } from '../content/blockBuilder';
 import type { Anchor, BookDraft } from '../content/bookDraft';
 import { normalizeLabel } from '../content/normalizeText';
+import { isDataUrl } from '../encoding/dataUrl';
 import { hasToken } from '../markup/elementTree';
-import type { Attributes, MarkupHandler } from '../markup/parseMarkup';
+import { type Attributes, type MarkupHandler, removeNamespacePrefix } from '../markup/parseMarkup';
 import { createRootStyle, type ElementStyle, getElementStyle } from './elementStyle';
+import { getImageUrl, type ReferenceResolver } from './references';
 import { splitPreformattedText } from './splitPreformattedText';
 import { parseStylesheet, type Stylesheet } from './stylesheet';
+import { SvgSerializer } from './svgSerializer';
 import { TableCollector } from './tableCollector';
-
-/** Resolves the references of one document, whose syntax differs between formats. */
-export interface ReferenceResolver {
-  getAnchorKey(id: string): string;
-  /** Returns the anchor key that an `a` element refers to. */
-  resolveLink(attributes: Attributes): string | undefined;
-  /** Returns the image key that an `img` element refers to. */
-  resolveImage(attributes: Attributes): string | undefined;
-  resolveStylesheet?(href: string): Stylesheet | undefined;
-}
 
 interface OpenList {
   level: number;
@@ -29,7 +22,7 @@ interface OpenList {
   nextNumber: number | undefined;
 }
 
-/** `link`, `list` and `table` are inherited from the parent element. */
+/** `link`, `list`, `table` and `drawing` are inherited from the parent element. */
 interface OpenElement {
   name: string;
   style: ElementStyle;
@@ -39,6 +32,7 @@ interface OpenElement {
   link?: PendingLink;
   list?: OpenList;
   table?: TableCollector;
+  drawing?: SvgSerializer;
 }
 
 const EXTERNAL_URL = /^(?:https?:\/\/|mailto:)/i;
@@ -67,12 +61,24 @@ export class HtmlConverter implements MarkupHandler {
     this.resolver = resolver;
   }
 
-  openElement(name: string, attributes: Attributes): void {
+  openElement(qualifiedName: string, attributes: Attributes): void {
+    const name = qualifiedName.startsWith('svg:') ? removeNamespacePrefix(qualifiedName) : qualifiedName;
     const parent = this.element;
     const { link, list, table } = parent;
+    const drawing = parent.drawing ?? (name === 'svg' ? new SvgSerializer() : undefined);
     const style = getElementStyle(name, attributes, parent.style, this.stylesheets);
     this.ancestors.push(parent);
-    this.element = { name, style, startLineCount: this.lineCount, anchor: undefined, link, list, table };
+    this.element = {
+      name,
+      style,
+      startLineCount: this.lineCount,
+      anchor: undefined,
+      link,
+      list,
+      table,
+      drawing,
+    };
+    drawing?.openElement(name, attributes);
 
     if (style.isBlock && !style.isHidden) this.addBlockBoundary(style, parent.style, 0);
     const id = attributes.id ?? (name === 'a' ? attributes.name : undefined);
@@ -81,9 +87,11 @@ export class HtmlConverter implements MarkupHandler {
   }
 
   closeElement(): void {
-    const { name, style, anchor, table, startLineCount } = this.element;
+    const { name, style, anchor, table, drawing, startLineCount } = this.element;
     this.element = this.ancestors.pop() ?? this.element;
+    drawing?.closeElement();
     if (style.isHidden) return;
+    if (drawing && !this.element.drawing) this.addDrawing(drawing);
     if (style.isBlock) this.addBlockBoundary(style, this.element.style, this.lineCount - startLineCount);
     if (name === 'table') table?.endTable();
     if (name === 'li') this.pendingListMarker = undefined;
@@ -92,7 +100,8 @@ export class HtmlConverter implements MarkupHandler {
   }
 
   appendText(text: string): void {
-    const { name, style } = this.element;
+    const { name, style, drawing } = this.element;
+    drawing?.appendText(text);
     if (name === 'style') this.addStylesheet(parseStylesheet(text));
     if (style.isHidden || (style.isMarginNumber && MARGIN_NUMBER_TEXT.test(text))) return;
     if (!style.declarations.isPreformatted) {
@@ -154,7 +163,6 @@ export class HtmlConverter implements MarkupHandler {
         return this.builder.addSeparator();
       case 'img':
       case 'image':
-      case 'svg:image':
         return this.addImage(attributes);
       case 'ol':
       case 'ul':
@@ -191,8 +199,14 @@ export class HtmlConverter implements MarkupHandler {
     const description = normalizeLabel(attributes.alt ?? '');
     if (DROP_CAP_DESCRIPTION.test(description)) return this.appendLineText(description);
     if (this.element.link?.type === 'note') return this.appendLineText('*');
-    const imageKey = this.resolver.resolveImage(attributes);
+    const url = getImageUrl(attributes);
+    const imageKey = isDataUrl(url) ? url : this.resolver.resolveImage(attributes);
     if (imageKey !== undefined) this.draft.addImage(imageKey, description);
+  }
+
+  private addDrawing(drawing: SvgSerializer): void {
+    const attributes = drawing.getImageAttributes();
+    if (attributes) this.addImage(attributes);
   }
 
   private startList(firstNumber: number | undefined): void {

@@ -5,7 +5,7 @@ const MIN_WRAPPED_LINE_RATIO = 0.25;
 
 /** Returns the lines of preformatted text. Old editions put hard-wrapped prose in `<pre>`: its lines are joined. */
 export function splitPreformattedText(text: string): string[] {
-  const lines = text.split(/\r?\n/);
+  const lines = text.split(/\r\n?|\n/);
   const isWrapped = (line: string, index: number): boolean =>
     line.length >= MIN_WRAPPED_LENGTH && (lines[index + 1] ?? '').trim() !== '';
   const proseLines = lines.filter(

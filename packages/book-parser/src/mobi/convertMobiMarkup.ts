@@ -1,6 +1,7 @@
 import type { BookDraft } from '../content/bookDraft';
 import { CHUNK_BYTE_COUNT, createDecoder, decodeChunks } from '../encoding/decodeChunks';
-import { HtmlConverter, type ReferenceResolver } from '../html/htmlConverter';
+import { HtmlConverter } from '../html/htmlConverter';
+import type { ReferenceResolver } from '../html/references';
 import { createMarkupParser, type MarkupHandler } from '../markup/parseMarkup';
 import type { ImportTask } from '../importTask';
 import { getPositionKey, type MobiMarkup } from './mobiMarkup';

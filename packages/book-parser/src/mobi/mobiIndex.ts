@@ -1,5 +1,5 @@
-import type { ImportTask } from '../importTask';
 import { readAscii } from '../bytes';
+import type { ImportTask } from '../importTask';
 import { checkLimit } from '../limits';
 import type { BinaryRecord } from './binaryRecord';
 import type { PalmDatabase } from './palmDatabase';

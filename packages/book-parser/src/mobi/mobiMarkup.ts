@@ -1,4 +1,4 @@
-import type { ReferenceResolver } from '../html/htmlConverter';
+import type { ReferenceResolver } from '../html/references';
 import type { Attributes } from '../markup/parseMarkup';
 import type { IndexEntry } from './mobiIndex';
 

@@ -1,4 +1,6 @@
 import { BookParseError } from '../bookParseError';
+import { createSvgDataUrl } from '../encoding/dataUrl';
+import { getImageUrl } from '../html/references';
 import { parseStylesheet, type Stylesheet } from '../html/stylesheet';
 import type { ImportTask } from '../importTask';
 import { BinaryRecord } from './binaryRecord';
@@ -134,10 +136,12 @@ export async function readKf8Markup(
     getLinkPosition: ({ href = '' }) => findLinkPositions(href)[0],
     getTocPosition: (entry) => getPosition(entry.valuesByTag.get(LOCATION_TAG)),
     resolveImage(attributes) {
-      const uri = attributes.src ?? attributes['xlink:href'] ?? '';
+      const uri = getImageUrl(attributes);
+      const svg = getFlow(uri);
       // An SVG flow is usually a wrapper around one raster image.
-      const imageNumber = parseUriNumber(IMAGE_URI, getFlow(uri) ?? uri);
-      return imageNumber === undefined ? undefined : String(imageNumber - 1);
+      const imageNumber = parseUriNumber(IMAGE_URI, svg ?? uri);
+      if (imageNumber !== undefined) return String(imageNumber - 1);
+      return svg === undefined ? undefined : createSvgDataUrl(svg);
     },
     resolveStylesheet(href) {
       if (!stylesheets.has(href)) stylesheets.set(href, parseStylesheet(getFlow(href) ?? ''));

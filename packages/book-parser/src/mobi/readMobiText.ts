@@ -62,6 +62,7 @@ export async function readMobiText(
     const record = database.readRecord(header.firstTextRecordIndex + index);
     checkLimit('mobiTextRecordByteCount', record.bytes.length);
     const chunk = decompressRecord(removeTrailingEntries(record, header.trailingEntryFlags));
+    checkLimit('mobiTextRecordByteCount', chunk.length);
     byteCount += chunk.length;
     checkLimit('inflatedEntryByteCount', byteCount);
     chunks.push(chunk);

@@ -58,6 +58,12 @@ export const bookshelf: Messages['bookshelf'] = {
       many: 'Přidáno %{count} knihy',
       other: 'Přidáno %{count} knih',
     },
+    incomplete: {
+      one: 'Přidána neúplná kniha: v souboru chybí %{count} část',
+      few: 'Přidána neúplná kniha: v souboru chybí %{count} části',
+      many: 'Přidána neúplná kniha: v souboru chybí %{count} části',
+      other: 'Přidána neúplná kniha: v souboru chybí %{count} částí',
+    },
     duplicate: 'Už je ve vaší knihovně',
     cancelled: 'Import zrušen',
     signInFirst: 'Přihlaste se a soubor se přidá do vaší knihovny',
@@ -65,6 +71,7 @@ export const bookshelf: Messages['bookshelf'] = {
   summary: {
     title: 'Import dokončen',
     added: 'Přidáno: %{total}',
+    incomplete: 'Neúplné: %{total}',
     duplicate: 'Už v knihovně: %{total}',
     failed: 'Nepřidáno: %{total}',
     details: 'Podrobnosti',

@@ -51,6 +51,10 @@ export const bookshelf = {
     batch: 'Importing %{number} of %{total}',
     added: 'Added to your shelf',
     addedCount: { one: '%{count} book added', other: '%{count} books added' },
+    incomplete: {
+      one: 'Added, but incomplete: %{count} part is missing from the file',
+      other: 'Added, but incomplete: %{count} parts are missing from the file',
+    },
     duplicate: 'Already on your shelf',
     cancelled: 'Import canceled',
     signInFirst: 'Sign in, and this file will be added to your shelf',
@@ -58,6 +62,7 @@ export const bookshelf = {
   summary: {
     title: 'Import finished',
     added: 'Added: %{total}',
+    incomplete: 'Incomplete: %{total}',
     duplicate: 'Already there: %{total}',
     failed: 'Not added: %{total}',
     details: 'Details',

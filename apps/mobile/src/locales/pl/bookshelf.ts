@@ -64,6 +64,12 @@ export const bookshelf: Messages['bookshelf'] = {
       many: 'Dodano %{count} książek',
       other: 'Dodano %{count} książki',
     },
+    incomplete: {
+      one: 'Dodano niekompletną książkę: w pliku brakuje %{count} części',
+      few: 'Dodano niekompletną książkę: w pliku brakuje %{count} części',
+      many: 'Dodano niekompletną książkę: w pliku brakuje %{count} części',
+      other: 'Dodano niekompletną książkę: w pliku brakuje %{count} części',
+    },
     duplicate: 'Już jest na Twojej półce',
     cancelled: 'Import anulowany',
     signInFirst: 'Zaloguj się, a ten plik trafi na Twoją półkę',
@@ -71,6 +77,7 @@ export const bookshelf: Messages['bookshelf'] = {
   summary: {
     title: 'Import zakończony',
     added: 'Dodano: %{total}',
+    incomplete: 'Niekompletne: %{total}',
     duplicate: 'Już na półce: %{total}',
     failed: 'Nie dodano: %{total}',
     details: 'Szczegóły',

@@ -63,6 +63,12 @@ export const bookshelf: Messages['bookshelf'] = {
       many: 'Додано %{count} книжок',
       other: 'Додано %{count} книжки',
     },
+    incomplete: {
+      one: 'Додано неповну книжку: у файлі бракує %{count} частини',
+      few: 'Додано неповну книжку: у файлі бракує %{count} частин',
+      many: 'Додано неповну книжку: у файлі бракує %{count} частин',
+      other: 'Додано неповну книжку: у файлі бракує %{count} частини',
+    },
     duplicate: 'Уже є на вашій полиці',
     cancelled: 'Імпорт скасовано',
     signInFirst: 'Увійдіть, і цей файл з’явиться на вашій полиці',
@@ -70,6 +76,7 @@ export const bookshelf: Messages['bookshelf'] = {
   summary: {
     title: 'Імпорт завершено',
     added: 'Додано: %{total}',
+    incomplete: 'Неповні: %{total}',
     duplicate: 'Уже на полиці: %{total}',
     failed: 'Не додано: %{total}',
     details: 'Докладніше',

@@ -5,7 +5,7 @@ import { SwipeListView } from 'react-native-swipe-list-view';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { useLocalization } from '../../hooks/contexts';
+import { useDependencies, useLocalization } from '../../hooks/contexts';
 import { useDeleteWord } from '../../hooks/useDeleteWord';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import { useSignedInNavigation } from '../../navigation/routes';
@@ -49,6 +49,7 @@ interface WordListProps {
 
 export function WordList({ words, now, header, listRef }: WordListProps): ReactNode {
   const navigation = useSignedInNavigation();
+  const { hasNativeAnimationDriver } = useDependencies();
   const refreshControl = useSyncRefreshControl();
   const deleteWord = useDeleteWord();
   const rowHeight = useWordRowHeight();
@@ -94,6 +95,7 @@ export function WordList({ words, now, header, listRef }: WordListProps): ReactN
       stopRightSwipe={-DELETE_BUTTON_WIDTH}
       directionalDistanceChangeThreshold={SWIPE_ACTIVATION_DISTANCE}
       friction={SWIPE_FRICTION}
+      useNativeDriver={hasNativeAnimationDriver}
       disableRightSwipe
       disableHiddenLayoutCalculation
       closeOnRowBeginSwipe

@@ -19,6 +19,8 @@ export interface ImportResult {
   book: Book;
   /** True when the book and its file were on this device already. */
   isDuplicate: boolean;
+  /** See `BookContent`. It is 0 for a duplicate, which is not parsed. */
+  missingPartCount: number;
 }
 
 type BookIdentity = Pick<BookDetails, 'catalogId' | 'fileHash'>;
@@ -31,7 +33,9 @@ function findShelvedBook(session: UserSession, { catalogId, fileHash }: BookIden
 
 function findDuplicate(session: UserSession, identity: BookIdentity): ImportResult | null {
   const book = findShelvedBook(session, identity);
-  return book && session.localBooks.getRecord(book.id) ? { book, isDuplicate: true } : null;
+  return book && session.localBooks.getRecord(book.id)
+    ? { book, isDuplicate: true, missingPartCount: 0 }
+    : null;
 }
 
 /** A book that was deleted, or added on another device, keeps its position, shelf and `finishedAt`. */
@@ -55,7 +59,7 @@ async function storeBook(
     const knownBook = session.tables.book.getRecord(bookId);
     const book = knownBook ? restoreBook(knownBook, newBook) : newBook;
     await updateRecord(session, 'book', book);
-    return { book, isDuplicate: false };
+    return { book, isDuplicate: false, missingPartCount: files.content.missingPartCount };
   } catch (error) {
     // If the rollback fails too, `deleteOrphanedBookFiles` completes it at the next start.
     await deleteBookDirectory(session, bookId).catch(logError);

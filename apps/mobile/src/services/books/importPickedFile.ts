@@ -14,6 +14,8 @@ import { importBook, type ImportOptions } from './importBook';
 
 export type ImportOutcome =
   | { status: 'added' | 'duplicate'; fileName: string; book: Book }
+  /** The book was added, but its file lacks some of its parts. */
+  | { status: 'incomplete'; fileName: string; book: Book; missingPartCount: number }
   | { status: 'failed'; fileName: string; errorCode: BookErrorCode };
 
 export interface FileProgress {
@@ -52,7 +54,9 @@ async function importListedBook(
   try {
     // A small book ends within one time slice, so a series of them would never yield.
     await yieldThread();
-    const { book, isDuplicate } = await importBook(session, { fileName, bytes: await readBytes() }, options);
+    const file = { fileName, bytes: await readBytes() };
+    const { book, isDuplicate, missingPartCount } = await importBook(session, file, options);
+    if (missingPartCount > 0) return { status: 'incomplete', fileName, book, missingPartCount };
     return { status: isDuplicate ? 'duplicate' : 'added', fileName, book };
   } catch (error) {
     return createFailure(fileName, error);

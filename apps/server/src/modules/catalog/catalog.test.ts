@@ -85,6 +85,12 @@ describe('importEdition', () => {
     expect(await searchEntries('Persuasion')).toMatchObject([{ id }]);
   });
 
+  it('refuses a book that lacks a chapter', async () => {
+    const file = await createCatalogFile({ chapters: [{ title: 'One', html: null }] });
+
+    await expect(importFile(file)).rejects.toThrow("The archive lacks 1 of the spine's documents");
+  });
+
   it('typesets a cover for a book without one', async () => {
     const id = await importFile(await createCatalogFile({ title: 'Walden', hasCover: false }));
 

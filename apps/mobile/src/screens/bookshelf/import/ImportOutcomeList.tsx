@@ -4,16 +4,17 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Icon, type IconName } from '../../../components/Icon';
 import { useLocalization } from '../../../hooks/contexts';
-import { getBookErrorMessageKey } from '../../../locales/getBookErrorMessageKey';
 import type { ImportOutcome } from '../../../services/books/importPickedFile';
 import type { ColorName } from '../../../theme/themes';
 import { SCREEN_PADDING, SPACING } from '../../../theme/tokens';
+import { describeImportOutcome } from './describeImportOutcome';
 
 /** Failures have the lowest `rank`, because they are what the user can act on. */
 const STATUS_STYLES: Record<ImportOutcome['status'], { rank: number; icon: IconName; color: ColorName }> = {
   failed: { rank: 0, icon: 'alert-circle', color: 'danger' },
-  duplicate: { rank: 1, icon: 'copy-outline', color: 'textMuted' },
-  added: { rank: 2, icon: 'checkmark-circle', color: 'success' },
+  incomplete: { rank: 1, icon: 'alert-circle', color: 'warning' },
+  duplicate: { rank: 2, icon: 'copy-outline', color: 'textMuted' },
+  added: { rank: 3, icon: 'checkmark-circle', color: 'success' },
 };
 
 interface ImportOutcomeListProps {
@@ -24,7 +25,6 @@ interface ImportOutcomeListProps {
 function OutcomeRow({ outcome }: { outcome: ImportOutcome }): ReactNode {
   const { getText } = useLocalization();
   const { icon, color } = STATUS_STYLES[outcome.status];
-  const isFailure = outcome.status === 'failed';
   return (
     <View accessible style={styles.row}>
       <Icon name={icon} size={24} color={color} />
@@ -33,9 +33,7 @@ function OutcomeRow({ outcome }: { outcome: ImportOutcome }): ReactNode {
           {outcome.status === 'added' ? outcome.book.title : outcome.fileName}
         </AppText>
         <AppText variant="label" color="textMuted">
-          {getText(
-            isFailure ? getBookErrorMessageKey(outcome.errorCode) : `bookshelf.importing.${outcome.status}`,
-          )}
+          {describeImportOutcome(outcome, getText)}
         </AppText>
       </View>
     </View>

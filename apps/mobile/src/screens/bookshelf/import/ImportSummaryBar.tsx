@@ -12,7 +12,7 @@ import type { ImportReport } from '../../../stores/importStore';
 import { BottomBar } from '../BottomBar';
 import { ImportOutcomeList } from './ImportOutcomeList';
 
-const STATUSES = ['added', 'duplicate', 'failed'] as const;
+const STATUSES = ['added', 'incomplete', 'duplicate', 'failed'] as const;
 
 interface ImportSummaryBarProps {
   report: ImportReport;
@@ -26,7 +26,7 @@ export function ImportSummaryBar({
 }: ImportSummaryBarProps): ReactNode {
   const { getText } = useLocalization();
   const detailsSheet = useSheet();
-  const hasFailure = outcomes.some(({ status }) => status === 'failed');
+  const hasWarning = outcomes.some(({ status }) => status === 'failed' || status === 'incomplete');
   const title = getText(isCancelled ? 'bookshelf.importing.cancelled' : 'bookshelf.summary.title');
   const totals = joinDetails(
     STATUSES.map((status) => {
@@ -42,9 +42,9 @@ export function ImportSummaryBar({
     <BottomBar
       icon={
         <Icon
-          name={hasFailure ? 'alert-circle' : 'checkmark-circle'}
+          name={hasWarning ? 'alert-circle' : 'checkmark-circle'}
           size={24}
-          color={hasFailure ? 'warning' : 'success'}
+          color={hasWarning ? 'warning' : 'success'}
         />
       }
       action={

@@ -9,6 +9,12 @@ const { getText } = createLocalization('en');
 const BOOK = createBookRecord('Emma');
 const ADDED: ImportOutcome = { status: 'added', fileName: 'Emma.txt', book: BOOK };
 const DUPLICATE: ImportOutcome = { status: 'duplicate', fileName: 'Emma.txt', book: BOOK };
+const INCOMPLETE: ImportOutcome = {
+  status: 'incomplete',
+  fileName: 'Emma.epub',
+  book: BOOK,
+  missingPartCount: 2,
+};
 
 it.each<[BookErrorCode, string]>([
   ['unsupported_format', 'Format not supported'],
@@ -28,6 +34,13 @@ it.each<[BookErrorCode, string]>([
 it.each<[string, ImportOutcome[], boolean, ImportFeedback]>([
   ['counts a batch of added books', [ADDED, ADDED], false, { toast: { message: '2 books added' } }],
   ['summarizes a mixed batch', [ADDED, DUPLICATE], false, { showsSummary: true }],
+  [
+    'names what an incomplete book lacks',
+    [INCOMPLETE],
+    false,
+    { toast: { message: 'Added, but incomplete: 2 parts are missing from the file', isError: true } },
+  ],
+  ['summarizes a batch with an incomplete book', [ADDED, INCOMPLETE], false, { showsSummary: true }],
   ['confirms a cancellation before the first book', [], true, { toast: { message: 'Import canceled' } }],
   ['does not open a duplicate after a cancellation', [DUPLICATE], true, { showsSummary: true }],
 ])('%s', (_description, outcomes, isCancelled, expectedFeedback) => {

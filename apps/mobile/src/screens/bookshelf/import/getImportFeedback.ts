@@ -1,8 +1,8 @@
-import { getBookErrorMessageKey } from '../../../locales/getBookErrorMessageKey';
 import type { Localization } from '../../../locales/localization';
 import type { ImportOutcome } from '../../../services/books/importPickedFile';
 import type { ImportReport } from '../../../stores/importStore';
 import type { Toast } from '../../../stores/toastStore';
+import { describeImportOutcome } from './describeImportOutcome';
 
 export interface ImportFeedback {
   toast?: Toast;
@@ -15,13 +15,11 @@ function getOutcomeFeedback(
   getText: Localization['getText'],
   expectedBookId: string | undefined,
 ): ImportFeedback {
-  if (outcome.status === 'failed') {
-    return { toast: { message: getText(getBookErrorMessageKey(outcome.errorCode)), isError: true } };
-  }
-  if (outcome.status === 'duplicate') {
-    return { toast: { message: getText('bookshelf.importing.duplicate') }, bookIdToOpen: outcome.book.id };
-  }
-  if (expectedBookId === undefined) return { toast: { message: getText('bookshelf.importing.added') } };
+  const message = describeImportOutcome(outcome, getText);
+  if (outcome.status === 'failed' || outcome.status === 'incomplete')
+    return { toast: { message, isError: true } };
+  if (outcome.status === 'duplicate') return { toast: { message }, bookIdToOpen: outcome.book.id };
+  if (expectedBookId === undefined) return { toast: { message } };
   if (expectedBookId === outcome.book.id) return { bookIdToOpen: expectedBookId };
   return { toast: { message: getText('bookshelf.missingFile.differentFile') } };
 }

@@ -1,4 +1,4 @@
-import { parseBook, type BookFile } from '@glosa/book-parser';
+import { BookParseError, parseBook, type BookFile } from '@glosa/book-parser';
 import { MAX_CATALOG_QUERY_LENGTH } from '@glosa/domain';
 import type { EditionDetails } from '../catalogEntry';
 import { calculateVocabularyScore } from '../difficulty';
@@ -22,9 +22,15 @@ function shortenSubjects(subjects: string[]): string[] {
   return [...new Set(headings)].filter((heading) => heading !== '');
 }
 
-/** Parses an EPUB as the app does, so that the catalog lists only books that the app can open. */
+/** Parses an EPUB as the app does, so that the catalog lists only complete books that the app can open. */
 export async function parseEdition(file: BookFile): Promise<Edition> {
-  const { metadata, cover, sections, charCount } = await parseBook(file);
+  const { metadata, cover, sections, charCount, missingPartCount } = await parseBook(file);
+  if (missingPartCount > 0) {
+    throw new BookParseError(
+      'corrupt_book',
+      `The archive lacks ${missingPartCount} of the spine's documents`,
+    );
+  }
   const { title, author, description, subjects, publicationYear = null } = metadata;
   const paragraphs = sections.flatMap(({ blocks }) => blocks.map((block) => block.text));
   return {
