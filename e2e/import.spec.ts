@@ -1,6 +1,7 @@
 import { createEpub, createZip } from '@glosa/book-parser/test';
 import { getShelfBook, getShelfBooks, sendIncomingFile, startWithLibrary } from './test/bookshelf';
 import { expect, test } from './test/fixtures';
+import { getPageLine } from './test/reader';
 
 test('acceptance 2: an imported EPUB appears with its title, author, cover and 0%', async ({ app }) => {
   await app.startSignedIn();
@@ -38,7 +39,7 @@ test('a duplicate opens the existing book', async ({ app, page }) => {
   await app.importFiles({ 'Copy.TXT': 'She was handsome and clever.' });
 
   await expect(page.getByRole('alert')).toHaveText('Already on your shelf');
-  await expect(page.getByText('handsome', { exact: true })).toBeVisible();
+  await expect(getPageLine(app, 'handsome')).toBeVisible();
 });
 
 test('a book from another device asks for its file and then opens', async ({ app, page }) => {
@@ -49,14 +50,14 @@ test('a book from another device asks for its file and then opens', async ({ app
   await app.openBook('Emma');
   await app.importFiles({ 'pg158.txt': file }, 'bookshelf.missingFile.chooseFile');
 
-  await expect(page.getByText('handsome', { exact: true })).toBeVisible();
+  await expect(getPageLine(app, 'handsome')).toBeVisible();
 });
 
 test('a file opened with Glosa in the Reader is imported on the Bookshelf', async ({ app, page }) => {
   await app.startSignedIn();
   await app.importFiles({ 'Emma.txt': 'She was handsome and clever.' });
   await app.openBook('Emma');
-  await page.getByText('handsome', { exact: true }).waitFor();
+  await getPageLine(app, 'handsome').waitFor();
 
   await sendIncomingFile(app, 'Lalka.txt', 'Rok 1878.');
 

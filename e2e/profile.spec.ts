@@ -1,9 +1,9 @@
 import { seedRecords } from '@glosa/dev/test/seedRecords';
 import { createReadingHistory, openSettings } from './test/account';
 import type { AppDriver } from './test/appDriver';
-import { findTouchPoint, selectOption, tapRow } from './test/controls';
+import { waitUntilStable, selectOption, tapRow } from './test/controls';
 import { expect, test } from './test/fixtures';
-import { getPageWord, swipePage } from './test/reader';
+import { getPageLine, swipePage } from './test/reader';
 import { createReaderBook, READER_BOOK_TITLE } from './test/readerBook';
 
 async function startWithHistory(app: AppDriver, pageCounts: number[]): Promise<void> {
@@ -18,7 +18,7 @@ async function readOnePage(app: AppDriver): Promise<void> {
   await app.openTab('bookshelf');
   await app.importFiles({ 'book.epub': await createReaderBook() });
   await app.openBook(READER_BOOK_TITLE);
-  await findTouchPoint(getPageWord(app, 'ferry'));
+  await waitUntilStable(getPageLine(app, 'ferry'));
   await swipePage(app);
   await expect(app.page.getByTestId('reader-page-number')).toHaveText(/^Page 2 of/);
   await app.tapButton('common.back');

@@ -16,9 +16,13 @@ export async function tapRow(app: AppDriver, labelKey: MessageKey): Promise<void
   await app.page.getByRole('button', { name: app.getText(labelKey) }).tap();
 }
 
+export async function waitUntilStable(locator: Locator): Promise<void> {
+  await (await locator.elementHandle())?.waitForElementState('stable');
+}
+
 /** Waits until the element is still, and returns a point at `widthRatio` of its width. */
 export async function findTouchPoint(locator: Locator, widthRatio = 0.5): Promise<Point> {
-  await (await locator.elementHandle())?.waitForElementState('stable');
+  await waitUntilStable(locator);
   const box = await locator.boundingBox();
   if (!box) throw new Error(`${locator} has no bounding box`);
   return { x: box.x + box.width * widthRatio, y: box.y + box.height / 2 };

@@ -1,8 +1,8 @@
 import type { TestAccount } from '@glosa/dev/test/apiClient';
 import type { MessageKey } from '@glosa/mobile/src/locales/messages';
 import type { Locator } from '@playwright/test';
-import type { AppDriver } from './appDriver';
-import { findTouchPoint, waitForSheetToClose } from './controls';
+import type { AppDriver, Point } from './appDriver';
+import { waitForSheetToClose, waitUntilStable } from './controls';
 import { createReaderBook, READER_BOOK_TITLE } from './readerBook';
 
 const LONG_PRESS_MS = 700;
@@ -16,23 +16,37 @@ export async function startReading(app: AppDriver, account?: TestAccount): Promi
   return signedInAccount;
 }
 
-/** Locates the first occurrence of `word` on the current page, with any punctuation around it. */
-export function getPageWord(app: AppDriver, word: string): Locator {
-  return app.page
-    .getByTestId('reader-page')
-    .getByText(new RegExp(`^\\W*${word}\\W*$`))
-    .first();
+function createWordPattern(word: string): RegExp {
+  return new RegExp(`(?<!\\p{L})${word}(?!\\p{L})`, 'u');
 }
 
-/** The boxes of adjacent words overlap, so this taps a point rather than an element. */
+/** Locates the first line of the current page that contains `word`, or the part of it that has the word's style. */
+export function getPageLine(app: AppDriver, word: string): Locator {
+  return app.page.getByTestId('reader-page').getByText(createWordPattern(word)).first();
+}
+
+/** Waits until the page is still, and returns the center of `word` as the browser has drawn it. */
+export async function findWordPoint(app: AppDriver, word: string): Promise<Point> {
+  const line = getPageLine(app, word);
+  await waitUntilStable(line);
+  return line.evaluate(({ firstChild }, pattern) => {
+    const match = pattern.exec(firstChild?.nodeValue ?? '');
+    if (!firstChild || !match) throw new Error(`line has no text node that matches ${pattern}`);
+    const range = document.createRange();
+    range.setStart(firstChild, match.index);
+    range.setEnd(firstChild, match.index + match[0].length);
+    const { x, y, width, height } = range.getBoundingClientRect();
+    return { x: x + width / 2, y: y + height / 2 };
+  }, createWordPattern(word));
+}
+
 export async function tapWord(app: AppDriver, word: string): Promise<void> {
-  const { x, y } = await findTouchPoint(getPageWord(app, word));
+  const { x, y } = await findWordPoint(app, word);
   await app.page.touchscreen.tap(x, y);
 }
 
 export async function selectPhrase(app: AppDriver, firstWord: string, lastWord: string): Promise<void> {
-  const start = await findTouchPoint(getPageWord(app, firstWord));
-  await app.dragTouch(start, await findTouchPoint(getPageWord(app, lastWord)), LONG_PRESS_MS);
+  await app.dragTouch(await findWordPoint(app, firstWord), await findWordPoint(app, lastWord), LONG_PRESS_MS);
 }
 
 export async function swipePage(app: AppDriver, direction: 'next' | 'previous' = 'next'): Promise<void> {

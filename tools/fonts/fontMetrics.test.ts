@@ -1,8 +1,7 @@
-import { FONT_VARIANTS, TYPEFACES } from '@glosa/page-layout';
+import { FONT_VARIANTS, getTextMeasurer, TYPEFACES } from '@glosa/page-layout';
+import { createLayoutOptions } from '@glosa/page-layout/test';
 import { expect, it } from 'vitest';
-import { createTextMeasurer } from '../../packages/page-layout/src/textMeasurer';
 import { openFont } from './fontFiles';
-import { createLayoutOptions } from './layoutOptions';
 
 const WORDS = [
   'The',
@@ -23,12 +22,19 @@ it.each(FACES)(
   'measures words within 0.1 em of the $typeface $variant font file',
   ({ typeface, variant }) => {
     const font = openFont(typeface, variant);
-    const measureText = createTextMeasurer(createLayoutOptions().loadFontMetrics(`${typeface}_${variant}`));
+    const { measureWidth } = getTextMeasurer(createLayoutOptions().loadFontMetrics(`${typeface}_${variant}`));
 
     const errors = WORDS.map((word) =>
-      Math.abs(measureText(word) - font.layout(word).advanceWidth / font.unitsPerEm),
+      Math.abs(measureWidth(word) - font.layout(word).advanceWidth / font.unitsPerEm),
     );
 
     expect(Math.max(...errors)).toBeLessThan(0.1);
+  },
+);
+
+it.each(FACES)(
+  'finds the hair space that justifies lines in the $typeface $variant font file',
+  ({ typeface, variant }) => {
+    expect(openFont(typeface, variant).hasGlyphForCodePoint(0x200a)).toBe(true);
   },
 );

@@ -28,14 +28,12 @@ const SUBHEADING_MARGIN_LINES = 0.3;
 const UNINDENTED_PARAGRAPH_MARGIN_LINES = 0.4;
 
 /** The scripts that neither typeface covers: Armenian to the Indic scripts, CJK, and presentation forms. */
-const FALLBACK_LETTER = '[\\u0530-\\u1CFF\\u2E80-\\uD7FF\\uF900-\\uFAFF\\uFB1D-\\uFDFF\\uFE70-\\uFFDC]';
-const HAS_FALLBACK_LETTER = new RegExp(FALLBACK_LETTER);
-/** One short word in such a script is positioned like any other. Several need the platform's text layout. */
-const FALLBACK_PASSAGE = new RegExp(`${FALLBACK_LETTER}(?:[,.:;]? ${FALLBACK_LETTER}|${FALLBACK_LETTER}{9})`);
+const FALLBACK_LETTERS = /[\u0530-\u1CFF\u2E80-\uD7FF\uF900-\uFAFF\uFB1D-\uFDFF\uFE70-\uFFDC]+/g;
 
+/** A block that only quotes such a script is laid out like any other, so that its other words can be tapped. */
 export function needsNativeLayout(block: Block): boolean {
   if ('isRightToLeft' in block && block.isRightToLeft) return true;
-  return HAS_FALLBACK_LETTER.test(block.text) && FALLBACK_PASSAGE.test(block.text);
+  return block.text.replace(FALLBACK_LETTERS, '').length < block.text.length / 2;
 }
 
 function isBodyParagraph(block: Block): boolean {

@@ -20,12 +20,13 @@ export interface Font {
   styleSize: number;
   ascent: number;
   measureText: (text: string) => number;
+  hasExactWidth: TextMeasurer['hasExactWidth'];
 }
 
 /** A measurer's word widths do not depend on the size, so they outlive a layout. */
 const measurers = new WeakMap<FontMetrics, TextMeasurer>();
 
-function getTextMeasurer(metrics: FontMetrics): TextMeasurer {
+export function getTextMeasurer(metrics: FontMetrics): TextMeasurer {
   const measurer = measurers.get(metrics) ?? createTextMeasurer(metrics);
   measurers.set(metrics, measurer);
   return measurer;
@@ -41,7 +42,7 @@ export function applyEmphasis(face: FontFace, { isBold, isItalic }: Omit<FontSty
 export function createFont(style: FontStyle, options: LayoutOptions): Font {
   const face = applyEmphasis(`${options.typeface}_400Regular`, style);
   const metrics = options.loadFontMetrics(face);
-  const measureEm = getTextMeasurer(metrics);
+  const { measureWidth, hasExactWidth } = getTextMeasurer(metrics);
   const pixelSize = Math.round(style.size * options.pixelDensity);
   const size = pixelSize / options.pixelDensity;
   return {
@@ -49,6 +50,7 @@ export function createFont(style: FontStyle, options: LayoutOptions): Font {
     size,
     styleSize: (pixelSize - ROUNDING_GUARD_PIXELS) / options.pixelDensity,
     ascent: (metrics.ascent / metrics.unitsPerEm) * size,
-    measureText: (text) => measureEm(text) * size,
+    measureText: (text) => measureWidth(text) * size,
+    hasExactWidth,
   };
 }

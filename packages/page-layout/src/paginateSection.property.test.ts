@@ -14,6 +14,7 @@ import { findOffsetAt, getRangeRectangles } from './hitTesting';
 import type { LayoutOptions } from './layoutOptions';
 import type { Page } from './page';
 import { paginateSection } from './paginateSection';
+import { createTextBoxes, type TextBox } from './textBoxes';
 
 const RUN_PARAMETERS = { seed: 20270108, numRuns: 150 };
 const TOLERANCE = 1e-6;
@@ -42,6 +43,15 @@ function getDrawnText(page: Page): string {
     return element.fragments.map(({ text, start, end }) => text.slice(0, end - start));
   });
   return removeInvisibleCharacters(texts.join(''));
+}
+
+/** The app centers a box's text in the box. */
+function listDrawnWordLefts({ text, left, width, font }: TextBox): number[] {
+  const textLeft = left + (width - font.measureText(text)) / 2;
+  return Array.from(
+    text.matchAll(/[^ \u200A]+/g),
+    ({ index }) => textLeft + font.measureText(text.slice(0, index)),
+  );
 }
 
 it('draws each character on exactly one page, in order', () => {
@@ -87,6 +97,16 @@ it('overlaps no two words of a line', () => {
           .some(({ left }, index) => left < fragments[index].left + fragments[index].width - TOLERANCE),
       );
     expect(overlappingLines).toEqual([]);
+  });
+});
+
+it('draws every word within 0.1 em of its position in the layout', () => {
+  assertForAnyLayout((pages) => {
+    const drawnLefts = pages.flatMap(createTextBoxes).flatMap(listDrawnWordLefts);
+    const movedFragments = pages
+      .flatMap(getFragments)
+      .filter(({ left, font }, index) => !(Math.abs(drawnLefts[index] - left) < 0.1 * font.size));
+    expect(movedFragments).toEqual([]);
   });
 });
 

@@ -142,8 +142,8 @@ describe('scripts that the fonts lack', () => {
   });
 
   it.each([
-    ['The Hebrew חו means whale.', 'line'],
-    ['He said שלום עולם twice.', 'nativeText'],
+    ['He said שלום עולם twice.', 'line'],
+    ['The novel starts with 吾輩は猫である名前はまだ無い', 'line'],
     ['吾輩は猫である名前はまだ無い', 'nativeText'],
   ])('lays out "%s" as %s', (text, expectedType) => {
     expect(layOutPages([createParagraph(text)])[0].elements[0].type).toBe(expectedType);

@@ -1,7 +1,11 @@
 import type { FontMetrics } from './fontMetrics';
 
-/** Returns the width of `text` in em. */
-export type TextMeasurer = (text: string) => number;
+export interface TextMeasurer {
+  /** Returns the width of `text` in em. */
+  measureWidth: (text: string) => number;
+  /** False if the tables lack the advance or the kerning of a character of `text`. */
+  hasExactWidth: (text: string) => boolean;
+}
 
 const MAX_CACHED_WIDTH_COUNT = 20_000;
 
@@ -49,7 +53,7 @@ export function createTextMeasurer(metrics: FontMetrics): TextMeasurer {
   }
 
   const cachedWidths = new Map<string, number>();
-  return (text) => {
+  function measureWidth(text: string): number {
     let width = cachedWidths.get(text);
     if (width === undefined) {
       width = calculateWidth(text);
@@ -57,7 +61,16 @@ export function createTextMeasurer(metrics: FontMetrics): TextMeasurer {
       cachedWidths.set(text, width);
     }
     return width;
-  };
+  }
+
+  function hasExactWidth(text: string): boolean {
+    for (const character of text) {
+      if ((glyphIndexes.get(character) ?? Infinity) >= kerningRows.length) return false;
+    }
+    return true;
+  }
+
+  return { measureWidth, hasExactWidth };
 }
 
 function findLigature(candidates: string[], text: string, offset: number): string | undefined {

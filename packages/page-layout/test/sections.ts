@@ -1,6 +1,6 @@
 import { OBJECT_REPLACEMENT_CHARACTER, type Block, type Section } from '@glosa/book-parser';
-import { createLayoutOptions } from '../../../tools/fonts/layoutOptions';
 import { paginateSection, type Fragment, type LayoutOptions, type LineElement, type Page } from '../src';
+import { createLayoutOptions } from './createLayoutOptions';
 
 type WithoutOffset<Member> = Member extends Block ? Omit<Member, 'offset'> : never;
 export type BlockContent = WithoutOffset<Block>;

@@ -63,41 +63,46 @@ async function turnToSecondChapter(): Promise<void> {
   await screen.findByRole('heading', { name: 'Two' });
 }
 
-/** A word's style is a new object on each render. */
-async function findWordStyle(word: string): Promise<unknown> {
-  return (await screen.findByText(word, INCLUDE_HIDDEN)).props.style;
+async function findLine(word: string) {
+  await screen.findByTestId('reader-page');
+  return screen.findByText(word, { ...INCLUDE_HIDDEN, exact: false });
+}
+
+/** A line's style is a new object on each render. */
+async function findLineStyle(word: string): Promise<unknown> {
+  return (await findLine(word)).props.style;
 }
 
 afterEach(() => jest.restoreAllMocks());
 
-it('draws a word without the styles that the platforms measure differently', async () => {
+it('draws a line without the styles that the platforms measure differently', async () => {
   (await importTestBook()).renderReader();
 
-  const word = await screen.findByText('lights', INCLUDE_HIDDEN);
+  const line = await findLine('lights');
 
-  expect(word.props).toMatchObject({ allowFontScaling: false, numberOfLines: 1, ellipsizeMode: 'clip' });
-  expect(JSON.stringify(word.props.style)).not.toMatch(/fontWeight|fontStyle|letterSpacing|lineHeight/);
+  expect(line.props).toMatchObject({ allowFontScaling: false, numberOfLines: 1, ellipsizeMode: 'clip' });
+  expect(JSON.stringify(line.props.style)).not.toMatch(/fontWeight|fontStyle|letterSpacing|lineHeight/);
 });
 
 it('renders no word again on a page turn', async () => {
   (await importTestBook()).renderReader();
-  const [currentStyle, neighborStyle] = [await findWordStyle('lights'), await findWordStyle('Ferries')];
+  const [currentStyle, neighborStyle] = [await findLineStyle('lights'), await findLineStyle('Ferries')];
 
   await turnToSecondChapter();
 
-  expect(await findWordStyle('lights')).toBe(currentStyle);
-  expect(await findWordStyle('Ferries')).toBe(neighborStyle);
+  expect(await findLineStyle('lights')).toBe(currentStyle);
+  expect(await findLineStyle('Ferries')).toBe(neighborStyle);
 });
 
 it('renders no word again on a tap', async () => {
   (await importTestBook()).renderReader();
-  const [currentStyle, neighborStyle] = [await findWordStyle('lights'), await findWordStyle('Ferries')];
+  const [currentStyle, neighborStyle] = [await findLineStyle('lights'), await findLineStyle('Ferries')];
 
   act(() => fireGestureHandler(getByGestureTestId('reader-tap'), [{ state: State.ACTIVE, x: 90, y: 15 }]));
   await screen.findByTestId('reader-highlight');
 
-  expect(await findWordStyle('lights')).toBe(currentStyle);
-  expect(await findWordStyle('Ferries')).toBe(neighborStyle);
+  expect(await findLineStyle('lights')).toBe(currentStyle);
+  expect(await findLineStyle('Ferries')).toBe(neighborStyle);
 });
 
 it('opens a preview without moving the reading position', async () => {

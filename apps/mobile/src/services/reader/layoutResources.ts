@@ -1,7 +1,13 @@
 /// <reference types="expo/types/metro-require" />
 /* eslint-disable @typescript-eslint/no-require-imports --
    Metro evaluates a module on its first `require`. Imports would evaluate 1.6 MB of tables at startup. */
-import type { FontFace, FontMetrics, Hyphenator, Typeface } from '@glosa/page-layout';
+import {
+  getTextMeasurer,
+  type FontFace,
+  type FontMetrics,
+  type Hyphenator,
+  type Typeface,
+} from '@glosa/page-layout';
 
 export const PAGE_TYPEFACES = { serif: 'Literata', sans: 'Inter' } as const;
 
@@ -48,10 +54,10 @@ export function createHyphenator(language: string): Hyphenator | null {
   return loadHyphenation ? (word) => loadHyphenation().hyphenateSync(word) : null;
 }
 
-/** Evaluates the tables that nearly every chapter needs: the text, italic and heading faces, and the patterns. */
+/** Loads and indexes the tables that nearly every chapter needs: the text, italic and heading faces, and the patterns. */
 export function preloadLayoutResources(typeface: Typeface, language: string): void {
   for (const variant of ['400Regular', '400Regular_Italic', '600SemiBold'] as const) {
-    loadFontMetrics(`${typeface}_${variant}`);
+    getTextMeasurer(loadFontMetrics(`${typeface}_${variant}`));
   }
   HYPHENATION_LOADERS[language]?.();
 }

@@ -13,7 +13,7 @@ interface NativeParagraphsProps {
 export function NativeParagraphs({ paragraphs, style }: NativeParagraphsProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <ScrollView alwaysBounceVertical={false} persistentScrollbar style={style}>
+    <ScrollView testID="reader-native-text" alwaysBounceVertical={false} persistentScrollbar style={style}>
       {paragraphs.map((paragraph) => (
         <Text
           key={paragraph.start}

@@ -1,4 +1,10 @@
-import type { Fragment, LineElement, Page, PageElement } from '@glosa/page-layout';
+import {
+  createTextBoxes,
+  type LineElement,
+  type Page,
+  type PageElement,
+  type TextBox,
+} from '@glosa/page-layout';
 import { Image } from 'expo-image';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
@@ -13,14 +19,16 @@ import { useReader } from '../readerContext';
 import { NativeParagraphs } from './NativeParagraphs';
 
 /** Leaves room for a fallback font, whose line can be taller. */
-const WORD_BOX_HEIGHT_EM = 2;
+const TEXT_BOX_HEIGHT_EM = 2;
+/** On each side. Text that is wider than its box loses its last word. */
+const TEXT_BOX_PADDING_EM = 1;
 
 /**
- * A word sets no `fontWeight`, `fontStyle`, `letterSpacing` or `lineHeight`, and has an explicit box that is 1 em
- * wider than its text. docs/reader.md gives the platform behavior behind each rule.
+ * Page text sets no `fontWeight`, `fontStyle`, `letterSpacing` or `lineHeight`, and is centered in an explicit box.
+ * docs/reader.md gives the platform behavior behind each rule.
  */
-function renderWord(
-  { text, left, width, baseline, font, link }: Fragment,
+function renderTextBox(
+  { text, left, width, baseline, font, link }: TextBox,
   key: number,
   { colors }: Theme,
 ): ReactNode {
@@ -31,12 +39,12 @@ function renderWord(
       numberOfLines={1}
       ellipsizeMode="clip"
       style={[
-        styles.word,
+        styles.text,
         {
-          left: left - font.size / 2,
+          left: left - font.size * TEXT_BOX_PADDING_EM,
           top: baseline - font.ascent,
-          width: width + font.size,
-          height: font.size * WORD_BOX_HEIGHT_EM,
+          width: width + 2 * font.size * TEXT_BOX_PADDING_EM,
+          height: font.size * TEXT_BOX_HEIGHT_EM,
           fontFamily: font.face,
           fontSize: font.styleSize,
           color: link ? colors.accent : colors.text,
@@ -83,20 +91,19 @@ function PageObject({ element }: { element: Exclude<PageElement, LineElement> })
 
 export const PageContent = memo(function PageContent({ page }: { page: Page }) {
   const theme = useTheme();
-  const fragments = page.elements.flatMap((element) => (element.type === 'line' ? element.fragments : []));
   const objects = page.elements.filter((element) => element.type !== 'line');
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
+    <View testID="reader-page-content" aria-hidden style={StyleSheet.absoluteFill}>
       {objects.map((element) => (
         <PageObject key={`${page.start}:${element.top}`} element={element} />
       ))}
-      {fragments.map((fragment, index) => renderWord(fragment, index, theme))}
+      {createTextBoxes(page).map((textBox, index) => renderTextBox(textBox, index, theme))}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  word: { position: 'absolute', textAlign: 'center', includeFontPadding: false },
+  text: { position: 'absolute', textAlign: 'center', includeFontPadding: false },
   // Line art is often black on a transparent background.
   imageOnDarkPage: { backgroundColor: PAGE_THEMES.dark.text },
   collapsedTable: {

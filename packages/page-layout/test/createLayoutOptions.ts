@@ -1,5 +1,5 @@
 import { createRequire } from 'node:module';
-import type { FontMetrics, Hyphenator, LayoutOptions } from '@glosa/page-layout';
+import type { FontMetrics, Hyphenator, LayoutOptions } from '../src';
 
 const requireModule: <Module>(path: string) => Module = createRequire(import.meta.url);
 
@@ -14,8 +14,7 @@ export function createLayoutOptions(overrides: Partial<LayoutOptions> = {}): Lay
     lineSpacing: 1.55,
     isJustified: true,
     pixelDensity: 3,
-    loadFontMetrics: (face) =>
-      requireModule<FontMetrics>(`@glosa/page-layout/metrics/${face}.generated.json`),
+    loadFontMetrics: (face) => requireModule<FontMetrics>(`../metrics/${face}.generated.json`),
     hyphenateWord(word) {
       hyphenator ??= requireModule<{ hyphenateSync: Hyphenator }>('hyphen/en').hyphenateSync;
       return hyphenator(word);
