@@ -11,9 +11,9 @@ import { useLocalBook, useRecord } from '../../hooks/useRecords';
 import type { SignedInScreenProps } from '../../navigation/routes';
 import { ThemeContext } from '../../theme/useTheme';
 import { BookshelfButton } from './BookshelfButton';
+import { OpenedReader } from './OpenedReader';
 import { PAGE_SURFACE_THEMES } from './pageSurfaceTheme';
 import { ReaderPlaceholder, ReaderSkeleton } from './ReaderPlaceholder';
-import { ReaderView } from './ReaderView';
 import { useOpenedBook } from './useOpenedBook';
 
 interface BookLoaderProps {
@@ -25,7 +25,7 @@ function BookLoader({ book, previewLocator }: BookLoaderProps): ReactNode {
   const { getText } = useLocalization();
   const { state, reportReadError, retryOpening } = useOpenedBook(book.id, previewLocator);
   if (state.status === 'opened')
-    return <ReaderView book={book} openedBook={state.openedBook} onReadError={reportReadError} />;
+    return <OpenedReader book={book} openedBook={state.openedBook} onReadError={reportReadError} />;
   if (state.status === 'loading') return <ReaderSkeleton />;
   return (
     <ReaderPlaceholder>

@@ -5,7 +5,6 @@ import { useStore } from 'zustand';
 import { useBookLanguagePair } from '../../hooks/useBookLanguagePair';
 import { usePageThemeName } from '../../hooks/useReaderAppearance';
 import { useSheet } from '../../hooks/useSheet';
-import type { OpenedBook } from '../../services/reader/openBook';
 import { PAGE_THEMES } from '../../theme/themes';
 import { ThemeContext } from '../../theme/useTheme';
 import { ReadAloudPlayer } from './bars/ReadAloudPlayer';
@@ -13,22 +12,17 @@ import { ReaderFooter } from './bars/ReaderFooter';
 import { ReaderTopBar } from './bars/ReaderTopBar';
 import { RemotePositionBanner } from './bars/RemotePositionBanner';
 import { Pager } from './page/Pager';
-import { ReaderContext } from './readerContext';
+import { useReader } from './readerContext';
 import { ReaderSheetHost } from './sheets/ReaderSheetHost';
 import type { SheetRequest } from './sheets/sheetRequest';
 import { TranslationSheet } from './translation/TranslationSheet';
-import { useReaderModel } from './useReaderModel';
+import { useRecordOpening } from './useRecordOpening';
 
-interface ReaderViewProps {
-  book: Book;
-  openedBook: OpenedBook;
-  onReadError: (error: unknown) => void;
-}
-
-export function ReaderView({ book, openedBook, onReadError }: ReaderViewProps): ReactNode {
+export function ReaderView({ book }: { book: Book }): ReactNode {
   // Android rejects the deactivation when its activity has already been destroyed.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const model = useReaderModel(book, openedBook, onReadError);
+  useRecordOpening(book.id);
+  const model = useReader();
   const sourceLanguage = useBookLanguagePair(book).source;
   const [pageThemeName] = usePageThemeName();
   const isPlayerOpen = useStore(model.readAloudStore, (state) => state.language !== null);
@@ -49,7 +43,7 @@ export function ReaderView({ book, openedBook, onReadError }: ReaderViewProps): 
   );
 
   return (
-    <ReaderContext value={model}>
+    <>
       <ReaderTopBar bookTitle={book.title} onShowSheet={showSheet} />
       <Pager
         bookLanguage={book.language}
@@ -83,6 +77,6 @@ export function ReaderView({ book, openedBook, onReadError }: ReaderViewProps): 
           />
         )}
       </ThemeContext>
-    </ReaderContext>
+    </>
   );
 }

@@ -12,7 +12,8 @@ export interface PageFrame {
   /** The size of the area between the two bars. */
   width: number;
   height: number;
-  /** The distance from the bottom of that area to the bottom of the screen. */
+  /** The distances from that area to the top and the bottom of the screen. */
+  headerHeight: number;
   footerHeight: number;
   /** Relative to that area. */
   textArea: Rectangle;
@@ -23,8 +24,9 @@ export function usePageFrame(): PageFrame {
   const { width, height: windowHeight } = useWindowDimensions();
   const { top, right, bottom, left } = useSafeAreaInsets();
   return useMemo(() => {
+    const headerHeight = top + BAR_HEIGHT;
     const footerHeight = BAR_HEIGHT + Math.max(bottom, SPACING.sm);
-    const height = windowHeight - top - BAR_HEIGHT - footerHeight;
+    const height = windowHeight - headerHeight - footerHeight;
     const margin = Math.round(
       Math.max(
         width * SIDE_MARGIN_WIDTH_SHARE,
@@ -38,6 +40,6 @@ export function usePageFrame(): PageFrame {
       width: width - 2 * margin,
       height: height - 2 * VERTICAL_MARGIN,
     };
-    return { width, height, footerHeight, textArea };
+    return { width, height, headerHeight, footerHeight, textArea };
   }, [bottom, left, right, top, width, windowHeight]);
 }
