@@ -1,17 +1,22 @@
-import { closeSheet, dragSlider, waitForSheetToClose } from './test/controls';
+import { closeSheet, dragSlider, findTouchPoint, waitForSheetToClose } from './test/controls';
 import { fetchSyncedRecords } from './test/fetchSyncedRecords';
 import { expect, test } from './test/fixtures';
 import {
   chooseMenuItem,
-  getPageWord,
+  findWordPoint,
+  getPageLine,
   openChapter,
   searchInBook,
   selectPhrase,
   startReading,
   swipePage,
+  tapPageBlock,
   tapWord,
 } from './test/reader';
 import { READER_BOOK_TITLE } from './test/readerBook';
+import { startReadingText } from './test/translation';
+
+const ARABIC_PARAGRAPHS = ['وصلت السفينة إلى الميناء في المساء. '.repeat(60)];
 
 test('acceptance 5: reopens the app at the middle of the book, with about 50% on the shelf', async ({
   app,
@@ -28,7 +33,7 @@ test('acceptance 5: reopens the app at the middle of the book, with about 50% on
   await expect(page.getByTestId('shelf-book')).toContainText('46.3%');
   await app.openBook(READER_BOOK_TITLE);
 
-  await expect(getPageWord(app, 'logbook')).toBeInViewport();
+  await expect(getPageLine(app, 'logbook')).toBeInViewport();
 });
 
 test('turns the page on a tap in the side margin', async ({ app, page }) => {
@@ -38,6 +43,16 @@ test('turns the page on a tap in the side margin', async ({ app, page }) => {
 
   await expect(page.getByTestId('reader-page-number')).toHaveText('Page 2 of 6');
   await expect(page.getByTestId('reader-page')).toBeInViewport({ ratio: 1 });
+});
+
+test('centers the highlight on a word at the end of a justified line', async ({ app, page }) => {
+  await startReading(app);
+
+  await tapWord(app, 'harbour');
+
+  const highlightCenter = await findTouchPoint(page.getByTestId('reader-highlight'));
+  const wordCenter = await findWordPoint(app, 'harbour');
+  expect(Math.abs(highlightCenter.x - wordCenter.x)).toBeLessThan(1);
 });
 
 test('selects at most 8 words across lines with a long-press and drag', async ({ app, page }) => {
@@ -79,7 +94,7 @@ test('keeps the position on screen after a font change and a rotation', async ({
   await page.setViewportSize({ width: 844, height: 390 });
 
   await expect(page.getByTestId('reader-page')).toHaveCSS('width', '844px');
-  await expect(getPageWord(app, 'saw')).toBeInViewport();
+  await expect(getPageLine(app, 'saw')).toBeInViewport();
 });
 
 test('goes back after a jump with the slider', async ({ app, page }) => {
@@ -115,6 +130,44 @@ test('shows a note in a sheet', async ({ app, page }) => {
   await tapWord(app, '1');
 
   await expect(page.getByRole('dialog')).toContainText('Kept by the harbourmaster since 1871.');
+});
+
+test('follows an internal link', async ({ app, page }) => {
+  await startReading(app);
+  await openChapter(app, 'II. The Logbook');
+
+  await tapWord(app, 'island');
+
+  await expect(page.getByTestId('reader-chapter')).toHaveText('IV. The Island');
+});
+
+test('zooms an enlarged image with a double tap', async ({ app, page }) => {
+  await startReading(app);
+  await openChapter(app, 'III. The Chart');
+  await tapPageBlock(app, 'A chart of the coast');
+  const image = page.getByRole('dialog').getByRole('img', { name: 'A chart of the coast' });
+  const { x, y } = await findTouchPoint(image);
+
+  await page.touchscreen.tap(x, y);
+  await page.touchscreen.tap(x, y);
+
+  await expect.poll(() => image.boundingBox()).toMatchObject({ width: 975 });
+});
+
+test('turns the page of an Arabic book with a swipe to the right', async ({ app, page }) => {
+  await startReadingText(app, ARABIC_PARAGRAPHS, 'ar');
+
+  await app.dragTouch({ x: 60, y: 200 }, { x: 280, y: 200 });
+
+  await expect(page.getByTestId('reader-page-number')).toHaveText(/^Page 2 of/);
+});
+
+test('says that the language is not supported on a tap on Arabic text', async ({ app, page }) => {
+  await startReadingText(app, ARABIC_PARAGRAPHS, 'ar');
+
+  await page.touchscreen.tap(200, 200);
+
+  await expect(page.getByText('This language is not supported')).toBeVisible();
 });
 
 test('asks before it opens an external link', async ({ app, page }) => {

@@ -2,7 +2,8 @@ import type { Link } from '@glosa/book-parser';
 import { findElementAt, findLinkAt, type Point } from '@glosa/page-layout';
 import { useMemo } from 'react';
 import { Gesture, type GestureType } from 'react-native-gesture-handler';
-import { useDependencies } from '../../../hooks/contexts';
+import { useDependencies, useLocalization } from '../../../hooks/contexts';
+import { useShowToast } from '../../../hooks/useToast';
 import { MIN_TOUCH_SIZE } from '../../../theme/tokens';
 import { useReader, useReaderState } from '../readerContext';
 import type { ShowSheet } from '../sheets/sheetRequest';
@@ -19,6 +20,8 @@ export function usePageTouch(
   isRightToLeft: boolean,
 ): GestureType[] {
   const { playHaptic } = useDependencies();
+  const { getText } = useLocalization();
+  const showToast = useShowToast();
   const { readerStore, selectionStore, readAloudStore } = useReader();
   const { width, textArea } = usePageFrame();
   // An active gesture would cancel the press of the button that follows the last page.
@@ -57,11 +60,17 @@ export function usePageTouch(
     }
 
     function handleTap(touch: Point): void {
-      if (activateContentAt(convertToPagePoint(touch))) return;
+      const point = convertToPagePoint(touch);
+      if (activateContentAt(point)) return;
       const isInMargin = Math.min(touch.x, width - touch.x) < Math.max(textArea.left, MIN_TOUCH_SIZE);
-      if (selectionStore.getState().selection || !isInMargin) return clearSelection();
-      const isRightSide = touch.x > width / 2;
-      void readerStore.actions.turnPage(isRightSide === isRightToLeft ? -1 : 1);
+      if (isInMargin && !selectionStore.getState().selection) {
+        const isRightSide = touch.x > width / 2;
+        return void readerStore.actions.turnPage(isRightSide === isRightToLeft ? -1 : 1);
+      }
+      clearSelection();
+      // The positions of natively wrapped words are unknown, and none of their scripts can be translated.
+      if (findElementAt(readerStore.getState().page, point)?.type === 'nativeText')
+        showToast({ message: getText('translation.unsupported') });
     }
 
     const dragGesture = Gesture.Pan()
@@ -81,6 +90,7 @@ export function usePageTouch(
       .onStart((touch) => handleTap(touch));
     return [dragGesture, tapGesture];
   }, [
+    getText,
     isEnabled,
     isRightToLeft,
     language,
@@ -90,6 +100,7 @@ export function usePageTouch(
     readerStore,
     selectionStore,
     showSheet,
+    showToast,
     textArea,
     width,
   ]);
