@@ -38,5 +38,6 @@ export async function createBrowserDependencies(): Promise<AppDependencies> {
       return () => removeEventListener('online', listener);
     },
     playHaptic: () => undefined,
+    hasNativeAnimationDriver: false,
   };
 }

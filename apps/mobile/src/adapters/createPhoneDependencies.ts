@@ -32,5 +32,6 @@ export function createPhoneDependencies(): AppDependencies {
     hashBytes,
     subscribeToReconnect,
     playHaptic: () => void impactAsync(ImpactFeedbackStyle.Light).catch(logError),
+    hasNativeAnimationDriver: true,
   };
 }

@@ -131,4 +131,6 @@ export interface AppDependencies {
   /** A hint that a failed request is worth repeating, not proof of a connection. */
   subscribeToReconnect: (listener: () => void) => Unsubscribe;
   playHaptic: () => void;
+  /** Whether React Native's `Animated`, which the sheets and the swipe list use, can run on the UI thread. */
+  hasNativeAnimationDriver: boolean;
 }
