@@ -1,7 +1,6 @@
-import { seedRecords } from '@glosa/dev/test/seedRecords';
-import { bookSchema, moveBookPosition, pullResponseSchema } from '@glosa/domain';
+import { moveBookPosition } from '@glosa/domain';
 import { closeSheet, dragSlider } from '../test/controls';
-import { expect, test } from '../test/fixtures';
+import { test } from '../test/fixtures';
 import {
   chooseMenuItem,
   openChapter,
@@ -12,6 +11,7 @@ import {
   tapPageBlock,
   tapWord,
 } from '../test/reader';
+import { changeBookOnServer, syncUntilVisible } from '../test/remoteChanges';
 
 test('reader pages and appearance', async ({ app, page, captureScreenshot }) => {
   await startReading(app);
@@ -89,16 +89,10 @@ test('reader saved words and landscape', async ({ app, page, viewport, captureSc
 });
 
 test('reader position from another device', async ({ app, page, captureScreenshot }) => {
-  const { token } = await startReading(app);
-  await expect(async () => {
-    const { items } = pullResponseSchema.parse((await app.api.sendRequest('GET', '/books', { token })).body);
-    const position = { offset: 64, charCount: 100, isLastPage: false };
-    const movedBook = moveBookPosition(bookSchema.parse(items[0]), position, Date.now());
-    await seedRecords(app.api, token, 'book', [movedBook]);
-    // The app syncs when it returns to the foreground.
-    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-    await page.getByRole('button', { name: app.getText('reader.position.jump') }).waitFor({ timeout: 2000 });
-  }).toPass();
+  const account = await startReading(app);
+  const position = { offset: 64, charCount: 100, isLastPage: false };
+  await changeBookOnServer(app, account, (book, now) => moveBookPosition(book, position, now));
+  await syncUntilVisible(app, page.getByRole('button', { name: app.getText('reader.position.jump') }));
   await captureScreenshot('reader-other-device');
 });
 
