@@ -123,6 +123,16 @@ describe('tables', () => {
     expect(firstCell.left).toBe(secondCell.left);
   });
 
+  it('keeps the first row on the page of the second', () => {
+    const pages = layOutPages([createParagraph('Tides'), { type: 'table', text: 'Day\nMonday' }], {
+      height: 90,
+    });
+    expect(pages.map((page) => getFragments(page).map(({ text }) => text))).toEqual([
+      ['Tides'],
+      ['Day', 'Monday'],
+    ]);
+  });
+
   it('collapses a table that is too wide for the page', () => {
     const [page] = layOutPages([{ type: 'table', text: Array(8).fill('column').join('\t') }]);
     expect(page.elements.map(({ type }) => type)).toEqual(['collapsedTable']);

@@ -70,7 +70,7 @@ function createGridRow(
   cells: TextRange[],
   columnStyles: ParagraphStyle[],
   width: number,
-): Row {
+): Omit<Row, 'keepsWithNext'> {
   const padding = ROW_PADDING_EM * styledText.baseFont.size;
   const cellLines = columnStyles.flatMap((style, columnIndex) => {
     const cell = cells[columnIndex];
@@ -84,7 +84,6 @@ function createGridRow(
     start: block.offset + (cells[0]?.start ?? 0),
     height,
     minHeight: height,
-    keepsWithNext: false,
     createElements: (rowTop) => [
       ...cellLines.map(({ line, style, top }) => createLineElement(styledText, line, style, rowTop + top)),
       { type: 'rule', left: 0, top: rowTop + height - RULE_HEIGHT, width, height: RULE_HEIGHT },
@@ -115,7 +114,8 @@ export function* createTableRows(block: TableBlock, options: LayoutOptions): Gen
   for (const cells of cellRows) {
     const gridRow = createGridRow(block, styledText, cells, columnStyles, options.width);
     if (gridRow.height <= options.height) {
-      yield gridRow;
+      // The first row usually holds the column headers.
+      yield { ...gridRow, keepsWithNext: cells === cellRows[0] && cellRows.length > 1 };
       continue;
     }
     // A page holds one contiguous range, so the cells of a row that spans pages follow one another.
