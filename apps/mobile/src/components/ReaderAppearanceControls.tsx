@@ -52,12 +52,12 @@ function PageThemeTiles(): ReactNode {
   );
 }
 
-interface LabelledSliderProps extends ComponentProps<typeof AppSlider> {
+interface LabeledSliderProps extends ComponentProps<typeof AppSlider> {
   label: string;
   valueText: string;
 }
 
-function LabelledSlider({ label, valueText, ...sliderProps }: LabelledSliderProps): ReactNode {
+function LabeledSlider({ label, valueText, ...sliderProps }: LabeledSliderProps): ReactNode {
   const styles = useStyles();
   return (
     <View>
@@ -74,12 +74,40 @@ function LabelledSlider({ label, valueText, ...sliderProps }: LabelledSliderProp
   );
 }
 
+function FontSizeSlider(): ReactNode {
+  const { getText } = useLocalization();
+  const [fontSize, setFontSize] = usePageFontSize();
+  return (
+    <LabeledSlider
+      label={getText('reader.appearance.fontSize')}
+      valueText={getText('reader.appearance.points', { size: fontSize })}
+      minimumValue={MIN_FONT_SIZE}
+      maximumValue={MAX_FONT_SIZE}
+      step={1}
+      value={fontSize}
+      onValueChange={(size) => setFontSize(Math.round(size))}
+    />
+  );
+}
+
+function LineSpacingSlider(): ReactNode {
+  const { getText, formatNumber } = useLocalization();
+  const [lineSpacing, setLineSpacing] = usePreference('lineSpacing');
+  return (
+    <LabeledSlider
+      label={getText('reader.appearance.lineSpacing')}
+      valueText={formatNumber(lineSpacing)}
+      {...LINE_SPACING_RANGE}
+      value={Math.round(lineSpacing * 100)}
+      onValueChange={(percent) => setLineSpacing(Math.round(percent) / 100)}
+    />
+  );
+}
+
 /** Edits the device's page preferences. It has no outer padding, and expects the `background` color behind it. */
 export function ReaderAppearanceControls(): ReactNode {
   const styles = useStyles();
-  const { getText, formatNumber } = useLocalization();
-  const [fontSize, setFontSize] = usePageFontSize();
-  const [lineSpacing, setLineSpacing] = usePreference('lineSpacing');
+  const { getText } = useLocalization();
   const [typeface, setTypeface] = usePreference('typeface');
   const [textAlignment, setTextAlignment] = usePreference('textAlignment');
   const [underlinesSavedWords, setUnderlinesSavedWords] = usePreference('underlinesSavedWords');
@@ -87,22 +115,8 @@ export function ReaderAppearanceControls(): ReactNode {
     <View style={styles.container}>
       <PageThemeTiles />
       <View>
-        <LabelledSlider
-          label={getText('reader.appearance.fontSize')}
-          valueText={getText('reader.appearance.points', { size: fontSize })}
-          minimumValue={MIN_FONT_SIZE}
-          maximumValue={MAX_FONT_SIZE}
-          step={1}
-          value={fontSize}
-          onValueChange={(size) => setFontSize(Math.round(size))}
-        />
-        <LabelledSlider
-          label={getText('reader.appearance.lineSpacing')}
-          valueText={formatNumber(lineSpacing)}
-          {...LINE_SPACING_RANGE}
-          value={Math.round(lineSpacing * 100)}
-          onValueChange={(percent) => setLineSpacing(Math.round(percent) / 100)}
-        />
+        <FontSizeSlider />
+        <LineSpacingSlider />
       </View>
       <SegmentedControl
         options={[

@@ -1,6 +1,6 @@
 import type { Book } from '@glosa/domain';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useCallback, useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useBookLanguagePair } from '../../hooks/useBookLanguagePair';
 import { usePageThemeName } from '../../hooks/useReaderAppearance';
@@ -18,7 +18,7 @@ import type { SheetRequest } from './sheets/sheetRequest';
 import { TranslationSheet } from './translation/TranslationSheet';
 import { useRecordOpening } from './useRecordOpening';
 
-export function ReaderView({ book }: { book: Book }): ReactNode {
+export const ReaderView = memo(function ReaderView({ book }: { book: Book }): ReactNode {
   // Android rejects the deactivation when its activity has already been destroyed.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useRecordOpening(book.id);
@@ -79,4 +79,4 @@ export function ReaderView({ book }: { book: Book }): ReactNode {
       </ThemeContext>
     </>
   );
-}
+});
