@@ -57,7 +57,7 @@ export interface ReaderStoreOptions {
   onError: (error: unknown) => void;
 }
 
-/** The pager reuses three containers in rotation, which is cheaper than mounting a page's words anew. */
+/** The pager reuses three containers in rotation, which is cheaper than mounting a page's lines anew. */
 export function getContainerIndex(slot: number): number {
   return ((slot % PAGE_CONTAINER_COUNT) + PAGE_CONTAINER_COUNT) % PAGE_CONTAINER_COUNT;
 }
@@ -229,7 +229,7 @@ export function createReaderStore(options: ReaderStoreOptions): ReaderStore {
       if (newOptions === layoutOptions) return;
       layoutOptions = newOptions;
       layouts = new WeakMap();
-      // The neighbours are off screen, so they stay mounted until `loadNeighbors` updates their words.
+      // The neighbors are off screen, so they stay mounted until `loadNeighbors` updates their lines.
       setState(({ neighbors }) => ({ ...moveAnchor(currentSection, anchorOffset), neighbors }));
     },
   };

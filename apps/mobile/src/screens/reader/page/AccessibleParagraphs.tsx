@@ -7,7 +7,7 @@ import { useReader } from '../readerContext';
 
 const ROLES: Partial<Record<string, Role>> = { heading: 'heading', image: 'img' };
 
-/** Gives screen readers one element for each paragraph, instead of one for each word. */
+/** Gives screen readers one element for each paragraph, instead of one for each line. */
 export const AccessibleParagraphs = memo(function AccessibleParagraphs({ page }: { page: Page }) {
   const { getText } = useLocalization();
   const { actions } = useReader().readerStore;

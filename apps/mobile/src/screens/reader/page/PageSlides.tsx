@@ -110,7 +110,7 @@ export const PageSlides = memo(function PageSlides({ sourceLanguage, ...motion }
 });
 
 const styles = StyleSheet.create({
-  // After a rotation, a neighbour keeps its wider layout until it is loaded again.
+  // After a rotation, a neighbor keeps its wider layout until it is loaded again.
   slide: { overflow: 'hidden' },
   textArea: { position: 'absolute' },
 });
