@@ -35,7 +35,10 @@ function pullRecords(account: FakeAccount, type: CollectionType, cursor: number)
 
 function pushRecords(account: FakeAccount, type: CollectionType, pushedItems: unknown[]): PushResponse {
   const items = pushedItems.map((item) => validateItem(type, item));
-  const { results, changedRecords } = mergeBatch(type, items, listRecords(account, type), Date.now());
+  const { results, changedRecords } = mergeBatch(type, items, listRecords(account, type), {
+    now: Date.now(),
+    freeByteCount: Infinity,
+  });
   const changedIds = new Set(changedRecords.map((record) => record.id));
   const lastRevision = account.records.at(-1)?.revision ?? 0;
   account.records = [

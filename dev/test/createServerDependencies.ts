@@ -32,6 +32,8 @@ export async function createServerDependencies(): Promise<ServerDependencies> {
       MAIL_FROM: 'Glosa <glosa@example.com>',
       HOST: LOOPBACK_ADDRESS,
       PORT: '0',
+      // The minimum: at the default, each sign-up and sign-in costs about 100 ms of CPU time.
+      BCRYPT_COST: '4',
       LOAD_BUNDLED_CATALOG: 'false',
     },
     async close() {

@@ -12,6 +12,10 @@ describe('parseServerConfig', () => {
     expect(parseServerConfig(REQUIRED_VARIABLES)).toMatchObject({ CORS_ORIGINS: [], TRUST_PROXY_HOPS: 0 });
   });
 
+  it('hashes with a bcrypt cost of 10 by default', () => {
+    expect(parseServerConfig(REQUIRED_VARIABLES).BCRYPT_COST).toBe(10);
+  });
+
   it('treats an empty variable as unset', () => {
     expect(parseServerConfig({ ...REQUIRED_VARIABLES, PORT: '' }).PORT).toBe(3000);
   });

@@ -23,6 +23,8 @@ export const users = pgTable('users', {
   settings: json('settings').$type<Settings>().notNull(),
   /** The highest revision among this user's records. */
   revision: bigint('revision', { mode: 'number' }).notNull().default(0),
+  /** The sum of `byteCount` over this user's records, so that a push checks the quota without reading them. */
+  storedByteCount: bigint('stored_byte_count', { mode: 'number' }).notNull().default(0),
   createdAt: timestamp('created_at', { withTimezone: true }).notNull().defaultNow(),
 });
 export type UserRow = typeof users.$inferSelect;

@@ -1,17 +1,15 @@
-import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { Inject, Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { genSaltSync } from 'bcryptjs';
 import { join } from 'node:path';
 import { Piscina } from 'piscina';
 import { z } from 'zod';
+import { SERVER_CONFIG, type ServerConfig } from '../../config/serverConfig';
 import { WORKERS_DIRECTORY } from '../../paths';
 import { calculateSha256 } from './calculateSha256';
 
 const MAX_WORKER_COUNT = 2;
 const WORKER_IDLE_TIMEOUT_MS = 5000;
-const BCRYPT_COST = 10;
 const BCRYPT_HASH_LENGTH = 60;
-/** Matches no secret, and takes as long to compare as a stored hash. */
-const DUMMY_HASH = genSaltSync(BCRYPT_COST).padEnd(BCRYPT_HASH_LENGTH, '.');
 
 /**
  * bcrypt ignores input past 72 bytes, so it receives a digest. The prefix makes that digest differ from the
@@ -32,15 +30,21 @@ export class SecretHasherService implements OnApplicationShutdown {
     // A worker needs none of the parent's module loaders.
     execArgv: [],
   });
+  /** Matches no secret, and takes as long to compare as a stored hash. */
+  private readonly dummyHash: string;
+
+  constructor(@Inject(SERVER_CONFIG) private readonly config: ServerConfig) {
+    this.dummyHash = genSaltSync(config.BCRYPT_COST).padEnd(BCRYPT_HASH_LENGTH, '.');
+  }
 
   async hashSecret(secret: string): Promise<string> {
-    const task = { input: prehashSecret(secret), cost: BCRYPT_COST };
+    const task = { input: prehashSecret(secret), cost: this.config.BCRYPT_COST };
     return z.string().parse(await this.workerPool.run(task, { name: 'createHash' }));
   }
 
   /** Takes the same time when `storedHash` is undefined, so that timing reveals no account. */
   async verifySecret(secret: string, storedHash: string | undefined): Promise<boolean> {
-    const task = { input: prehashSecret(secret), hash: storedHash ?? DUMMY_HASH };
+    const task = { input: prehashSecret(secret), hash: storedHash ?? this.dummyHash };
     return z.boolean().parse(await this.workerPool.run(task, { name: 'compareHash' }));
   }
 

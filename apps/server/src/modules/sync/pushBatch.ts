@@ -22,13 +22,20 @@ export interface MergedBatch {
   results: PushResult[];
   /** The records that differ from their stored version, one for each id. */
   changedRecords: CollectionRecord[];
+  /** By how much `changedRecords` are larger than their stored versions. It can be negative. */
+  addedByteCount: number;
+}
+
+/** Equals the `byteCount` column of the stored record. */
+function countRecordBytes(record: CollectionRecord | undefined): number {
+  return record ? Buffer.byteLength(JSON.stringify(record)) : 0;
 }
 
 export function validateItem(type: CollectionType, item: unknown): ValidatedItem {
   const result = RECORD_DEFINITIONS[type].schema.safeParse(item);
   if (!result.success) return { status: 'rejected', message: formatIssues(result.error.issues) };
 
-  const byteCount = Buffer.byteLength(JSON.stringify(result.data));
+  const byteCount = countRecordBytes(result.data);
   if (byteCount > MAX_RECORD_BYTES) {
     return {
       status: 'rejected',
@@ -46,18 +53,20 @@ function mergeItem(
 ): ValidatedItem {
   const record = mergePushedRecord(type, storedRecord, item.record, now);
   // The union of two valid records can exceed a limit, and then no device could parse it.
-  return storedRecord ? validateItem(type, record) : { ...item, record };
+  return storedRecord ? validateItem(type, record) : { ...item, record, byteCount: countRecordBytes(record) };
 }
 
+/** Rejects each item whose growth exceeds what the items before it have left of `freeByteCount`. */
 export function mergeBatch(
   type: CollectionType,
   items: ValidatedItem[],
   storedRecords: CollectionRecord[],
-  now: number,
+  { now, freeByteCount }: { now: number; freeByteCount: number },
 ): MergedBatch {
   const storedRecordsById = new Map(storedRecords.map((record) => [record.id, record]));
   const changedRecordsById = new Map<string, CollectionRecord>();
   let mergedByteCount = 0;
+  let addedByteCount = 0;
 
   const results = items.map((item): PushResult => {
     if (item.status === 'rejected') return item;
@@ -67,8 +76,18 @@ export function mergeBatch(
     if (merged.status === 'rejected') return merged;
     mergedByteCount += merged.byteCount;
     if (mergedByteCount > MAX_LOADED_BYTES) throw new BatchTooLargeError();
-    if (!isDeepStrictEqual(merged.record, currentRecord)) changedRecordsById.set(id, merged.record);
+    if (!isDeepStrictEqual(merged.record, currentRecord)) {
+      const growthByteCount = merged.byteCount - countRecordBytes(currentRecord);
+      if (growthByteCount > Math.max(freeByteCount - addedByteCount, 0)) {
+        return {
+          status: 'rejected',
+          message: `${growthByteCount} more bytes would exceed the account's quota`,
+        };
+      }
+      addedByteCount += growthByteCount;
+      changedRecordsById.set(id, merged.record);
+    }
     return { status: 'merged', record: merged.record };
   });
-  return { results, changedRecords: [...changedRecordsById.values()] };
+  return { results, changedRecords: [...changedRecordsById.values()], addedByteCount };
 }

@@ -1,6 +1,6 @@
 import { ApiError } from '../../common/apiError';
 
-const BYTES_PER_MIB = 1024 * 1024;
+export const BYTES_PER_MIB = 1024 * 1024;
 
 export const MAX_RECORD_BYTES = BYTES_PER_MIB;
 export const MAX_PULL_PAGE_BYTES = 4 * BYTES_PER_MIB;

@@ -1,6 +1,7 @@
 import type { PushResponse, Stats } from '@glosa/domain';
-import { Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
+import { SERVER_CONFIG, type ServerConfig } from '../../config/serverConfig';
 import { DatabaseService } from '../../database/database.service';
 import { users } from '../../database/schema';
 import { getUser, lockUser } from '../account/userQueries';
@@ -13,20 +14,27 @@ import {
   upsertRecords,
   type Collection,
 } from './recordQueries';
-import { MAX_LOADED_BYTES } from './sizeLimits';
+import { BYTES_PER_MIB, MAX_LOADED_BYTES } from './sizeLimits';
 import { calculateTotals, shouldIncludeTotals, type StatsResponse } from './statsTotals';
+import { SyncRateLimiterService } from './syncRateLimiter.service';
 
 @Injectable()
 export class SyncService {
-  constructor(private readonly database: DatabaseService) {}
+  constructor(
+    @Inject(SERVER_CONFIG) private readonly config: ServerConfig,
+    private readonly database: DatabaseService,
+    private readonly rateLimiter: SyncRateLimiterService,
+  ) {}
 
   async pullRecords(collection: Collection, cursor: number): Promise<StatsResponse> {
+    this.rateLimiter.consumeRequest(collection.userId);
     const page = await readChangePage(this.database.orm, collection, cursor);
     if (!shouldIncludeTotals(collection.type, cursor)) return page;
     return { ...page, totals: await this.getTotals(collection.userId) };
   }
 
-  pushRecords(collection: Collection, pushedItems: unknown[]): Promise<PushResponse> {
+  async pushRecords(collection: Collection, pushedItems: unknown[]): Promise<PushResponse> {
+    this.rateLimiter.consumeRequest(collection.userId);
     const items = pushedItems.map((item) => validateItem(collection.type, item));
     const ids = items.filter((item) => item.status === 'valid').map((item) => item.record.id);
 
@@ -34,11 +42,15 @@ export class SyncService {
       // The lock commits a user's revisions in ascending order, so that a cursor never skips one.
       const user = await lockUser(transaction, collection.userId);
       const storedRecords = await findRecordsByIds(transaction, collection, ids);
-      const { results, changedRecords } = mergeBatch(collection.type, items, storedRecords, Date.now());
+      const { results, changedRecords, addedByteCount } = mergeBatch(collection.type, items, storedRecords, {
+        now: Date.now(),
+        freeByteCount: this.config.ACCOUNT_QUOTA_MIB * BYTES_PER_MIB - user.storedByteCount,
+      });
       if (changedRecords.length > 0) {
         await upsertRecords(transaction, collection, changedRecords, user.revision);
         const revision = user.revision + changedRecords.length;
-        await transaction.update(users).set({ revision }).where(eq(users.id, user.id));
+        const storedByteCount = user.storedByteCount + addedByteCount;
+        await transaction.update(users).set({ revision, storedByteCount }).where(eq(users.id, user.id));
       }
       return { results };
     });
