@@ -24,7 +24,13 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
     setupFilesAfterEnv: ['<rootDir>/test/jestSetup.ts'],
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: {
+      '\\.m?[jt]sx?$': [
+        '<rootDir>/test/babelTransformer.cjs',
+        // `engine` selects the transforms of a phone build, which are fewer than the preset's default.
+        { caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform } },
+      ],
+    },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   })),
 };

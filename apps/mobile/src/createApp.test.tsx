@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { pressButton } from '../test/pressButton';
 import { renderApp, renderSignedInApp } from '../test/renderApp';
 import { createTestDependencies, TEST_CREDENTIALS } from '../test/testDependencies';
 import { saveCredentials } from './services/session/storedCredentials';
@@ -6,7 +7,9 @@ import { saveCredentials } from './services/session/storedCredentials';
 afterEach(() => jest.restoreAllMocks());
 
 it('shows the Bookshelf while the words and the network have not answered', async () => {
-  const dependencies = createTestDependencies({ fetch: () => new Promise(() => undefined) });
+  let failRequests: (error: Error) => void = () => undefined;
+  const response = new Promise<Response>((_resolve, reject) => (failRequests = reject));
+  const dependencies = createTestDependencies({ fetch: () => response });
   const { readRecords } = dependencies.recordStorage;
   dependencies.recordStorage.readRecords = (scope, afterId, limit) =>
     scope.type === 'word' ? new Promise(() => undefined) : readRecords(scope, afterId, limit);
@@ -14,6 +17,8 @@ it('shows the Bookshelf while the words and the network have not answered', asyn
   await renderSignedInApp(dependencies);
 
   expect(screen.getByRole('button', { name: 'Import' })).toBeOnTheScreen();
+  // The timeout of a pending request would keep Jest running.
+  await act(async () => failRequests(new TypeError('Network request failed')));
 });
 
 it('restarts from the recovery screen after an error', async () => {
@@ -25,7 +30,7 @@ it('restarts from the recovery screen after an error', async () => {
     .mockRejectedValueOnce(new Error('database is locked'));
   renderApp(dependencies);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Restart Glosa' }));
+  await pressButton('Restart Glosa');
 
   expect(await screen.findByRole('heading', { name: 'Bookshelf' })).toBeOnTheScreen();
 });

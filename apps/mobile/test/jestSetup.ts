@@ -1,8 +1,11 @@
 import 'react-native-gesture-handler/jestSetup';
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native/pure';
 
 // The first render of a screen transforms its lazily required modules, which is slow on a cold cache.
 configure({ asyncUtilTimeout: 30_000 });
+
+// The library's own cleanup first waits for a macrotask, in which a list's or an animation's timer can still render.
+afterEach(cleanup);
 
 jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./ModalMock'));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
