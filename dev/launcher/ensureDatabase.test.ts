@@ -9,13 +9,26 @@ import {
 import { occupyPort } from '../test/occupyPort';
 import { ensureDatabase } from './ensureDatabase';
 
+function createTemporaryDatabaseUrl(): string {
+  const databaseUrl = replaceDatabaseName(getDatabaseUrl(), `glosa_test_${randomUUID()}`);
+  onTestFinished(() => dropDatabase(databaseUrl));
+  return databaseUrl;
+}
+
 describe('ensureDatabase', () => {
-  it('creates a missing database and keeps an existing one', async () => {
-    const databaseUrl = replaceDatabaseName(getDatabaseUrl(), `glosa_test_${randomUUID()}`);
-    onTestFinished(() => dropDatabase(databaseUrl));
+  it('creates a missing database', async () => {
+    const databaseUrl = createTemporaryDatabaseUrl();
 
     await ensureDatabase(databaseUrl);
+
+    expect(await runStatement(databaseUrl, 'SELECT 1 AS value')).toEqual([{ value: 1 }]);
+  });
+
+  it('keeps an existing database', async () => {
+    const databaseUrl = createTemporaryDatabaseUrl();
+    await ensureDatabase(databaseUrl);
     await runStatement(databaseUrl, 'CREATE TABLE marker AS SELECT 1 AS value');
+
     await ensureDatabase(databaseUrl);
 
     expect(await runStatement(databaseUrl, 'SELECT value FROM marker')).toEqual([{ value: 1 }]);

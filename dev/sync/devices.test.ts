@@ -3,7 +3,7 @@ import { getBooksDirectory, resolveBookPath } from '@glosa/mobile/src/services/b
 import type { AppDependencies } from '@glosa/mobile/src/services/dependencies';
 import { changeRecord } from '@glosa/mobile/src/services/records/changeRecord';
 import { updateRecord } from '@glosa/mobile/src/services/records/updateRecord';
-import { afterAll, afterEach, beforeAll, expect, it, vi } from 'vitest';
+import { beforeAll, expect, it, vi } from 'vitest';
 import { createTestBook, createTestShelf } from '../test/recordFactories';
 import { setSystemTime } from '../test/setSystemTime';
 import { startTestServer, type TestServer } from '../test/startTestServer';
@@ -14,9 +14,8 @@ const MINUTE_MS = 60_000;
 let server: TestServer;
 beforeAll(async () => {
   server = await startTestServer();
+  return server.close;
 });
-afterAll(() => server.close());
-afterEach(() => vi.restoreAllMocks());
 
 /** Starts two devices that both have one book. Device A sends its requests through `fetchOfDeviceA`. */
 async function startDevices(overridesOfDeviceA: Partial<AppDependencies> = {}) {

@@ -7,7 +7,7 @@ import { getUserDirectory } from '@glosa/mobile/src/services/storageKeys';
 import { createSyncEngine } from '@glosa/mobile/src/services/sync/syncEngine';
 import { createAuthStore } from '@glosa/mobile/src/stores/authStore';
 import { createTestDependencies } from '@glosa/mobile/test/testDependencies';
-import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
+import { beforeAll, describe, expect, it, vi } from 'vitest';
 import type { TestAccount } from '../test/apiClient';
 import { createTestShelf } from '../test/recordFactories';
 import { startTestServer, type TestServer } from '../test/startTestServer';
@@ -19,8 +19,8 @@ const NO_DATA = { hasKeys: false, hasRecords: false, hasFiles: false };
 let server: TestServer;
 beforeAll(async () => {
   server = await startTestServer();
+  return server.close;
 });
-afterAll(() => server.close());
 
 /** Starts a device whose signed-in user has a file and a shelf that is not synced. */
 async function startSignedInDevice() {
@@ -68,11 +68,19 @@ it('stays signed in after a failed sync and a restart while offline', async () =
   expect((await restartApp(session))?.user.email).toBe(account.email);
 });
 
-it('keeps the queue after a 401, and pushes it after the next sign-in', async () => {
-  const { auth, account, session, signIn } = await startSignedInDevice();
+it('ends the session after a 401', async () => {
+  const { auth, account, session } = await startSignedInDevice();
+  await server.sendRequest('POST', '/auth/signout', { token: session.token });
+
+  await createSyncEngine(session).requestSync();
+
+  expect(auth.getState()).toMatchObject({ session: null, expiredSessionEmail: account.email });
+});
+
+it('pushes the queue of an expired session after the next sign-in', async () => {
+  const { account, session, signIn } = await startSignedInDevice();
   await server.sendRequest('POST', '/auth/signout', { token: session.token });
   await createSyncEngine(session).requestSync();
-  expect(auth.getState()).toMatchObject({ session: null, expiredSessionEmail: account.email });
 
   await createSyncEngine(await signIn(account)).requestSync();
 

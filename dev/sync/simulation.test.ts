@@ -1,5 +1,5 @@
 import { countPagesTurned, RECORD_TYPES } from '@glosa/domain';
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { beforeAll, expect, it } from 'vitest';
 import { setSystemTime } from '../test/setSystemTime';
 import { startTestServer, type TestServer } from '../test/startTestServer';
 import { getFieldKey, type ChangeLog } from './test/changeLog';
@@ -15,8 +15,8 @@ const HOUR_MS = 3_600_000;
 let server: TestServer;
 beforeAll(async () => {
   server = await startTestServer();
+  return server.close;
 });
-afterAll(() => server.close());
 
 function listFields({ session }: TestDevice): Record<string, unknown> {
   const records = RECORD_TYPES.flatMap((type): { id: string }[] => session.tables[type].listRecords());

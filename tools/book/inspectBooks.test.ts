@@ -1,38 +1,49 @@
-import { spawnSync } from 'node:child_process';
+import { spawnSync, type SpawnSyncReturns } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createEpub } from '@glosa/book-parser/test';
-import { expect, it, onTestFinished } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 
-function inspectFile(fileName: string, content: Uint8Array | string) {
-  const directory = mkdtempSync(join(tmpdir(), 'glosa-inspect-'));
-  onTestFinished(() => rmSync(directory, { recursive: true }));
-  const path = join(directory, fileName);
-  writeFileSync(path, content);
-  const { status, stdout } = spawnSync('npm', ['run', '--silent', 'book:inspect', '--', '--text', path]);
-  return { path, status, output: JSON.parse(stdout.toString()) };
-}
+describe('book:inspect with a PDF and an EPUB', () => {
+  let pdfPath: string;
+  let epubPath: string;
+  let result: SpawnSyncReturns<string>;
 
-it('prints a book as one line of JSON', async () => {
-  const { path, output } = inspectFile('book.epub', await createEpub());
-
-  expect(output).toEqual({
-    file: path,
-    format: 'epub',
-    title: 'Test Book',
-    author: 'Test Author',
-    language: 'en',
-    hasCover: true,
-    tocEntryCount: 1,
-    charCount: 44,
-    text: 'Chapter 1\nThe old house stood by the river.',
+  beforeAll(async () => {
+    const directory = mkdtempSync(join(tmpdir(), 'glosa-inspect-'));
+    pdfPath = join(directory, 'book.pdf');
+    epubPath = join(directory, 'book.epub');
+    writeFileSync(pdfPath, '%PDF');
+    writeFileSync(epubPath, await createEpub());
+    const npmArguments = ['run', '--silent', 'book:inspect', '--', '--text', pdfPath, epubPath];
+    result = spawnSync('npm', npmArguments, { encoding: 'utf8' });
+    return () => rmSync(directory, { recursive: true });
   });
-});
 
-it('exits with status 1 and an error code for a refused file', () => {
-  expect(inspectFile('book.pdf', '%PDF')).toMatchObject({
-    status: 1,
-    output: { errorCode: 'pdf_not_supported' },
+  function parseOutputLine(lineIndex: number): unknown {
+    return JSON.parse(result.stdout.split('\n')[lineIndex] ?? '');
+  }
+
+  it('prints the error code of the refused file', () => {
+    expect(parseOutputLine(0)).toEqual({ file: pdfPath, errorCode: 'pdf_not_supported' });
+  });
+
+  it('prints the book as one line of JSON', () => {
+    expect(parseOutputLine(1)).toEqual({
+      file: epubPath,
+      format: 'epub',
+      title: 'Test Book',
+      author: 'Test Author',
+      language: 'en',
+      hasCover: true,
+      tocEntryCount: 1,
+      charCount: 44,
+      text: 'Chapter 1\nThe old house stood by the river.',
+    });
+  });
+
+  it('exits with status 1', () => {
+    expect(result.status).toBe(1);
   });
 });

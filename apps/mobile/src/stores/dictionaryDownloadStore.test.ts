@@ -133,12 +133,19 @@ it('fills a word that was saved without a translation', async () => {
   expect(session.tables.word.listRecords()).toMatchObject([{ text: 'house', translation: 'dom' }]);
 });
 
-it('deletes the file of a removed dictionary, and uses the server again', async () => {
+it('deletes the file of a removed dictionary', async () => {
   await downloadDictionary();
 
   await removeDictionary(session, DICTIONARY_PAIR);
 
   expect(await listStoredFiles()).toEqual([]);
+});
+
+it('uses the server again after a removal', async () => {
+  await downloadDictionary();
+
+  await removeDictionary(session, DICTIONARY_PAIR);
+
   await expect(translateHouse()).rejects.toMatchObject({ code: 'unreachable' });
 });
 

@@ -1,5 +1,5 @@
 import { createEpub, createZip } from '@glosa/book-parser/test';
-import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { beforeEach, expect, it, vi } from 'vitest';
 import type { StoreApi } from 'zustand/vanilla';
 import { createPickedFile, createTextFile, listShelvedTitles } from '../../test/bookImport';
 import { createTestSession } from '../../test/testDependencies';
@@ -14,8 +14,6 @@ beforeEach(async () => {
   session = await createTestSession();
   store = createImportStore(session);
 });
-
-afterEach(() => vi.restoreAllMocks());
 
 function createFile(fileName: string, overrides?: Partial<PickedFile>): PickedFile {
   return createPickedFile(createTextFile(fileName), overrides);

@@ -176,12 +176,18 @@ describe('EPUB references', () => {
     expect(listNoteTexts(book)).toEqual(['First.\nSecond.']);
   });
 
-  it('stores an image that is used twice once, with its size', async () => {
+  it('stores an image that is used twice once', async () => {
     const book = await parseSample({
       chapters: [{ title: 'Art', html: '<img src="cover.png" alt="A field"/>'.repeat(2) }],
     });
     expect(book.images.map((image) => image.name)).toEqual(['0.png']);
-    expect(listBlocks(book)[1]).toMatchObject({
+  });
+
+  it('reads the size and the description of an image', async () => {
+    const book = await parseSample({
+      chapters: [{ title: 'Art', html: '<img src="cover.png" alt="A field"/>' }],
+    });
+    expect(listBlocks(book)[0]).toMatchObject({
       imageName: '0.png',
       width: 60,
       height: 90,

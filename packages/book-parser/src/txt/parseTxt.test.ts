@@ -61,13 +61,15 @@ describe('TXT encodings', () => {
     const bytes = Uint8Array.of(0xff, ...new TextEncoder().encode(UKRAINIAN));
     expect(getBookText(await parseBook({ fileName: 'a.txt', bytes }))).toBe(`\uFFFD${UKRAINIAN}\n`);
   });
+});
 
-  it('takes the title from the file name and the language from the text', async () => {
-    expect((await parseText(UKRAINIAN)).metadata).toMatchObject({
-      title: 'My Notes',
-      author: '',
-      language: 'uk',
-    });
+describe('TXT metadata', () => {
+  it('takes the title from the file name', async () => {
+    expect((await parseText(UKRAINIAN)).metadata).toMatchObject({ title: 'My Notes', author: '' });
+  });
+
+  it('detects the language from the text', async () => {
+    expect((await parseText(UKRAINIAN)).metadata.language).toBe('uk');
   });
 });
 

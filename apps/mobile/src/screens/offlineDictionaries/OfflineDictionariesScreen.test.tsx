@@ -1,13 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createDictionaryServer, DICTIONARY_PAIR } from '../../../test/dictionaryServer';
+import { pressButton } from '../../../test/pressButton';
 import { renderSignedInApp } from '../../../test/renderApp';
 import { createTestDependencies, createTestSession } from '../../../test/testDependencies';
 import type { AppDependencies } from '../../services/dependencies';
 import { getDictionaryDownloadStore } from '../../stores/dictionaryDownloadStore';
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openScreen(dependencies: AppDependencies): Promise<void> {
   await renderSignedInApp(dependencies);

@@ -1,6 +1,6 @@
 import { createEpub, createImage } from '@glosa/book-parser/test';
 import { createTestWord } from '@glosa/dev/test/recordFactories';
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { countStoredBooks, NO_STORED_BOOKS, ONE_STORED_BOOK } from '../../../test/bookImport';
 import { createTestSession } from '../../../test/testDependencies';
 import type { FileStorage } from '../dependencies';
@@ -26,8 +26,6 @@ beforeEach(async () => {
   fileStorage = session.dependencies.fileStorage;
   bookId = (await importBook(session, { fileName: 'house.epub', bytes })).book.id;
 });
-
-afterEach(() => vi.restoreAllMocks());
 
 function overwriteFile(relativePath: string, content: string): Promise<void> {
   return fileStorage.writeFile(resolveBookPath(session, bookId, relativePath), content);

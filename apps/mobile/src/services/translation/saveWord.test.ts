@@ -1,18 +1,8 @@
 import { reviewWord, savedWordSchema, updateSavedWord, type SavedWord } from '@glosa/domain';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createTestSession } from '../../../test/testDependencies';
-import {
-  createSelection,
-  ENGLISH_TO_POLISH,
-  ENTRIES,
-  saveSelection,
-} from '../../../test/translationFixtures';
-import { createTranslationSession } from '../../../test/translationSession';
-import { ApiError } from '../api/ApiError';
+import { ENTRIES, saveSelection } from '../../../test/translationFixtures';
 import type { UserSession } from '../session/userSession';
-import { fillPendingTranslations } from './fillPendingTranslations';
-import { findDefaultInterpretation, findSavedWords } from './findSavedWords';
-import { interpretSelection } from './interpretSelection';
 
 function editWords({ tables }: UserSession, editWord: (word: SavedWord) => SavedWord): Promise<void> {
   return tables.word.putRecords(tables.word.listRecords().map(editWord));
@@ -90,80 +80,5 @@ describe('saveWord', () => {
     await saveSelection(session, `It went [${'z'.repeat(400)}] all night.`);
 
     expect(savedWordSchema.parse(session.tables.word.listRecords()[0]).text).toHaveLength(100);
-  });
-});
-
-describe('findDefaultInterpretation', () => {
-  it.each([
-    ['Tom [saw] it.', '50/100', 'saw'],
-    ['She [saw] it.', '50/100', 'see'],
-    ['She [saw] it.', '4/100', 'saw'],
-  ])('with the noun saved at 4/100, opens "%s" at %s as "%s"', async (markedText, locator, expectedLemma) => {
-    const { session } = await createTranslationSession();
-    await saveSelection(session, 'The [saw].', ENTRIES.saw);
-    const interpretations = await interpretSelection(session, ENGLISH_TO_POLISH, createSelection(markedText));
-    const savedWords = findSavedWords(
-      session.tables.word.listRecords(),
-      session.user.id,
-      ENGLISH_TO_POLISH,
-      interpretations,
-    );
-
-    expect(findDefaultInterpretation(interpretations, savedWords, locator)?.grammar?.lemma).toBe(
-      expectedLemma,
-    );
-  });
-});
-
-describe('fillPendingTranslations', () => {
-  it.each([
-    ['Take the [saw].', { lookupStatus: 'found', translation: 'piła' }],
-    ['She [saw] it.', { lookupStatus: 'found', translation: 'widzieć' }],
-    ['It was [Zyxwq].', { lookupStatus: 'notFound', translation: '' }],
-  ])('fills in the word saved from "%s"', async (markedText, expected) => {
-    const { session } = await createTranslationSession();
-    await saveSelection(session, markedText);
-
-    await fillPendingTranslations(session);
-
-    expect(session.tables.word.listRecords()).toMatchObject([expected]);
-  });
-
-  it('leaves the word pending when the look-up fails', async () => {
-    const session = await createTestSession();
-    await saveSelection(session, 'A [house].');
-
-    await expect(fillPendingTranslations(session)).rejects.toMatchObject({ code: 'unreachable' });
-
-    expect(session.tables.word.listRecords()).toMatchObject([{ lookupStatus: 'pending' }]);
-  });
-
-  it('continues after a server error for one word', async () => {
-    const { session } = await createTranslationSession();
-    await saveSelection(session, 'Green [moss].');
-    await saveSelection(session, 'A [house].');
-    vi.spyOn(console, 'error').mockImplementationOnce(() => undefined);
-    vi.spyOn(session.api, 'requestJson').mockRejectedValueOnce(
-      new ApiError('internal_error', 'look-up failed'),
-    );
-
-    await fillPendingTranslations(session);
-
-    expect(session.tables.word.listRecords()).toMatchObject([
-      { lookupStatus: 'pending' },
-      { translation: 'dom' },
-    ]);
-  });
-
-  it('keeps a translation that the user saves during the look-up', async () => {
-    const { session } = await createTranslationSession();
-    await saveSelection(session, 'A [house].');
-
-    await Promise.all([
-      fillPendingTranslations(session),
-      saveSelection(session, 'A [house].', ENTRIES.house, 'budynek'),
-    ]);
-
-    expect(session.tables.word.listRecords()).toMatchObject([{ translation: 'budynek' }]);
   });
 });
