@@ -8,7 +8,7 @@ export const WORKERS_DIRECTORY = fileURLToPath(new URL('../workers', import.meta
 export const GENERATED_DIRECTORY = fileURLToPath(new URL('../../../.generated', import.meta.url));
 export const LEXICON_PATH = join(GENERATED_DIRECTORY, 'lexicon.sqlite');
 export const CATALOG_DIRECTORY = join(GENERATED_DIRECTORY, 'catalog');
-export const LEXICON_LICENCES_DIRECTORY = fileURLToPath(
+export const LEXICON_LICENSES_DIRECTORY = fileURLToPath(
   new URL('../../../data/lexicon/licences', import.meta.url),
 );
 /** An entry point like main: `.ts` in the source, and `.js` in the bundle. */

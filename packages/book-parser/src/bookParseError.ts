@@ -6,7 +6,7 @@ export type BookParseErrorCode =
   | 'drm_protected'
   | 'corrupt_book'
   | 'limit_exceeded'
-  | 'cancelled';
+  | 'canceled';
 
 export class BookParseError extends Error {
   readonly code: BookParseErrorCode;

@@ -56,6 +56,6 @@ export class ImportTask {
   }
 
   checkCancellation(): void {
-    if (this.options.signal?.aborted) throw new BookParseError('cancelled', 'signal was aborted');
+    if (this.options.signal?.aborted) throw new BookParseError('canceled', 'signal was aborted');
   }
 }

@@ -80,7 +80,7 @@ describe('parseBook', () => {
       controller.abort();
     };
     await expect(parseBook(file, { signal: controller.signal, onProgress })).rejects.toMatchObject({
-      code: 'cancelled',
+      code: 'canceled',
     });
     expect(yieldCount).toBe(1);
   });

@@ -9,7 +9,7 @@ const MESSAGE_KEYS_BY_CODE: Record<BookErrorCode, MessageKey> = {
   drm_protected: 'bookshelf.errors.drmProtected',
   corrupt_book: 'bookshelf.errors.corruptBook',
   limit_exceeded: 'bookshelf.errors.limitExceeded',
-  cancelled: 'bookshelf.importing.cancelled',
+  canceled: 'bookshelf.importing.canceled',
   write_failed: 'common.errors.saveFailed',
   file_missing: 'bookshelf.missingFile.label',
 };

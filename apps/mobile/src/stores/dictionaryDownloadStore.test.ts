@@ -107,10 +107,10 @@ it('installs nothing after a cancellation', async () => {
 });
 
 it('starts again at once after a cancellation', async () => {
-  const cancelledDownload = downloadDictionary();
+  const canceledDownload = downloadDictionary();
   getDownload()?.cancelDownload();
 
-  expect(await Promise.all([cancelledDownload, downloadDictionary()])).toEqual([false, true]);
+  expect(await Promise.all([canceledDownload, downloadDictionary()])).toEqual([false, true]);
 });
 
 it('ignores a second request for a running download', async () => {

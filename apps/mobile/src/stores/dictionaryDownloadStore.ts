@@ -23,7 +23,7 @@ export interface DictionaryDownload {
 
 export interface DictionaryDownloadState {
   downloadsByPairId: Partial<Record<string, DictionaryDownload>>;
-  /** Installs or updates a dictionary. Returns false if the download was cancelled or is already running. */
+  /** Installs or updates a dictionary. Returns false if the download was canceled or is already running. */
   downloadDictionary: (pair: LanguagePair) => Promise<boolean>;
 }
 

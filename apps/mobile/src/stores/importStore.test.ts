@@ -110,16 +110,16 @@ it('keeps the complete books after a cancellation', async () => {
     createFile('c.txt'),
   );
 
-  expect(report).toMatchObject({ isCancelled: true, outcomes: [{ fileName: 'a.txt' }] });
+  expect(report).toMatchObject({ isCanceled: true, outcomes: [{ fileName: 'a.txt' }] });
   expect(listShelvedTitles(session)).toEqual(['a']);
 });
 
-it('starts a new batch while a cancelled one still waits for its file', async () => {
+it('starts a new batch while a canceled one still waits for its file', async () => {
   void importFiles(createFile('a.txt', { readBytes: () => new Promise(() => undefined) }));
   store.getState().cancelImport();
 
   expect(await importFiles(createFile('b.txt'))).toMatchObject({
-    isCancelled: false,
+    isCanceled: false,
     outcomes: [{ status: 'added' }],
   });
 });
@@ -132,7 +132,7 @@ it('stops at a sign-out', async () => {
   expect(listShelvedTitles(session)).toEqual(['a']);
 });
 
-it('deletes the temporary copies of added, refused and cancelled files', async () => {
+it('deletes the temporary copies of added, refused and canceled files', async () => {
   const copyNames = new Set(['a.txt', 'b.pdf', 'c.txt', 'd.txt']);
   runWhenImporting('c.txt', store.getState().cancelImport);
 

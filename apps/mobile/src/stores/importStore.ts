@@ -16,7 +16,7 @@ export interface ImportProgress {
 
 export interface ImportReport {
   outcomes: ImportOutcome[];
-  isCancelled: boolean;
+  isCanceled: boolean;
 }
 
 export interface ImportState {
@@ -70,7 +70,7 @@ export function createImportStore(session: UserSession): StoreApi<ImportState> {
         deleteFileCopy(file);
       }
       if (activeBatch === batch) clearActiveBatch();
-      return { outcomes, isCancelled: signal.aborted };
+      return { outcomes, isCanceled: signal.aborted };
     }
 
     return {

@@ -65,7 +65,7 @@ export const bookshelf: Messages['bookshelf'] = {
       other: 'Přidána neúplná kniha: v souboru chybí %{count} částí',
     },
     duplicate: 'Už je ve vaší knihovně',
-    cancelled: 'Import zrušen',
+    canceled: 'Import zrušen',
     signInFirst: 'Přihlaste se a soubor se přidá do vaší knihovny',
   },
   summary: {

@@ -56,7 +56,7 @@ export const bookshelf = {
       other: 'Added, but incomplete: %{count} parts are missing from the file',
     },
     duplicate: 'Already on your shelf',
-    cancelled: 'Import canceled',
+    canceled: 'Import canceled',
     signInFirst: 'Sign in, and this file will be added to your shelf',
   },
   summary: {

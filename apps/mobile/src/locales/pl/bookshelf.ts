@@ -71,7 +71,7 @@ export const bookshelf: Messages['bookshelf'] = {
       other: 'Dodano niekompletną książkę: w pliku brakuje %{count} części',
     },
     duplicate: 'Już jest na Twojej półce',
-    cancelled: 'Import anulowany',
+    canceled: 'Import anulowany',
     signInFirst: 'Zaloguj się, a ten plik trafi na Twoją półkę',
   },
   summary: {

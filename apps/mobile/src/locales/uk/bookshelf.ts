@@ -70,7 +70,7 @@ export const bookshelf: Messages['bookshelf'] = {
       other: 'Додано неповну книжку: у файлі бракує %{count} частини',
     },
     duplicate: 'Уже є на вашій полиці',
-    cancelled: 'Імпорт скасовано',
+    canceled: 'Імпорт скасовано',
     signInFirst: 'Увійдіть, і цей файл з’явиться на вашій полиці',
   },
   summary: {

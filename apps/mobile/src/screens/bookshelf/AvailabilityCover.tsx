@@ -10,20 +10,20 @@ import { DARK_THEME } from '../../theme/themes';
 import { RADII, SPACING } from '../../theme/tokens';
 import { ThemeContext } from '../../theme/useTheme';
 
-const MIN_LABELLED_WIDTH = 96;
+const MIN_LABELED_WIDTH = 96;
 
 /** A book's cover, marked when its file is on another device. A catalog book gets only an icon: a tap downloads it. */
 export function AvailabilityCover({ book, width }: { book: Book; width: number }): ReactNode {
   const { getText } = useLocalization();
   const localBook = useLocalBook(book.id);
   const isImported = book.catalogId === null;
-  const hasLabel = isImported && width >= MIN_LABELLED_WIDTH;
+  const hasLabel = isImported && width >= MIN_LABELED_WIDTH;
   return (
     <View>
       <ShelvedBookCover book={book} width={width} />
       {!localBook && (
         <ThemeContext value={DARK_THEME}>
-          <View style={[styles.marker, hasLabel && styles.labelledMarker]}>
+          <View style={[styles.marker, hasLabel && styles.labeledMarker]}>
             <Icon name={isImported ? 'phone-portrait-outline' : 'cloud-download-outline'} size={16} />
             {hasLabel && (
               <AppText variant="badge" numberOfLines={2} maxFontSizeMultiplier={1} style={styles.label}>
@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.full,
     backgroundColor: 'rgba(17, 24, 39, 0.85)',
   },
-  labelledMarker: { left: SPACING.xs, borderRadius: SPACING.xs },
+  labeledMarker: { left: SPACING.xs, borderRadius: SPACING.xs },
   label: { flexShrink: 1 },
 });

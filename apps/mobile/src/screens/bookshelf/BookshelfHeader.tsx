@@ -8,7 +8,7 @@ import { useLocalization } from '../../hooks/contexts';
 import { SCREEN_PADDING } from '../../theme/tokens';
 
 /** On a narrower screen the label of the Import button would truncate the title. */
-const MIN_LABELLED_IMPORT_WIDTH = 350;
+const MIN_LABELED_IMPORT_WIDTH = 350;
 
 interface BookshelfHeaderProps {
   /** False for an empty shelf, whose own buttons replace the actions. */
@@ -61,7 +61,7 @@ export function BookshelfHeader({
         label={getText('bookshelf.search')}
         onPress={() => onChangeQuery('')}
       />
-      {width / fontScale >= MIN_LABELLED_IMPORT_WIDTH ? (
+      {width / fontScale >= MIN_LABELED_IMPORT_WIDTH ? (
         <Button isCompact variant="secondary" icon="add" label={importLabel} onPress={onImport} />
       ) : (
         <IconButton

@@ -1,7 +1,7 @@
 import type { ApiErrorCode } from '@glosa/domain';
 
 /** `unreachable` covers timeouts. `invalid_response` is an answer that is not the API's, such as a proxy's page. */
-export type RequestErrorCode = ApiErrorCode | 'unreachable' | 'cancelled' | 'invalid_response';
+export type RequestErrorCode = ApiErrorCode | 'unreachable' | 'canceled' | 'invalid_response';
 
 export class ApiError extends Error {
   override readonly name = 'ApiError';

@@ -63,5 +63,5 @@ it('cancels a request when the session ends', async () => {
 
   controller.abort();
 
-  await expect(request).rejects.toMatchObject({ code: 'cancelled' });
+  await expect(request).rejects.toMatchObject({ code: 'canceled' });
 });

@@ -103,7 +103,7 @@ export function createApiClient(
     } catch (error) {
       if (isApiError(error, 'unauthorized')) credentials?.onUnauthorized();
       if (error instanceof ApiError) throw error;
-      const code = cancelSignals.some((signal) => signal.aborted) ? 'cancelled' : 'unreachable';
+      const code = cancelSignals.some((signal) => signal.aborted) ? 'canceled' : 'unreachable';
       throw new ApiError(code, `${method} ${path} did not complete`, { cause: error });
     } finally {
       clearTimeout(timeoutId);

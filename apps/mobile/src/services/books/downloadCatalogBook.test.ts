@@ -94,7 +94,7 @@ it.each<[string, string, (abortController: AbortController) => unknown]>([
   ['is truncated', 'unreachable', () => body.close()],
   ['loses its connection', 'unreachable', () => body.error(new TypeError('Network request failed'))],
   ['exceeds 100 MB', 'invalid_response', () => body.enqueue(new Uint8Array(100 * 1024 * 1024))],
-  ['is cancelled', 'cancelled', (abortController) => abortController.abort()],
+  ['is canceled', 'canceled', (abortController) => abortController.abort()],
 ])('leaves nothing when the download %s', async (_description, expectedCode, injectFault) => {
   vi.useFakeTimers();
   const abortController = new AbortController();

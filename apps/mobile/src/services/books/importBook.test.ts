@@ -103,8 +103,8 @@ describe('a known file', () => {
 
 describe('leaves no record and no files', () => {
   it.each<[string, string, (session: UserSession, abortController: AbortController) => void]>([
-    ['a cancellation', 'cancelled', (_session, abortController) => abortController.abort()],
-    ['a sign-out', 'cancelled', (session) => session.dispose()],
+    ['a cancellation', 'canceled', (_session, abortController) => abortController.abort()],
+    ['a sign-out', 'canceled', (session) => session.dispose()],
     [
       'a full disk',
       'write_failed',

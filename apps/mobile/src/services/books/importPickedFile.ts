@@ -63,7 +63,7 @@ async function importListedBook(
   }
 }
 
-/** Imports a book, or every book in an archive. It never rejects, and a cancelled book has no outcome. */
+/** Imports a book, or every book in an archive. It never rejects, and a canceled book has no outcome. */
 export async function importPickedFile(
   session: UserSession,
   file: PickedFile,
@@ -83,5 +83,5 @@ export async function importPickedFile(
   } catch (error) {
     outcomes.push(createFailure(file.fileName, error));
   }
-  return outcomes.filter((outcome) => outcome.status !== 'failed' || outcome.errorCode !== 'cancelled');
+  return outcomes.filter((outcome) => outcome.status !== 'failed' || outcome.errorCode !== 'canceled');
 }

@@ -21,13 +21,13 @@ interface ImportSummaryBarProps {
 
 /** The summary is not modal, because an import can end while the user is reading or has a sheet open. */
 export function ImportSummaryBar({
-  report: { outcomes, isCancelled },
+  report: { outcomes, isCanceled },
   onDismiss,
 }: ImportSummaryBarProps): ReactNode {
   const { getText } = useLocalization();
   const detailsSheet = useSheet();
   const hasWarning = outcomes.some(({ status }) => status === 'failed' || status === 'incomplete');
-  const title = getText(isCancelled ? 'bookshelf.importing.cancelled' : 'bookshelf.summary.title');
+  const title = getText(isCanceled ? 'bookshelf.importing.canceled' : 'bookshelf.summary.title');
   const totals = joinDetails(
     STATUSES.map((status) => {
       const total = outcomes.filter((outcome) => outcome.status === status).length;

@@ -26,7 +26,7 @@ it.each<[BookErrorCode, string]>([
   ['write_failed', 'Could not save. Check the free space on this device.'],
 ])('shows the message of %s', (errorCode, message) => {
   const outcomes: ImportOutcome[] = [{ status: 'failed', fileName: 'book', errorCode }];
-  expect(getImportFeedback({ outcomes, isCancelled: false }, getText)).toEqual({
+  expect(getImportFeedback({ outcomes, isCanceled: false }, getText)).toEqual({
     toast: { message, isError: true },
   });
 });
@@ -43,12 +43,12 @@ it.each<[string, ImportOutcome[], boolean, ImportFeedback]>([
   ['summarizes a batch with an incomplete book', [ADDED, INCOMPLETE], false, { showsSummary: true }],
   ['confirms a cancellation before the first book', [], true, { toast: { message: 'Import canceled' } }],
   ['does not open a duplicate after a cancellation', [DUPLICATE], true, { showsSummary: true }],
-])('%s', (_description, outcomes, isCancelled, expectedFeedback) => {
-  expect(getImportFeedback({ outcomes, isCancelled }, getText)).toEqual(expectedFeedback);
+])('%s', (_description, outcomes, isCanceled, expectedFeedback) => {
+  expect(getImportFeedback({ outcomes, isCanceled }, getText)).toEqual(expectedFeedback);
 });
 
 it('explains that a file other than the requested one became a separate book', () => {
-  expect(getImportFeedback({ outcomes: [ADDED], isCancelled: false }, getText, 'another-book-id')).toEqual({
+  expect(getImportFeedback({ outcomes: [ADDED], isCanceled: false }, getText, 'another-book-id')).toEqual({
     toast: { message: 'That is a different file, so it was added as a separate book' },
   });
 });

@@ -26,13 +26,13 @@ function getOutcomeFeedback(
 
 /** `expectedBookId` is the book whose file the user was asked for. */
 export function getImportFeedback(
-  { outcomes, isCancelled }: ImportReport,
+  { outcomes, isCanceled }: ImportReport,
   getText: Localization['getText'],
   expectedBookId?: string,
 ): ImportFeedback {
   const [firstOutcome] = outcomes;
-  if (!firstOutcome) return { toast: { message: getText('bookshelf.importing.cancelled') } };
-  if (isCancelled) return { showsSummary: true };
+  if (!firstOutcome) return { toast: { message: getText('bookshelf.importing.canceled') } };
+  if (isCanceled) return { showsSummary: true };
   if (outcomes.length === 1) return getOutcomeFeedback(firstOutcome, getText, expectedBookId);
   if (outcomes.some(({ status }) => status !== 'added')) return { showsSummary: true };
   return { toast: { message: getText('bookshelf.importing.addedCount', { count: outcomes.length }) } };
