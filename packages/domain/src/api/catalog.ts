@@ -22,7 +22,7 @@ export const catalogQuerySchema = z.object({
 });
 export type CatalogQuery = z.infer<typeof catalogQuerySchema>;
 
-export const catalogEntrySchema = z.object({
+const catalogEntrySchema = z.object({
   id: z.string(),
   title: z.string(),
   author: z.string(),

@@ -65,7 +65,7 @@ export const lexicalEntrySchema = wordGrammarSchema.extend({
 export type LexicalEntry = z.infer<typeof lexicalEntrySchema>;
 
 /** An expression that can include the looked-up word. The device matches it against the sentence. */
-export const expressionSchema = lexicalEntrySchema.extend({
+const expressionSchema = lexicalEntrySchema.extend({
   /** True when an object can follow the first word: `give it up`. */
   isSeparable: z.boolean(),
 });

@@ -20,7 +20,7 @@ export const statsResponseSchema = pullResponseSchema.extend({ totals: totalsSch
 export type StatsResponse = z.infer<typeof statsResponseSchema>;
 
 /** Returns `YYYY-MM-DD`, which is the Swedish date format. */
-export function formatDateInTimeZone(timestamp: number, timeZone: string): string {
+function formatDateInTimeZone(timestamp: number, timeZone: string): string {
   try {
     return new Date(timestamp).toLocaleDateString('sv-SE', { timeZone });
   } catch (error) {
