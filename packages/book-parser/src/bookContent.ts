@@ -107,6 +107,6 @@ export interface BookContent {
   images: BookImage[];
   /** The length of the book's text. */
   charCount: number;
-  /** The number of documents, usually chapters, that an EPUB lists in its spine but does not contain. */
+  /** The number of spine items, usually chapters, that an EPUB lacks. It is 1 for a truncated FB2. */
   missingPartCount: number;
 }

@@ -20,6 +20,19 @@ describe('FB2', () => {
     expect(book.metadata.title).toBe('Кобзар');
   });
 
+  it('counts no missing part in a complete file', async () => {
+    expect((await parseSample()).missingPartCount).toBe(0);
+  });
+
+  it.each(['the river', 'content-type'])(
+    'counts a missing part in a file that ends before "%s"',
+    async (text) => {
+      const bytes = Buffer.from(createFb2());
+      const book = await parseBook({ fileName: 'book.fb2', bytes: bytes.subarray(0, bytes.indexOf(text)) });
+      expect(book.missingPartCount).toBe(1);
+    },
+  );
+
   it('decodes the cover', async () => {
     expect((await parseSample()).cover).toEqual({ name: 'cover.png', bytes: createImage() });
   });

@@ -25,9 +25,11 @@ function createDocumentHandler(draft: BookDraft, treeBuilder: TreeBuilder): Mark
       if (name === 'binary') handler = treeBuilder;
       handler.openElement(name, attributes);
     },
-    closeElement() {
-      handler.closeElement();
+    closeElement(isImplied) {
+      handler.closeElement(isImplied);
       handler = parentHandlers.pop() ?? treeBuilder;
+      // A root element without its end tag means that the file is truncated.
+      if (isImplied && parentHandlers.length === 0) draft.missingPartCount = 1;
     },
     appendText: (text) =>
       handler.appendText(text.includes('&') ? text.replace(HTML_ENTITY, stripMarkup) : text),

@@ -10,7 +10,8 @@ export type MarkupSyntax = 'html' | 'xml';
 /** Receives balanced elements with lower-case names, and text that is not split at entities. */
 export interface MarkupHandler {
   openElement(name: string, attributes: Attributes): void;
-  closeElement(): void;
+  /** `isImplied` is true when the markup has no end tag for the element. */
+  closeElement(isImplied: boolean): void;
   appendText(text: string): void;
 }
 
@@ -42,12 +43,12 @@ export function createMarkupParser(handler: MarkupHandler, syntax: MarkupSyntax)
         checkLimit('markupDepth', ++depth);
         handler.openElement(name, attributes);
       },
-      onclosetag() {
+      onclosetag(_name, isImplied) {
         flushText();
         // Input that ends inside a start tag closes an element that was never reported as open.
         if (depth === 0) return;
         depth--;
-        handler.closeElement();
+        handler.closeElement(isImplied);
       },
       ontext(text) {
         pendingText += text;
