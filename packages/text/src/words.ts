@@ -14,11 +14,11 @@ const ELISION_PATTERNS: Partial<Record<string, RegExp>> = {
 };
 
 export function tokenizeText(text: string): WordToken[] {
-  return Array.from(text.matchAll(WORD_PATTERN), (match) => ({
-    text: match[0],
-    start: match.index,
-    end: match.index + match[0].length,
-  }));
+  // `matchAll` would copy the pattern on each call.
+  const tokens: WordToken[] = [];
+  for (let match = WORD_PATTERN.exec(text); match; match = WORD_PATTERN.exec(text))
+    tokens.push({ text: match[0], start: match.index, end: WORD_PATTERN.lastIndex });
+  return tokens;
 }
 
 /** Returns the word that contains `offset`, without an elided prefix of `language` (`l’homme` -> `homme`). */
