@@ -14,7 +14,7 @@ import {
 import { readBooks } from '../book/readBooks';
 import { exitWithUsage } from '../exitWithUsage';
 
-// Prints a reproducible sample of sentences with the expressions that taps find, for labelling.
+// Prints a reproducible sample of sentences with the expressions that taps find, for labeling.
 
 const MIN_SENTENCE_LENGTH = 40;
 const MAX_SENTENCE_LENGTH = 200;

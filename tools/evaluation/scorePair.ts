@@ -19,17 +19,17 @@ function calculatePercentage<Item>(items: Item[], isCounted: (item: Item) => boo
 }
 
 /** Returns the index of the first accepted answer, or -1. */
-function findAcceptedIndex(translate: Translator, { text, acceptedTranslations }: GoldRow): number {
-  const response = translate(text);
+function findAcceptedIndex(translateText: Translator, { text, acceptedTranslations }: GoldRow): number {
+  const response = translateText(text);
   const acceptedKeys = acceptedTranslations.map((translation) => translation.toLowerCase());
   const answers = response ? [response.translation, ...response.alternatives] : [];
   return answers.findIndex((answer) => acceptedKeys.includes(answer.toLowerCase()));
 }
 
-export function scorePair(translate: Translator, tokens: string[], goldRows: GoldRow[]): Scores {
-  const acceptedIndexes = goldRows.map((row) => findAcceptedIndex(translate, row));
+export function scorePair(translateText: Translator, tokens: string[], goldRows: GoldRow[]): Scores {
+  const acceptedIndexes = goldRows.map((row) => findAcceptedIndex(translateText, row));
   return {
-    coverage: calculatePercentage(tokens, (token) => translate(token) !== null),
+    coverage: calculatePercentage(tokens, (token) => translateText(token) !== null),
     top1: calculatePercentage(acceptedIndexes, (index) => index === 0),
     top5: calculatePercentage(acceptedIndexes, (index) => index >= 0 && index < TOP_ANSWER_COUNT),
   };

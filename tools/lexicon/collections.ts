@@ -11,7 +11,10 @@ export function getOrCreate<Key, Value>(
 }
 
 export function appendValue<Key, Value>(map: Map<Key, Value[]>, key: Key, value: Value): void {
-  getOrCreate(map, key, () => []).push(value);
+  const values = map.get(key);
+  // Most lists keep one value, and a `push` to an empty array would reserve memory for 17.
+  if (values) values.push(value);
+  else map.set(key, [value]);
 }
 
 export function addWeight<Key>(weights: Map<Key, number>, key: Key, weight: number): void {

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
+import { ROOT_DIRECTORY } from '../paths';
 
-export const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 export const DATA_DIRECTORY = join(ROOT_DIRECTORY, 'data/lexicon');
+export const OWN_DIRECTORY = join(DATA_DIRECTORY, 'glosa');

@@ -6,7 +6,7 @@ export type TableLanguage = Language | 'ru' | 'ca';
 export type PairFormat = 'wikDict' | 'ding' | 'piotrowski' | 'plain' | 'mueller' | 'apertium' | 'cognates';
 
 export interface Source {
-  /** The table's file name without its extension. data/lexicon/NOTICE.md gives its licence and credit. */
+  /** The table's file name without its extension. data/lexicon/NOTICE.md gives its license and credit. */
   id: string;
 }
 

@@ -1,15 +1,13 @@
-import { join } from 'node:path';
 import { LANGUAGES } from '@glosa/domain';
 import { describe, expect, it } from 'vitest';
-import { readOwnSenses } from '../lexicon/build/ownEntries';
-import { readOwnForms } from '../lexicon/build/ownForms';
-import { DATA_DIRECTORY } from '../lexicon/paths';
+import { readOwnSenses } from '../lexicon/own/ownEntries';
+import { readOwnForms } from '../lexicon/own/ownForms';
+import { OWN_DIRECTORY } from '../lexicon/paths';
 import { findScriptErrors, findSpellingErrors, listOwnWords, readSpellingExceptions } from './ownWords';
 import { findDuplicateSenses, findMalformedCells, findSourceOnlyTranslations } from './senseErrors';
 import { createSpellChecker } from './spellChecker';
 
-const ownDirectory = join(DATA_DIRECTORY, 'glosa');
-const senses = readOwnSenses(ownDirectory);
+const senses = readOwnSenses(OWN_DIRECTORY);
 
 describe('own entries', () => {
   it('have no duplicate', () => {
@@ -26,7 +24,7 @@ describe('own entries', () => {
 });
 
 describe.each(LANGUAGES)('own %s words', (language) => {
-  const words = listOwnWords(language, senses, readOwnForms(ownDirectory, language));
+  const words = listOwnWords(language, senses, readOwnForms(OWN_DIRECTORY, language));
 
   it('use the script of the language', () => {
     expect(findScriptErrors(language, words)).toEqual([]);
@@ -34,7 +32,7 @@ describe.each(LANGUAGES)('own %s words', (language) => {
 
   it('pass Hunspell or are listed as exceptions', async () => {
     const checkSpelling = await createSpellChecker(language);
-    expect(findSpellingErrors(words, checkSpelling, readSpellingExceptions(ownDirectory, language))).toEqual(
+    expect(findSpellingErrors(words, checkSpelling, readSpellingExceptions(OWN_DIRECTORY, language))).toEqual(
       [],
     );
   });

@@ -1,8 +1,9 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Language } from '@glosa/domain';
-import type { OwnSense } from '../lexicon/build/ownEntries';
-import type { OwnFormRow } from '../lexicon/build/ownForms';
+import { capitalizeText } from '../lexicon/capitalizeText';
+import type { OwnSense } from '../lexicon/own/ownEntries';
+import type { OwnFormRow } from '../lexicon/own/ownForms';
 import type { SpellChecker } from './spellChecker';
 
 const WORD_PATTERN = /[\p{L}\p{M}]+(?:['’ʼ-][\p{L}\p{M}]+)*/gu;
@@ -63,7 +64,7 @@ export function findSpellingErrors(
   );
   // Forms are stored in lower case, and Hunspell accepts any word with an initial capital.
   const rejectedTexts = [...locations.keys()].filter(
-    (text) => !checkSpelling(text) && !checkSpelling(text.charAt(0).toUpperCase() + text.slice(1)),
+    (text) => !checkSpelling(text) && !checkSpelling(capitalizeText(text)),
   );
   return [
     ...rejectedTexts

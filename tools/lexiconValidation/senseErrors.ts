@@ -1,6 +1,6 @@
-import { toEdgePartOfSpeech } from '../lexicon/build/addOwnSenses';
-import type { OwnSense } from '../lexicon/build/ownEntries';
 import { getOrCreate } from '../lexicon/collections';
+import { toEdgePartOfSpeech } from '../lexicon/graph/addOwnSenses';
+import type { OwnSense } from '../lexicon/own/ownEntries';
 
 const MAX_CELL_TRANSLATION_COUNT = 3;
 

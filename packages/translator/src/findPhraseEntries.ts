@@ -1,5 +1,5 @@
 import type { Language } from '@glosa/domain';
-import { readEntries, type LexiconStore, type RankedEntry } from './lexiconStore';
+import type { LexiconStore, RankedEntry } from './lexiconStore';
 import { findLemmas } from './morphology';
 
 /** `made up her mind` needs two substitutions to become `make up one's mind`. */
@@ -55,7 +55,7 @@ export function findPhraseEntries(store: LexiconStore, words: string[]): RankedE
   for (let substitutionCount = 0; substitutionCount <= MAX_SUBSTITUTION_COUNT; substitutionCount++) {
     const entries = listVariants(words, substitutes, substitutionCount)
       .flatMap((variant) => (hasFreeOrder ? [variant, [...variant].reverse()] : [variant]))
-      .flatMap((variant) => readEntries(store, variant.filter(Boolean).join(' ')));
+      .flatMap((variant) => store.getEntries(variant.filter(Boolean).join(' ')));
     if (entries.length > 0) return entries.sort((left, right) => right.exactScore - left.exactScore);
   }
   return [];

@@ -1,5 +1,5 @@
 import type { Language, PartOfSpeech } from '@glosa/domain';
-import { readEntries, type LexiconStore, type RankedEntry } from './lexiconStore';
+import type { LexiconStore, RankedEntry } from './lexiconStore';
 import { findLemmas, matchesPartOfSpeech } from './morphology';
 import { REWRITE_RULES } from './rules/rewriteRules';
 
@@ -37,9 +37,10 @@ interface Rewrite {
 
 /** Returns the entries of `form` itself and of its lemmas, the likeliest first. */
 export function findFormEntries(store: LexiconStore, form: string): RankedEntry[] {
-  const exactMatches = readEntries(store, form).map((entry) => ({ entry, score: entry.exactScore }));
+  const exactMatches = store.getEntries(form).map((entry) => ({ entry, score: entry.exactScore }));
   const inflectedMatches = findLemmas(store, form).flatMap(({ key, partOfSpeech }) =>
-    readEntries(store, key)
+    store
+      .getEntries(key)
       .filter((entry) => matchesPartOfSpeech(entry.partOfSpeech, partOfSpeech))
       .filter((entry) => !UNINFLECTED_PARTS_OF_SPEECH.includes(entry.partOfSpeech))
       .map((entry) => ({
@@ -58,9 +59,9 @@ export function findFormEntries(store: LexiconStore, form: string): RankedEntry[
 function negateEntry(store: LexiconStore, entry: RankedEntry): RankedEntry {
   const { source, target } = store.pair;
   const { translations } =
-    readEntries(store, entry.lemma.toLowerCase()).find(
-      ({ partOfSpeech }) => partOfSpeech === entry.partOfSpeech,
-    ) ?? entry;
+    store
+      .getEntries(entry.lemma.toLowerCase())
+      .find(({ partOfSpeech }) => partOfSpeech === entry.partOfSpeech) ?? entry;
   const isVerb = entry.partOfSpeech === 'verb' || entry.partOfSpeech === 'phrasalVerb';
   const prefix = (isVerb && INFINITIVE_NEGATION_PREFIXES[target]) || NEGATION_PREFIXES[target];
   return {
@@ -74,13 +75,15 @@ function negateEntry(store: LexiconStore, entry: RankedEntry): RankedEntry {
 function applyRules(language: Language, rewrite: Rewrite): Rewrite[] {
   // A rule with a part of speech has replaced the ending. A second guess would match unrelated words.
   if (rewrite.partOfSpeech !== null) return [];
-  return REWRITE_RULES[language].flatMap(({ pattern, replacements, partOfSpeech, isNegation }) =>
-    replacements.map((replacement) => ({
-      form: rewrite.form.replace(pattern, replacement),
-      partOfSpeech,
-      isNegation: isNegation !== rewrite.isNegation,
-    })),
-  );
+  return REWRITE_RULES[language]
+    .filter(({ pattern }) => rewrite.form.search(pattern) !== -1)
+    .flatMap(({ pattern, replacements, partOfSpeech, isNegation }) =>
+      replacements.map((replacement) => ({
+        form: rewrite.form.replace(pattern, replacement),
+        partOfSpeech,
+        isNegation: isNegation !== rewrite.isNegation,
+      })),
+    );
 }
 
 /** Yields `form`, then its rewrites, those that need the fewest rules first. */

@@ -4,13 +4,14 @@ export type { ResponsesByKey } from './context/expressionMatcher';
 export { findExpression, listHeadKeys } from './context/findExpression';
 export { selectFittingEntries } from './context/homographs';
 export { listGermanBaseVerbs } from './context/separableVerbs';
+export { createKeyFilter, mayContainKey } from './keyFilter';
 export {
   ENDING_SEPARATOR,
-  LEXICON_TABLES,
   type Inflection,
   type LexiconStore,
   type LexiconTable,
   type RankedEntry,
+  type SourceTable,
 } from './lexiconStore';
 export { MAX_EXPRESSION_COUNT, SEPARABLE_MARK } from './listExpressions';
 export { OfflineDictionaryError } from './offline/dictionaryFormat';

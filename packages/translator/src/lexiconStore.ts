@@ -1,54 +1,64 @@
-import { lexicalEntrySchema, partOfSpeechSchema, type LanguagePair } from '@glosa/domain';
+import type { LanguagePair, LexicalEntry, PartOfSpeech } from '@glosa/domain';
 import { z } from 'zod';
 
-export const LEXICON_TABLES = ['entries', 'expressions', 'roots', 'inflections', 'paradigms'] as const;
-export type LexiconTable = (typeof LEXICON_TABLES)[number];
+/** The tables that depend on the source language only. */
+export const SOURCE_TABLES = ['expressions', 'roots', 'inflections', 'paradigms'] as const;
+export type SourceTable = (typeof SOURCE_TABLES)[number];
+export type LexiconTable = 'entries' | SourceTable;
 
 /** One language pair's ranked entries and its source language's morphology. */
 export interface LexiconStore {
   pair: LanguagePair;
+  /** Returns the headword's entries, best first. */
+  getEntries: (headwordKey: string) => readonly RankedEntry[];
   /** Returns the text that the `read…` function of `table` decodes, or null when `key` is absent. */
-  getValue: (table: LexiconTable, key: string) => string | null;
+  getValue: (table: SourceTable, key: string) => string | null;
 }
 
-const rankedEntrySchema = lexicalEntrySchema.omit({ forms: true }).extend({
+export interface RankedEntry extends Omit<LexicalEntry, 'forms'> {
   /** Orders the entry when the looked-up text is its headword. Higher is better, on a natural-log scale. */
-  exactScore: z.number(),
+  exactScore: number;
   /** Orders the entry when the looked-up text is one of its inflected forms. */
-  inflectedScore: z.number(),
-});
-export type RankedEntry = z.infer<typeof rankedEntrySchema>;
+  inflectedScore: number;
+}
 
-/** `[lemma key, part of speech, root, paradigm id]`: the root plus any ending of the paradigm is a form of the lemma. */
-const inflectionSchema = z.tuple([z.string(), partOfSpeechSchema.nullable(), z.string(), z.string()]);
-export type Inflection = z.infer<typeof inflectionSchema>;
-
-const rankedEntriesSchema = z.array(rankedEntrySchema);
-const inflectionsSchema = z.array(inflectionSchema);
-const keysSchema = z.array(z.string());
+/** `root` plus any ending of the paradigm is a form of the lemma. */
+export type Inflection = [
+  lemmaKey: string,
+  partOfSpeech: PartOfSpeech | null,
+  root: string,
+  paradigmId: string,
+];
 
 export const ENDING_SEPARATOR = '|';
 
-function parseList<Item>(schema: z.ZodType<Item[]>, value: string | null): Item[] {
-  return value === null ? [] : schema.parse(JSON.parse(value));
+/** The items are not validated: the build wrote them, and the device verifies its dictionary's checksum. */
+function createListParser<Item>(): (value: string | null) => Item[] {
+  const schema = z.custom<Item[]>(Array.isArray);
+  return (value) => (value === null ? [] : schema.parse(JSON.parse(value)));
 }
 
-export function readEntries(store: LexiconStore, headwordKey: string): RankedEntry[] {
-  return parseList(rankedEntriesSchema, store.getValue('entries', headwordKey));
-}
+export const parseEntries = createListParser<RankedEntry>();
+const parseInflections = createListParser<Inflection>();
+const parseKeys = createListParser<string>();
 
 /** Returns the headword keys of the expressions whose head word is `lemmaKey`, the most common first. */
 export function readExpressionKeys(store: LexiconStore, lemmaKey: string): string[] {
-  return parseList(keysSchema, store.getValue('expressions', lemmaKey));
+  return parseKeys(store.getValue('expressions', lemmaKey));
 }
 
 export function readInflectionsByRoot(store: LexiconStore, root: string): Inflection[] {
-  return parseList(inflectionsSchema, store.getValue('roots', root));
+  return parseInflections(store.getValue('roots', root));
 }
 
-/** Returns the inflections whose root is not a prefix of `lemmaKey`: `went` for `go`. */
-export function readIrregularInflections(store: LexiconStore, lemmaKey: string): Inflection[] {
-  return parseList(inflectionsSchema, store.getValue('inflections', lemmaKey));
+export function readInflectionsByLemma(store: LexiconStore, lemmaKey: string): Inflection[] {
+  // This table holds only the roots that are not a prefix of the lemma: `went` for `go`.
+  const inflections = parseInflections(store.getValue('inflections', lemmaKey));
+  for (let rootLength = 1; rootLength <= lemmaKey.length && lemmaKey[rootLength - 1] !== ' '; rootLength++) {
+    for (const inflection of readInflectionsByRoot(store, lemmaKey.slice(0, rootLength)))
+      if (inflection[0] === lemmaKey) inflections.push(inflection);
+  }
+  return inflections;
 }
 
 /** Returns the `maxCount` shortest endings. */

@@ -1,5 +1,5 @@
 import type { Expression } from '@glosa/domain';
-import { readEntries, readExpressionKeys, type LexiconStore } from './lexiconStore';
+import { readExpressionKeys, type LexiconStore } from './lexiconStore';
 import { listInflectedForms } from './morphology';
 
 export const MAX_EXPRESSION_COUNT = 60;
@@ -25,7 +25,7 @@ export function listExpressions(store: LexiconStore, headKeys: string[]): Expres
   const formsByWord = new Map<string, string[]>();
   return [...indexedKeys].slice(0, MAX_EXPRESSION_COUNT).flatMap((indexedKey) => {
     const key = indexedKey.replace(SEPARABLE_MARK, '');
-    const entries = readEntries(store, key);
+    const entries = store.getEntries(key);
     // A German verb shares its key with a noun: `aufsehen`, `das Aufsehen`.
     const entry = entries.find(({ partOfSpeech }) => partOfSpeech === 'verb') ?? entries[0];
     if (!entry) return [];

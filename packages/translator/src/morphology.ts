@@ -2,9 +2,8 @@ import { MAX_INFLECTED_FORM_COUNT, type PartOfSpeech } from '@glosa/domain';
 import {
   hasEnding,
   readEndings,
+  readInflectionsByLemma,
   readInflectionsByRoot,
-  readIrregularInflections,
-  type Inflection,
   type LexiconStore,
 } from './lexiconStore';
 
@@ -36,23 +35,14 @@ export function findLemmas(store: LexiconStore, form: string): Lemma[] {
   return lemmas;
 }
 
-function findInflections(store: LexiconStore, lemmaKey: string): Inflection[] {
-  const inflections = readIrregularInflections(store, lemmaKey);
-  for (let rootLength = 1; rootLength <= lemmaKey.length && lemmaKey[rootLength - 1] !== ' '; rootLength++) {
-    inflections.push(
-      ...readInflectionsByRoot(store, lemmaKey.slice(0, rootLength)).filter(([key]) => key === lemmaKey),
-    );
-  }
-  return inflections;
-}
-
 /** Returns the lemma's key and its inflected forms. The cap drops the longest, which carry clitics. */
 export function listInflectedForms(store: LexiconStore, lemma: Lemma): string[] {
-  const forms = findInflections(store, lemma.key)
-    .filter(([, partOfSpeech]) => matchesPartOfSpeech(lemma.partOfSpeech, partOfSpeech))
-    .flatMap(([, , root, paradigmId]) =>
-      readEndings(store, paradigmId, MAX_INFLECTED_FORM_COUNT).map((ending) => root + ending),
-    )
-    .sort((left, right) => left.length - right.length);
+  // Loops, because V8's `flatMap` is slow for the hundreds of forms of a verb.
+  const forms: string[] = [];
+  for (const [, partOfSpeech, root, paradigmId] of readInflectionsByLemma(store, lemma.key)) {
+    if (!matchesPartOfSpeech(lemma.partOfSpeech, partOfSpeech)) continue;
+    for (const ending of readEndings(store, paradigmId, MAX_INFLECTED_FORM_COUNT)) forms.push(root + ending);
+  }
+  forms.sort((left, right) => left.length - right.length);
   return [...new Set([lemma.key, ...forms])].slice(0, MAX_INFLECTED_FORM_COUNT);
 }

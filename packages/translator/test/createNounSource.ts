@@ -2,7 +2,7 @@ import type { LanguagePair } from '@glosa/domain';
 import { normalizeLookupKey } from '@glosa/text';
 import type { DictionarySource, RankedEntry } from '../src';
 
-function encodeNoun([lemma, translation]: [string, string]): [key: string, value: string] {
+function createNounRow([lemma, translation]: [string, string]): [key: string, entries: RankedEntry[]] {
   const entry: RankedEntry = {
     lemma,
     partOfSpeech: 'noun',
@@ -12,7 +12,7 @@ function encodeNoun([lemma, translation]: [string, string]): [key: string, value
     exactScore: 1,
     inflectedScore: 1,
   };
-  return [normalizeLookupKey(lemma), JSON.stringify([entry])];
+  return [normalizeLookupKey(lemma), [entry]];
 }
 
 /** Returns the source of an offline dictionary that has nouns and no morphology. */
@@ -20,10 +20,10 @@ export function createNounSource(
   pair: LanguagePair,
   translationsByLemma: Record<string, string>,
 ): DictionarySource {
-  const valuesByKey = new Map(Object.entries(translationsByLemma).map(encodeNoun));
+  const entriesByKey = new Map(Object.entries(translationsByLemma).map(createNounRow));
   return {
-    store: { pair, getValue: (table, key) => (table === 'entries' ? (valuesByKey.get(key) ?? null) : null) },
-    listKeys: () => valuesByKey.keys(),
+    store: { pair, getEntries: (key) => entriesByKey.get(key) ?? [], getValue: () => null },
+    listKeys: () => entriesByKey.keys(),
     notices: '# Lexicon sources\n\nTest data',
   };
 }

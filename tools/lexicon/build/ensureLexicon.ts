@@ -1,41 +1,28 @@
-import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { LANGUAGES } from '@glosa/domain';
 import { LexiconFile } from '@glosa/server/modules/translation/lexicon/lexiconFile';
 import { NOTICES_KEY, VERSION_KEY } from '@glosa/server/modules/translation/lexicon/lexiconFormat';
-import { getHunspellDirectory } from '../hunspell';
-import { DATA_DIRECTORY, ROOT_DIRECTORY } from '../paths';
-import { runLanguageProcesses } from './runLanguageProcesses';
+import { calculateInputDigest } from '../../calculateInputDigest';
+import { getHunspellDirectory } from '../hunspell/dictionary';
+import { DATA_DIRECTORY, OWN_DIRECTORY } from '../paths';
+import { writeAllLanguages } from './writeAllLanguages';
 import { writeLexicon } from './writeLexicon';
 
-const CODE_DIRECTORIES = [
+const NOTICE_PATH = join(DATA_DIRECTORY, 'NOTICE.md');
+const OPEN_INPUT_PATHS = [
+  NOTICE_PATH,
+  ...['pairs', 'forms', 'frequencies'].map((name) => join(DATA_DIRECTORY, name)),
+  ...LANGUAGES.map(getHunspellDirectory),
   'tools/lexicon',
   'packages/translator/src',
   'apps/server/src/modules/translation/lexicon',
   'apps/server/src/modules/translation/ranking',
 ];
-const INPUT_FILE_NAME = /(?<!\.test)\.(?:ts|tsv|gz|aff|dic)$|^NOTICE/;
 
 export interface BuildOptions {
   outputPath: string;
   includesOwnEntries: boolean;
-}
-
-/** Hashes contents, because a checkout changes modification times. */
-function calculateVersion(includesOwnEntries: boolean): string {
-  const hash = createHash('sha256').update(String(includesOwnEntries));
-  const directories = [
-    DATA_DIRECTORY,
-    ...LANGUAGES.map(getHunspellDirectory),
-    ...CODE_DIRECTORIES.map((path) => join(ROOT_DIRECTORY, path)),
-  ];
-  for (const directory of directories) {
-    for (const path of readdirSync(directory, { recursive: true, encoding: 'utf8' }).sort()) {
-      if (INPUT_FILE_NAME.test(path)) hash.update(path).update(readFileSync(join(directory, path)));
-    }
-  }
-  return hash.digest('hex');
 }
 
 function readStoredVersion(path: string): string | null {
@@ -48,12 +35,15 @@ function readStoredVersion(path: string): string | null {
 
 /** Builds the lexicon unless `outputPath` was built from the same inputs. Returns true when it built. */
 export async function ensureLexicon({ outputPath, includesOwnEntries }: BuildOptions): Promise<boolean> {
-  const version = calculateVersion(includesOwnEntries);
+  const ownDirectory = includesOwnEntries ? OWN_DIRECTORY : null;
+  const version = calculateInputDigest(OPEN_INPUT_PATHS.concat(ownDirectory ?? []));
   if (readStoredVersion(outputPath) === version) return false;
-  const notices = readFileSync(join(DATA_DIRECTORY, 'NOTICE.md'), 'utf8');
-  await writeLexicon(outputPath, async (insertBatch) => {
-    insertBatch(JSON.stringify({ [VERSION_KEY]: version, [NOTICES_KEY]: notices }));
-    await runLanguageProcesses(includesOwnEntries, insertBatch);
+  await writeLexicon(outputPath, async (writer) => {
+    writer.insertRows([
+      [VERSION_KEY, version],
+      [NOTICES_KEY, readFileSync(NOTICE_PATH, 'utf8')],
+    ]);
+    await writeAllLanguages(writer, ownDirectory);
   });
   return true;
 }

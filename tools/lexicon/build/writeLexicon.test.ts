@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { LexiconFile } from '@glosa/server/modules/translation/lexicon/lexiconFile';
 import { expect, it, onTestFinished } from 'vitest';
+import { LexiconWriter, type LexiconRow } from './lexiconWriter';
 import { writeLexicon } from './writeLexicon';
 
 function createLexiconPath(): string {
@@ -11,26 +12,48 @@ function createLexiconPath(): string {
   return join(directory, 'lexicon.sqlite');
 }
 
-function readValue(path: string, key: string): string | null {
+function openFile(path: string): LexiconFile {
   const file = new LexiconFile(path);
   onTestFinished(() => file.close());
-  return file.getValue(key);
+  return file;
 }
 
 it('stores keys and values unchanged', async () => {
   const path = createLexiconPath();
-  await writeLexicon(path, async (insertBatch) => insertBatch(JSON.stringify({ "сім'я": '["a"]\t1\n' })));
-  expect(readValue(path, "сім'я")).toBe('["a"]\t1\n');
+  await writeLexicon(path, async (writer) => writer.insertRows([["сім'я", '["a"]\t1\n']]));
+  expect(openFile(path).getValue("сім'я")).toBe('["a"]\t1\n');
+});
+
+it.each([1000, 2001])('stores each of %d rows', async (rowCount) => {
+  const path = createLexiconPath();
+  const rows = Array.from({ length: rowCount }, (_, index): LexiconRow => [`key${index}`, 'value']);
+
+  await writeLexicon(path, async (writer) => writer.insertRows(rows));
+
+  expect([...openFile(path).listKeys('key')]).toHaveLength(rowCount);
+});
+
+it('gives each queued language to one writer only', async () => {
+  await writeLexicon(createLexiconPath(), async (firstWriter) => {
+    const secondWriter = new LexiconWriter(firstWriter.path);
+    onTestFinished(() => secondWriter.close());
+    firstWriter.enqueueLanguage('de');
+    firstWriter.enqueueLanguage('en');
+
+    const languages = [secondWriter, firstWriter, secondWriter].map((writer) => writer.dequeueLanguage());
+
+    expect(languages).toEqual(['de', 'en', null]);
+  });
 });
 
 it('leaves only the previous file after a failed build', async () => {
   const path = createLexiconPath();
-  await writeLexicon(path, async (insertBatch) => insertBatch('{"version":"1"}'));
-  const build = writeLexicon(path, async (insertBatch) => {
-    insertBatch('{"version":"2"}');
+  await writeLexicon(path, async (writer) => writer.insertRows([['version', '1']]));
+  const build = writeLexicon(path, async (writer) => {
+    writer.insertRows([['version', '2']]);
     throw new Error('Malformed row');
   });
   await expect(build).rejects.toThrow('Malformed row');
-  expect(readValue(path, 'version')).toBe('1');
+  expect(openFile(path).getValue('version')).toBe('1');
   expect(readdirSync(dirname(path))).toEqual(['lexicon.sqlite']);
 });

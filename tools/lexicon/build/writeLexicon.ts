@@ -1,21 +1,17 @@
 import { mkdirSync, renameSync, rmSync } from 'node:fs';
 import { dirname } from 'node:path';
-import Database from 'libsql';
+import { LexiconWriter } from './lexiconWriter';
 
-/** `batch` is a JSON object of keys and values, because each call into libsql has a fixed cost. */
-type RowProducer = (insertBatch: (batch: string) => void) => Promise<void>;
+type RowProducer = (writer: LexiconWriter) => Promise<void>;
 
 async function writeDatabase(path: string, produceRows: RowProducer): Promise<void> {
-  const database = new Database(path);
+  const writer = new LexiconWriter(path);
   try {
-    database.exec(
-      'PRAGMA journal_mode = OFF; BEGIN; CREATE TABLE lexicon (key TEXT NOT NULL, value TEXT NOT NULL)',
-    );
-    const insertion = database.prepare('INSERT INTO lexicon SELECT key, value FROM json_each(?)');
-    await produceRows((batch) => insertion.run([batch]));
-    database.exec('CREATE UNIQUE INDEX lexicon_key ON lexicon (key); COMMIT');
+    writer.createTables();
+    await produceRows(writer);
+    writer.completeFile();
   } finally {
-    database.close();
+    writer.close();
   }
 }
 

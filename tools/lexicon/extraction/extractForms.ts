@@ -1,11 +1,13 @@
 import { join } from 'node:path';
 import { normalizeLookupKey } from '@glosa/text';
 import { appendValue } from '../collections';
-import { applySuffixes, listForms, readHunspellDictionary, type HunspellStem } from '../hunspell';
+import { applySuffixes, listForms } from '../hunspell/affixes';
+import { readHunspellDictionary, type HunspellStem } from '../hunspell/dictionary';
 import type { FormSource } from '../sources';
 import type { FormRow } from '../tables';
-import { readApertiumForms } from './apertium';
-import { readGermanForms, readWordNetForms } from './npmForms';
+import { readApertiumForms } from './apertiumForms';
+import { readGermanForms } from './germanForms';
+import { readWordNetForms } from './wordNetForms';
 
 const FORM_READERS = {
   apertium: readApertiumForms,
@@ -17,7 +19,7 @@ const FORM_READERS = {
 export function extractForms({ format, inputPath, language }: FormSource, inputDirectory: string): FormRow[] {
   const dictionary = readHunspellDictionary(language);
   const stemsByWord = new Map<string, HunspellStem[]>();
-  for (const stem of dictionary.stems) appendValue(stemsByWord, stem.word, stem);
+  for (const stem of dictionary.generateStems()) appendValue(stemsByWord, stem.word, stem);
 
   return FORM_READERS[format](join(inputDirectory, inputPath)).flatMap(({ lemma, partOfSpeech, forms }) => {
     const regularForms = new Set(

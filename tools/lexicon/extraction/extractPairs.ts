@@ -1,11 +1,12 @@
 import { join } from 'node:path';
-import { readHunspellDictionary } from '../hunspell';
+import { readHunspellDictionary } from '../hunspell/dictionary';
 import { PAIR_SOURCES, type PairSource } from '../sources';
 import { readPairTable, type PairRow } from '../tables';
-import { readApertiumPairs } from './apertium';
+import { readApertiumPairs } from './apertiumPairs';
 import { findCognates } from './cognates';
 import { readDictdArticles } from './dictd';
-import { parseDingArticle, parsePiotrowskiArticle, parsePlainArticle, parseWikDictArticle } from './freeDict';
+import { parseDingArticle } from './ding';
+import { parsePiotrowskiArticle, parsePlainArticle, parseWikDictArticle } from './freeDict';
 import { parseMuellerArticle } from './mueller';
 
 const MAX_RANK = 14;
@@ -25,7 +26,7 @@ function createCognateRows(): PairRow[] {
     .map(({ translation }) => translation);
   return findCognates(
     new Set(russianWords.sort()),
-    readHunspellDictionary('uk').stems.map(({ word }) => word),
+    Array.from(readHunspellDictionary('uk').generateStems(), ({ word }) => word),
   );
 }
 

@@ -9,14 +9,14 @@ import {
 import { createPhraseSet } from './wordSet';
 
 /** An empty key is the start or the end of the clause. */
-type NeighbourPredicate = (previousKey: string, nextKey: string) => boolean;
+type NeighborPredicate = (previousKey: string, nextKey: string) => boolean;
 
 interface Exclusion {
   lemmas: ReadonlySet<string>;
-  isExcluded: NeighbourPredicate;
+  isExcluded: NeighborPredicate;
 }
 
-function defineExclusion(lemmas: string, isExcluded: NeighbourPredicate): Exclusion {
+function defineExclusion(lemmas: string, isExcluded: NeighborPredicate): Exclusion {
   return { lemmas: createPhraseSet(lemmas), isExcluded };
 }
 
@@ -66,6 +66,6 @@ const EXCLUSIONS: Exclusion[] = [
 ];
 
 /** True when the word before or after an expression shows that its words have their separate meanings. */
-export function isExcludedByNeighbours(lemma: string, previousKey: string, nextKey: string): boolean {
+export function isExcludedByNeighbors(lemma: string, previousKey: string, nextKey: string): boolean {
   return EXCLUSIONS.some(({ lemmas, isExcluded }) => lemmas.has(lemma) && isExcluded(previousKey, nextKey));
 }

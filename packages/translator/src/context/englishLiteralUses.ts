@@ -1,5 +1,5 @@
 import { getKey, listIndexes, type Clause } from './clause';
-import { isExcludedByNeighbours } from './englishExclusions';
+import { isExcludedByNeighbors } from './englishExclusions';
 import { AMBIGUOUS_PARTICLES, ARTICLES, canStartNounPhrase, POSSESSIVES } from './englishWords';
 import type { ClauseMatch } from './expressionMatcher';
 import { createPhraseSet, createWordSet } from './wordSet';
@@ -53,7 +53,7 @@ export function isLiteralUse(
   const firstIndex = Math.min(...wordIndexes);
   const lastIndex = Math.max(...wordIndexes);
   const previousKey = getKey(clause, firstIndex - 1);
-  if (isExcludedByNeighbours(entry.lemma, previousKey, getKey(clause, lastIndex + 1))) return true;
+  if (isExcludedByNeighbors(entry.lemma, previousKey, getKey(clause, lastIndex + 1))) return true;
   if (entry.partOfSpeech !== 'phrasalVerb') return false;
 
   // `her` is also an object: `made her give up`.

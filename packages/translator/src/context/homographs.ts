@@ -115,7 +115,7 @@ function listFilters(clause: Clause, language: Language): EntryFilter[] {
 }
 
 /**
- * Returns the entries of the tapped word that fit its letter case and its neighbours, in their given order.
+ * Returns the entries of the tapped word that fit its letter case and its neighbors, in their given order.
  * A rule that would leave no entry is skipped.
  */
 export function selectFittingEntries(

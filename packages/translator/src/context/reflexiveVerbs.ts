@@ -22,10 +22,8 @@ function listVerbIndexes(clause: Clause, particleIndex: number, grammar: Reflexi
     const candidates = indexes
       .filter((index) => !grammar.skippedWords.has(getKey(clause, index)))
       .slice(0, maxCount);
-    const conjunctionPosition = candidates.findIndex((index) =>
-      grammar.conjunctions.has(getKey(clause, index)),
-    );
-    return conjunctionPosition === -1 ? candidates : candidates.slice(0, conjunctionPosition);
+    const conjunctionIndex = candidates.findIndex((index) => grammar.conjunctions.has(getKey(clause, index)));
+    return conjunctionIndex === -1 ? candidates : candidates.slice(0, conjunctionIndex);
   }
   return [
     ...listCandidates(listIndexes(0, particleIndex).reverse(), 1),

@@ -10,7 +10,7 @@ export const HEADER_BYTE_COUNT = 8;
 export const OFFSET_BYTE_COUNT = 4;
 
 export const KEY_TERMINATOR = '\t';
-/** Not a line feed, because the licence notices contain those. */
+/** Not a line feed, because the license notices contain those. */
 export const ROW_TERMINATOR = '\0';
 
 export const NOTICES_ROW_KEY = 'notices';

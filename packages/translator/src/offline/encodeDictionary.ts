@@ -1,4 +1,5 @@
-import { LEXICON_TABLES, type LexiconStore, type LexiconTable } from '../lexiconStore';
+import { createKeyFilter } from '../keyFilter';
+import { SOURCE_TABLES, type LexiconStore, type LexiconTable } from '../lexiconStore';
 import {
   BLOCK_COUNT_OFFSET,
   calculateOffsetTableByteCount,
@@ -12,7 +13,6 @@ import {
   SIGNATURE,
   SIGNATURE_OFFSET,
 } from './dictionaryFormat';
-import { createKeyFilter } from './keyFilter';
 
 /** A look-up scans the rows of one block. A longer row gets a block of its own. */
 const MAX_BLOCK_CHAR_COUNT = 2000;
@@ -50,7 +50,11 @@ function createRow(key: string, value: string): Row {
 
 function listSortedRows({ store, listKeys, notices }: DictionarySource): Row[] {
   const rows = [createRow(NOTICES_ROW_KEY, notices)];
-  for (const table of LEXICON_TABLES) {
+  for (const key of listKeys('entries')) {
+    const entries = store.getEntries(key);
+    if (entries.length > 0) rows.push(createRow(createRowKey('entries', key), JSON.stringify(entries)));
+  }
+  for (const table of SOURCE_TABLES) {
     for (const key of listKeys(table)) {
       const value = store.getValue(table, key);
       if (value !== null) rows.push(createRow(createRowKey(table, key), value));

@@ -11,7 +11,7 @@ const LARGE_TABLE = new Map(
 
 function encodeRoots(valuesByKey: Map<string, string>): Uint8Array {
   return encodeDictionary({
-    store: { pair: PAIR, getValue: (_table, key) => valuesByKey.get(key) ?? null },
+    store: { pair: PAIR, getEntries: () => [], getValue: (_table, key) => valuesByKey.get(key) ?? null },
     listKeys: (table) => (table === 'roots' ? valuesByKey.keys() : []),
     notices: 'First line\nSecond line',
   });
@@ -50,7 +50,7 @@ it('finds every key of a table that is larger than its cache', () => {
 });
 
 it('keeps the tables apart', () => {
-  expect(openStore(encodeRoots(new Map([['go', 'value']]))).getValue('entries', 'go')).toBeNull();
+  expect(openStore(encodeRoots(new Map([['go', 'value']]))).getValue('inflections', 'go')).toBeNull();
 });
 
 it('reads less than a tenth of the file to open it and find a key', () => {

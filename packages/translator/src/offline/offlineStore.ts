@@ -1,6 +1,7 @@
 import type { LanguagePair } from '@glosa/domain';
 import { findPartitionIndex } from '@glosa/text';
-import type { LexiconStore } from '../lexiconStore';
+import { mayContainKey } from '../keyFilter';
+import { parseEntries, type LexiconStore, type LexiconTable } from '../lexiconStore';
 import {
   BLOCK_COUNT_OFFSET,
   calculateOffsetTableByteCount,
@@ -14,7 +15,6 @@ import {
   SIGNATURE,
   SIGNATURE_OFFSET,
 } from './dictionaryFormat';
-import { mayContainKey } from './keyFilter';
 
 /** One look-up reads the same few keys many times, so a small cache is enough. */
 const MAX_CACHED_VALUE_COUNT = 2000;
@@ -97,17 +97,16 @@ export function createOfflineStore(pair: LanguagePair, readRange: RangeReader): 
     return valueBytes && decoder.decode(valueBytes);
   }
 
-  return {
-    pair,
-    getValue(table, key) {
-      const rowKey = createRowKey(table, key);
-      const cachedValue = valuesByRowKey.get(rowKey);
-      if (cachedValue !== undefined) return cachedValue;
+  function getValue(table: LexiconTable, key: string): string | null {
+    const rowKey = createRowKey(table, key);
+    const cachedValue = valuesByRowKey.get(rowKey);
+    if (cachedValue !== undefined) return cachedValue;
 
-      const value = mayContainKey(keyFilter, rowKey) ? readValue(rowKey) : null;
-      if (valuesByRowKey.size === MAX_CACHED_VALUE_COUNT) valuesByRowKey.clear();
-      valuesByRowKey.set(rowKey, value);
-      return value;
-    },
-  };
+    const value = mayContainKey(keyFilter, rowKey) ? readValue(rowKey) : null;
+    if (valuesByRowKey.size === MAX_CACHED_VALUE_COUNT) valuesByRowKey.clear();
+    valuesByRowKey.set(rowKey, value);
+    return value;
+  }
+
+  return { pair, getEntries: (headwordKey) => parseEntries(getValue('entries', headwordKey)), getValue };
 }

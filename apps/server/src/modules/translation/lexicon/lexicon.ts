@@ -1,29 +1,34 @@
 import type { Language, LanguagePair } from '@glosa/domain';
-import type { LexiconStore, LexiconTable } from '@glosa/translator';
-import { LRUCache } from 'lru-cache';
+import { mayContainKey, type LexiconStore, type LexiconTable, type RankedEntry } from '@glosa/translator';
 import { rankEntries } from '../ranking/rankEntries';
 import type { WordReader } from '../ranking/scoreCandidates';
 import { LexiconFile } from './lexiconFile';
 import {
+  createFilterKey,
   createStorageKey,
   NOTICES_KEY,
-  splitWordRecord,
   VERSION_KEY,
   type StoredTable,
 } from './lexiconFormat';
+import { ReadThroughCache } from './readThroughCache';
 
-const MAX_CACHED_VALUE_COUNT = 30_000;
-const MAX_CACHED_CHAR_COUNT = 4_000_000;
+const MAX_CACHED_VALUE_BYTE_COUNT = 22_000_000;
+const MAX_CACHED_HEADWORD_COUNT = 5000;
+const BYTES_PER_CHAR = 2;
+/** The key and the cache's own records. */
+const OVERHEAD_BYTES_PER_VALUE = 150;
+
+function estimateByteCount(value: string | false): number {
+  return OVERHEAD_BYTES_PER_VALUE + (value ? value.length * BYTES_PER_CHAR : 0);
+}
 
 /** Serves a `LexiconStore` for each language pair, and ranks its entries when they are read. */
 export class Lexicon {
   private readonly file: LexiconFile;
-  /** False records that a key is absent, as most prefixes of a word are. */
-  private readonly cache = new LRUCache<string, string | false>({
-    max: MAX_CACHED_VALUE_COUNT,
-    maxSize: MAX_CACHED_CHAR_COUNT,
-    sizeCalculation: (value, key) => key.length + (value ? value.length : 0),
-  });
+  private readonly keyFilters: Partial<Record<Language, Uint8Array>> = {};
+  /** Mostly holds frequent words, which are the pivots of many headwords. False records that a key is absent. */
+  private readonly valueCache = new ReadThroughCache(MAX_CACHED_VALUE_BYTE_COUNT, estimateByteCount);
+  private readonly entryCache = new ReadThroughCache<RankedEntry[]>(MAX_CACHED_HEADWORD_COUNT);
 
   constructor(path: string) {
     this.file = new LexiconFile(path);
@@ -32,8 +37,8 @@ export class Lexicon {
   createStore(pair: LanguagePair): LexiconStore {
     return {
       pair,
-      getValue: (table, key) =>
-        table === 'entries' ? this.getEntries(pair, key) : this.getStoredValue(table, pair.source, key),
+      getEntries: (key) => this.getEntries(pair, key),
+      getValue: (table, key) => this.getStoredValue(table, pair.source, key),
     };
   }
 
@@ -44,38 +49,44 @@ export class Lexicon {
 
   /** Changes with the data, and with the code that builds or ranks it. */
   getVersion(): string {
-    return this.file.getValue(VERSION_KEY) ?? '';
+    return this.getRequiredValue(VERSION_KEY);
   }
 
   getNotices(): string {
-    return this.file.getValue(NOTICES_KEY) ?? '';
+    return this.getRequiredValue(NOTICES_KEY);
   }
 
   close(): void {
     this.file.close();
   }
 
-  private getCachedValue(cacheKey: string, loadValue: () => string | null): string | null {
-    let value = this.cache.get(cacheKey);
-    if (value === undefined) {
-      value = loadValue() ?? false;
-      this.cache.set(cacheKey, value);
-    }
-    return value === false ? null : value;
+  private getRequiredValue(key: string): string {
+    const value = this.file.getValue(key);
+    if (value === null)
+      throw new Error(`The lexicon file has no row with key "${key}". Run "npm run lexicon:build".`);
+    return value;
+  }
+
+  /** Spares the query for most absent keys, such as the prefixes of a word. */
+  private mayContainRow(language: Language, storageKey: string): boolean {
+    this.keyFilters[language] ??= Buffer.from(this.getRequiredValue(createFilterKey(language)), 'base64');
+    return mayContainKey(this.keyFilters[language], storageKey);
   }
 
   private getStoredValue(table: StoredTable, language: Language, key: string): string | null {
     const storageKey = createStorageKey(table, language, key);
-    return this.getCachedValue(storageKey, () => this.file.getValue(storageKey));
+    if (!this.mayContainRow(language, storageKey)) return null;
+    const value = this.valueCache.getValue(storageKey, () => this.file.getValue(storageKey) ?? false);
+    return value === false ? null : value;
   }
 
   private readonly readWord: WordReader = (language, key) =>
-    splitWordRecord(this.file.getValue(createStorageKey('words', language, key)));
+    this.getStoredValue('words', language, key) ?? '';
 
-  private getEntries(pair: LanguagePair, key: string): string | null {
-    return this.getCachedValue(`${pair.source}|${pair.target}|${key}`, () => {
-      const entries = rankEntries(this.readWord, pair, key);
-      return entries.length > 0 ? JSON.stringify(entries) : null;
-    });
+  private getEntries(pair: LanguagePair, key: string): RankedEntry[] {
+    if (!this.mayContainRow(pair.source, createStorageKey('words', pair.source, key))) return [];
+    return this.entryCache.getValue(`${pair.source}|${pair.target}|${key}`, () =>
+      rankEntries(this.readWord, pair, key),
+    );
   }
 }

@@ -1,11 +1,9 @@
 import { existsSync } from 'node:fs';
 import { pathToFileURL } from 'node:url';
 import Database from 'libsql';
-import { z } from 'zod';
 
-const rowSchema = z.tuple([z.string()]);
-/** Holds the inner pages of the table and of its index. */
-const PAGE_CACHE_KIB = 12_000;
+/** Holds the inner pages of the table and of its index. A larger cache measured slower. */
+const PAGE_CACHE_KIB = 4000;
 const LAST_CODE_POINT = '\u{10FFFF}';
 
 /** Read-only access to the key-value table of a lexicon file. */
@@ -26,7 +24,7 @@ export class LexiconFile {
 
   getValue(key: string): string | null {
     const row = this.valueQuery.get([key]);
-    return row === undefined ? null : rowSchema.parse(row)[0];
+    return Array.isArray(row) ? String(row[0]) : null;
   }
 
   /** Yields the keys that start with `prefix`, without it, in byte order. */
@@ -35,7 +33,7 @@ export class LexiconFile {
       .prepare('SELECT key FROM lexicon WHERE key >= ? AND key < ? ORDER BY key')
       .raw();
     for (const row of query.iterate([prefix, prefix + LAST_CODE_POINT]))
-      yield rowSchema.parse(row)[0].slice(prefix.length);
+      if (Array.isArray(row)) yield String(row[0]).slice(prefix.length);
   }
 
   close(): void {

@@ -1,6 +1,6 @@
 import type { LanguagePair, PartOfSpeech } from '@glosa/domain';
 import type { RankedEntry } from '@glosa/translator';
-import { decodeLexemes, decodeLinks, type Lexeme, type WordRecord } from '../lexicon/lexiconFormat';
+import { decodeLexemes, decodeLinks, type Lexeme, type WordRecord } from '../lexicon/wordRecord';
 import { scoreCandidates, type WordReader } from './scoreCandidates';
 
 const MAX_TRANSLATION_COUNT = 6;

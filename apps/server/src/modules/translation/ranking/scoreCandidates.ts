@@ -1,5 +1,5 @@
 import { LANGUAGES, type Language, type LanguagePair, type PartOfSpeech } from '@glosa/domain';
-import { decodeLinks, type Link, type WordRecord } from '../lexicon/lexiconFormat';
+import { decodeLinks, type Link, type WordRecord } from '../lexicon/wordRecord';
 import { calculateSimilarity, foldSlavicSpelling, isSlavic } from './spellingSimilarity';
 
 const DIRECT_VOTE_FACTOR = 2;
