@@ -1,11 +1,11 @@
 import { LANGUAGES } from '@glosa/domain';
 import { describe, expect, it } from 'vitest';
+import { createSpellChecker } from '../lexicon/hunspell/spellChecker';
 import { readOwnSenses } from '../lexicon/own/ownEntries';
 import { readOwnForms } from '../lexicon/own/ownForms';
 import { OWN_DIRECTORY } from '../lexicon/paths';
 import { findScriptErrors, findSpellingErrors, listOwnWords, readSpellingExceptions } from './ownWords';
 import { findDuplicateSenses, findMalformedCells, findSourceOnlyTranslations } from './senseErrors';
-import { createSpellChecker } from './spellChecker';
 
 const senses = readOwnSenses(OWN_DIRECTORY);
 

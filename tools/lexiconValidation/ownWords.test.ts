@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { createSpellChecker } from '../lexicon/hunspell/spellChecker';
 import { readSenseFiles } from '../lexicon/test/readSenseFiles';
 import { findScriptErrors, findSpellingErrors, listOwnWords } from './ownWords';
-import { createSpellChecker } from './spellChecker';
 
 const HEADER = 'en\tpos\tuk\n';
 

@@ -2,9 +2,9 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Language } from '@glosa/domain';
 import { capitalizeText } from '../lexicon/capitalizeText';
+import type { SpellChecker } from '../lexicon/hunspell/spellChecker';
 import type { OwnSense } from '../lexicon/own/ownEntries';
 import type { OwnFormRow } from '../lexicon/own/ownForms';
-import type { SpellChecker } from './spellChecker';
 
 const WORD_PATTERN = /[\p{L}\p{M}]+(?:['’ʼ-][\p{L}\p{M}]+)*/gu;
 const LATIN_WORD = /^[\p{Script=Latin}'-]+$/u;

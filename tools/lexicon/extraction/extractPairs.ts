@@ -6,7 +6,12 @@ import { readApertiumPairs } from './apertiumPairs';
 import { findCognates } from './cognates';
 import { readDictdArticles } from './dictd';
 import { parseDingArticle } from './ding';
-import { parsePiotrowskiArticle, parsePlainArticle, parseWikDictArticle } from './freeDict';
+import {
+  parsePiotrowskiArticle,
+  parsePlainArticle,
+  parseWikDictArticle,
+  repairCzechLetterCase,
+} from './freeDict';
 import { parseMuellerArticle } from './mueller';
 
 const MAX_RANK = 14;
@@ -30,11 +35,14 @@ function createCognateRows(): PairRow[] {
   );
 }
 
-function readRows({ format, inputPath }: PairSource, inputDirectory: string): PairRow[] {
+function readRows({ id, format, inputPath }: PairSource, inputDirectory: string): PairRow[] {
   const path = join(inputDirectory, 'usr/share', inputPath);
   if (format === 'cognates') return createCognateRows();
   if (format === 'apertium') return readApertiumPairs(path);
-  return readDictdArticles(path).flatMap(ARTICLE_PARSERS[format]);
+  const articles = readDictdArticles(path);
+  return (id === 'freedict-ces-eng' ? articles.map(repairCzechLetterCase) : articles).flatMap(
+    ARTICLE_PARSERS[format],
+  );
 }
 
 /** Returns one row for each headword, part of speech and translation. Each repetition improves its rank. */

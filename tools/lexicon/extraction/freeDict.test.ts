@@ -1,6 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { formatRows } from '../test/formatRows';
-import { parsePiotrowskiArticle, parsePlainArticle, parseWikDictArticle } from './freeDict';
+import {
+  parsePiotrowskiArticle,
+  parsePlainArticle,
+  parseWikDictArticle,
+  repairCzechLetterCase,
+} from './freeDict';
 
 describe('parseWikDictArticle', () => {
   it('skips definitions and stray sense numbers', () => {
@@ -28,6 +33,16 @@ describe('parsePlainArticle', () => {
     expect(formatRows(parsePlainArticle('key <n>\n [hud] tónina (skladby)\n'))).toEqual([
       'key noun tónina 0',
     ]);
+  });
+});
+
+describe('repairCzechLetterCase', () => {
+  it.each([
+    ['vŠechno\nall', 'všechno\nall'],
+    ['Škola\nschool', 'škola\nschool'],
+    ['Švýcarsko\nSwitzerland', 'Švýcarsko\nSwitzerland'],
+  ])('converts %j to %j', (article, expected) => {
+    expect(repairCzechLetterCase(article)).toBe(expected);
   });
 });
 

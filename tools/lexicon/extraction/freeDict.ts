@@ -3,6 +3,11 @@ import { createRankedRows, findTags, parseHeading, parsePartOfSpeech, splitTerms
 
 const SENSE_NUMBER = /^\d+\. /;
 
+/** The Czech-English dictionary writes every `š` as a capital. Only the names of countries start with one. */
+export function repairCzechLetterCase(article: string): string {
+  return article.replace(/Š(?!\S+sko\s)/g, 'š');
+}
+
 /** Every line after the heading lists the translations of one sense. */
 export function parsePlainArticle(article: string): PairRow[] {
   const [headingLine = '', ...lines] = article.split('\n');

@@ -6,7 +6,7 @@ import { addOpenSources } from './addOpenSources';
 import { addOwnSenses, excludeSourceOnlyHeadwords } from './addOwnSenses';
 import { assignPartsOfSpeech } from './assignPartsOfSpeech';
 import { removeInflectedHeadwords } from './removeInflectedHeadwords';
-import { assignFrequencyRanks } from './translationPriors';
+import { assignTranslationFrequencies } from './translationPriors';
 import { WordGraph } from './wordGraph';
 
 export function createGraph(language: Language, ownSenses: OwnSense[], ownForms: OwnFormRow[]): WordGraph {
@@ -20,6 +20,6 @@ export function createGraph(language: Language, ownSenses: OwnSense[], ownForms:
   );
   assignPartsOfSpeech(graph);
   removeInflectedHeadwords(graph);
-  assignFrequencyRanks(graph);
+  assignTranslationFrequencies(graph);
   return graph;
 }

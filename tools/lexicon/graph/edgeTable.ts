@@ -8,13 +8,13 @@ export interface Edge {
   weight: number;
 }
 
-/** The offset of the last edge of an empty list. */
+/** Stands for the last offset of an empty list. */
 export const NO_EDGE = -1;
 
 const FIELD_OFFSETS = { previousEdge: 0, target: 1, partOfSpeech: 2, weight: 3 };
 const PARTS_OF_SPEECH = [null, ...partOfSpeechSchema.options];
 
-/** Linked lists of edges in one array of numbers. As objects, the edges would double the garbage collector's work. */
+/** Linked lists of edges in one array of numbers. The garbage collector need not copy or trace them. */
 export class EdgeTable {
   private readonly fields: number[] = [];
 

@@ -13,8 +13,8 @@ export interface Translation {
   partsOfSpeech: PartOfSpeechList;
   /** The summed weight of the edges that lead to it. */
   evidence: number;
-  /** Its index in the frequency table of its language. Set by `assignFrequencyRanks`. */
-  frequencyRank: number | null;
+  /** Set by `assignTranslationFrequencies`. Null for a word that its language's frequency table lacks. */
+  frequency: number | null;
   /** True for a dialect or offensive word, which is never offered. */
   isExcluded: boolean;
 }
@@ -56,7 +56,7 @@ export class TranslationTable {
       text,
       partsOfSpeech: EMPTY_LIST,
       evidence: 0,
-      frequencyRank: null,
+      frequency: null,
       isExcluded: false,
     };
     this.translations.push(translation);

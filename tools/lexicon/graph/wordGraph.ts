@@ -12,6 +12,7 @@ export interface Word {
   pronunciation: string | null;
   /** True when an own row attests the word as a lemma. */
   isOwn: boolean;
+  /** Identifies its list in the `EdgeTable`. */
   lastEdgeOffset: number;
   /** The summed weight of its edges. */
   evidence: number;

@@ -23,7 +23,7 @@ export function* generateRows(
     .concat(ownForms.filter(({ kind }) => kind !== 'aspects'));
   const paradigms = collectParadigms(graph, irregularRows);
   const paradigmsByRoot = indexByRoot(paradigms);
-  assignFrequencies(graph.vocabulary, paradigmsByRoot, readFrequencyTable(language));
+  assignFrequencies(graph, paradigmsByRoot, readFrequencyTable(language));
 
   yield* encodeMorphology(paradigmsByRoot);
   yield* encodeWords(graph, { paradigms, irregularRows, ownForms });

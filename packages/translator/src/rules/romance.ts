@@ -38,8 +38,12 @@ export const ITALIAN_RULES: RewriteRule[] = [
   defineRule(/(?<=.[lmnr])$/, 'e|o|no|a|i|lo'),
   defineRule(/(?<=..[ei])a(n|no)?$/, 'va$1', 'verb'),
   defineRule(/(?<=^[^aeiou]+)o/, 'uo'),
-  defineRule(/ï/, 'i'),
-  defineRule(/ü/, 'u'),
+  defineRule(/(?<=..t)a[dt]e$/, 'à', 'noun'),
+  // A dropped initial vowel (`’nferno`), and the marks of meter and stress (`avëa`, `sùbito`)
+  defineRule(/^(?=n[cdfgstv]|m[bp])/, 'i'),
+  ...Object.entries({ a: 'àä', e: 'èéë', i: 'ìï', o: 'òóö', u: 'ùü' }).map(([vowel, markedVowels]) =>
+    defineRule(new RegExp(`[${markedVowels}](?=.)`), vowel),
+  ),
   defineRule(/è$/, 'é'),
   // Adverbs, superlatives, number, gender and diminutives
   defineRule(/(?<=...)mente$/, '|e'),

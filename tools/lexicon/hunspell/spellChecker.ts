@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Language } from '@glosa/domain';
 import { loadModule } from 'hunspell-asm';
-import { getHunspellDirectory } from '../lexicon/hunspell/dictionary';
+import { getHunspellDirectory } from './dictionary';
 
 export type SpellChecker = (word: string) => boolean;
 
