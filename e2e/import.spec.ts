@@ -42,7 +42,7 @@ test('a duplicate opens the existing book', async ({ app, page }) => {
   await expect(getPageLine(app, 'handsome')).toBeVisible();
 });
 
-test('a book from another device asks for its file and then opens', async ({ app, page }) => {
+test('a book from another device asks for its file and then opens', async ({ app }) => {
   const file = 'She was handsome and clever.';
   await startWithLibrary(app, [{ title: 'Emma', format: 'txt', file }]);
   await expect(getShelfBook(app, 'Emma')).toContainText('On another device');
@@ -53,7 +53,7 @@ test('a book from another device asks for its file and then opens', async ({ app
   await expect(getPageLine(app, 'handsome')).toBeVisible();
 });
 
-test('a file opened with Glosa in the Reader is imported on the Bookshelf', async ({ app, page }) => {
+test('a file opened with Glosa in the Reader is imported on the Bookshelf', async ({ app }) => {
   await app.startSignedIn();
   await app.importFiles({ 'Emma.txt': 'She was handsome and clever.' });
   await app.openBook('Emma');
