@@ -42,7 +42,7 @@ export class Lexicon {
     };
   }
 
-  /** Yields every key that the stores of `source` can hold. An `entries` key can be null for some targets. */
+  /** Yields every key that the stores of `source` can hold. A headword can lack entries for some targets. */
   listKeys(source: Language, table: LexiconTable): Generator<string> {
     return this.file.listKeys(createStorageKey(table === 'entries' ? 'words' : table, source, ''));
   }
