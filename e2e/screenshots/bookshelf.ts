@@ -131,6 +131,22 @@ test('bookshelf import', async ({ app, page, captureScreenshot }) => {
   await captureScreenshot('bookshelf-import-progress');
 });
 
+test('bookshelf incomplete import', async ({ app, page, captureScreenshot }) => {
+  const chapters = [...CHAPTERS, { title: 'Chapter 56', html: null }, { title: 'Chapter 57', html: null }];
+  await app.startSignedIn();
+  await app.importFiles({ 'Emma.epub': await createEpub({ title: 'Emma', hasCover: false, chapters }) });
+  await page.getByText(app.getText('bookshelf.importing.incomplete', { count: 2 })).waitFor();
+  await captureScreenshot('bookshelf-incomplete');
+  await app.importFiles({
+    'Persuasion.epub': await createEpub({ title: 'Persuasion', hasCover: false, chapters }),
+    'Lalka.txt': 'W początkach roku 1878.',
+  });
+  await page.getByText(app.getText('bookshelf.summary.title')).waitFor();
+  await captureScreenshot('bookshelf-incomplete-summary');
+  await page.getByText(app.getText('bookshelf.summary.details')).tap();
+  await captureScreenshot('bookshelf-incomplete-details');
+});
+
 test('bookshelf shelf manager', async ({ app, page, captureScreenshot }) => {
   await startWithLibrary(app, REMOTE_BOOKS);
   await app.tapButton('bookshelf.shelves.manage');
