@@ -6,6 +6,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { pressButton } from '../../../test/pressButton';
 import { createTestSession, TEST_USER_ID } from '../../../test/testDependencies';
 import { AppearanceProvider } from '../../components/AppearanceProvider';
 import { SessionProvider } from '../../components/SessionProvider';
@@ -61,6 +62,11 @@ async function turnToSecondChapter(): Promise<void> {
     nativeEvent: { actionName: 'nextPage' },
   });
   await screen.findByRole('heading', { name: 'Two' });
+}
+
+async function openSearch(): Promise<void> {
+  await pressButton('More');
+  await pressButton('Search in book');
 }
 
 async function findLine(word: string) {
@@ -145,6 +151,18 @@ it('removes the underline of a saved word when the user turns it off', async () 
   fireEvent.press(await screen.findByRole('switch', { name: 'Underline saved words', checked: true }));
 
   await waitFor(() => expect(screen.queryByTestId('reader-underline', INCLUDE_HIDDEN)).toBeNull());
+});
+
+it('shows the last search results when the search is opened again', async () => {
+  (await importTestBook()).renderReader();
+  await openSearch();
+  fireEvent.changeText(await screen.findByPlaceholderText('Search in book'), 'gulls');
+  fireEvent.press(await screen.findByTestId('reader-excerpt'));
+  await screen.findByRole('heading', { name: 'Three' });
+
+  await openSearch();
+
+  expect(await screen.findByTestId('reader-excerpt')).toHaveTextContent(/Gulls slept/);
 });
 
 it('says that a book without its file is not on this device', async () => {

@@ -1,5 +1,5 @@
 import type { Book } from '@glosa/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ReaderAppearanceControls } from '../../../components/ReaderAppearanceControls';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { ContentsSheet } from './ContentsSheet';
@@ -11,6 +11,7 @@ import { PositionSheet } from './PositionSheet';
 import { SearchSheet } from './SearchSheet';
 import type { ReaderSheetProps, SheetRequest, ShowSheet } from './sheetRequest';
 import { TableSheet } from './TableSheet';
+import { useBookSearch } from './useBookSearch';
 
 interface ReaderSheetHostProps extends ReaderSheetProps {
   book: Book;
@@ -20,6 +21,9 @@ interface ReaderSheetHostProps extends ReaderSheetProps {
 
 /** Mounts only the sheet that was requested last. */
 export function ReaderSheetHost({ book, request, controller, onShowSheet }: ReaderSheetHostProps): ReactNode {
+  // The query and its results outlive their sheet, so that the user can return for the next result.
+  const [query, setQuery] = useState('');
+  const search = useBookSearch(query);
   const replaceSheet: ShowSheet = (nextRequest) => controller.closeSheetThen(() => onShowSheet(nextRequest));
   switch (request.type) {
     case 'appearance':
@@ -35,7 +39,7 @@ export function ReaderSheetHost({ book, request, controller, onShowSheet }: Read
     case 'position':
       return <PositionSheet controller={controller} />;
     case 'search':
-      return <SearchSheet controller={controller} />;
+      return <SearchSheet controller={controller} query={query} search={search} onChangeQuery={setQuery} />;
     case 'note':
       return (
         <NoteSheet

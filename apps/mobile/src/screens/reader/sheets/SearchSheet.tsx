@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { FlatList, Text, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { EmptyState } from '../../../components/EmptyState';
@@ -11,7 +11,7 @@ import { createStylesHook } from '../../../theme/useTheme';
 import { useReader } from '../readerContext';
 import { ExcerptRow } from './ExcerptRow';
 import type { ReaderSheetProps } from './sheetRequest';
-import { useBookSearch, type BookSearch } from './useBookSearch';
+import type { BookSearch } from './useBookSearch';
 
 const MAX_QUERY_LENGTH = 100;
 
@@ -64,13 +64,16 @@ function SearchResults({ search: { status, results }, onSelect }: SearchResultsP
   );
 }
 
-/** The query and its results outlive the sheet, so that the user can return for the next result. */
-export function SearchSheet({ controller }: ReaderSheetProps): ReactNode {
+interface SearchSheetProps extends ReaderSheetProps {
+  query: string;
+  search: BookSearch;
+  onChangeQuery: (query: string) => void;
+}
+
+export function SearchSheet({ controller, query, search, onChangeQuery }: SearchSheetProps): ReactNode {
   const styles = useStyles();
   const { getText } = useLocalization();
   const { readerStore, selectionStore } = useReader();
-  const [query, setQuery] = useState('');
-  const search = useBookSearch(query);
 
   function showResult(result: SearchResult): void {
     controller.closeSheet();
@@ -87,7 +90,7 @@ export function SearchSheet({ controller }: ReaderSheetProps): ReactNode {
           autoFocus={query === ''}
           maxLength={MAX_QUERY_LENGTH}
           value={query}
-          onChangeText={setQuery}
+          onChangeText={onChangeQuery}
         />
       </View>
       <SearchResults search={search} onSelect={showResult} />
