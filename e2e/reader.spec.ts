@@ -1,4 +1,10 @@
-import { closeSheet, dragSlider, findTouchPoint, waitForSheetToClose } from './test/controls';
+import {
+  closeSheet,
+  dragSlider,
+  findTouchPoint,
+  waitForSheetToClose,
+  waitUntilStable,
+} from './test/controls';
 import { fetchSyncedRecords } from './test/fetchSyncedRecords';
 import { expect, test } from './test/fixtures';
 import {
@@ -107,6 +113,24 @@ test('goes back after a jump with the slider', async ({ app, page }) => {
   await app.tapButton('reader.backTo', { percent: '0%' });
 
   await expect(page.getByTestId('reader-chapter')).toHaveText('I. The Harbour');
+});
+
+test('ignores a tap on the slider while its sheet slides in', async ({ app, page }) => {
+  await startReading(app);
+  const startTime = Date.now();
+  // The sheet's animation reads the clock, so a fixed time holds it just before its end.
+  await page.clock.setFixedTime(startTime);
+  await page.getByTestId('reader-footer').tap();
+  await waitUntilStable(page.getByRole('slider'));
+  await page.clock.setFixedTime(startTime + 210);
+  await expect(page.getByRole('slider')).toBeInViewport();
+
+  const { x, y } = await findTouchPoint(page.getByRole('slider'), 0.9);
+  await page.touchscreen.tap(x, y);
+
+  await page.clock.setSystemTime(startTime + 1000);
+  await closeSheet(app);
+  await expect(page.getByTestId('reader-percent')).toHaveText('0%');
 });
 
 test('returns to a bookmarked page', async ({ app, page }) => {

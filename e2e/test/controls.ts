@@ -30,6 +30,8 @@ export async function findTouchPoint(locator: Locator, widthRatio = 0.5): Promis
 
 export async function dragSlider(app: AppDriver, labelKey: MessageKey, ratio: number): Promise<void> {
   const slider = app.page.getByRole('slider', { name: app.getText(labelKey) });
+  // A sheet ignores touches until it is fully open.
+  await slider.click({ trial: true });
   await app.dragTouch(await findTouchPoint(slider, 0.3), await findTouchPoint(slider, ratio));
 }
 

@@ -32,8 +32,7 @@ export function Sheet({ controller, title, isFullHeight, isBackdropClear, childr
   const animationProps = useSheetAnimation();
   const { top, left, right } = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
-  // The touch that opens a sheet can also hit its backdrop, so the backdrop waits for the opening animation.
-  const [isBackdropEnabled, setIsBackdropEnabled] = useState(false);
+  const [isFullyOpen, setIsFullyOpen] = useState(false);
 
   const heading = title !== undefined && (
     <AppText role="heading" variant="subtitle" style={styles.title}>
@@ -51,8 +50,8 @@ export function Sheet({ controller, title, isFullHeight, isBackdropClear, childr
       customBackdrop={<View style={styles.backdrop} />}
       backdropOpacity={isBackdropClear ? 0 : BACKDROP_OPACITY}
       onBackButtonPress={closeSheet}
-      onModalShow={() => setIsBackdropEnabled(true)}
-      onModalWillHide={() => setIsBackdropEnabled(false)}
+      onModalShow={() => setIsFullyOpen(true)}
+      onModalWillHide={() => setIsFullyOpen(false)}
       {...{ [HIDDEN_EVENT_PROP]: handleHidden }}
       style={styles.modal}
     >
@@ -62,12 +61,7 @@ export function Sheet({ controller, title, isFullHeight, isBackdropClear, childr
           behavior="padding"
           style={[styles.container, { paddingTop: top + SPACING.xl, paddingLeft: left, paddingRight: right }]}
         >
-          <Pressable
-            aria-hidden
-            disabled={!isBackdropEnabled}
-            onPress={closeSheet}
-            style={StyleSheet.absoluteFill}
-          />
+          <Pressable aria-hidden onPress={closeSheet} style={StyleSheet.absoluteFill} />
           <SheetSurface draggableContent={heading} onClose={closeSheet} isFullHeight={isFullHeight}>
             {isFullHeight ? (
               children
@@ -82,6 +76,8 @@ export function Sheet({ controller, title, isFullHeight, isBackdropClear, childr
             )}
           </SheetSurface>
         </KeyboardAvoidingView>
+        {/* Blocks the second tap of a double tap, which would hit the backdrop or a control that slides by. */}
+        {!isFullyOpen && <View collapsable={false} style={StyleSheet.absoluteFill} />}
         {isVisible && <ToastView showsErrorsOnly />}
       </GestureHandlerRootView>
     </Modal>
