@@ -90,7 +90,7 @@ test('dictionary: review', async ({ app, captureScreenshot }) => {
   await app.tapButton('dictionary.review.reveal');
   await captureScreenshot('dictionary-review-back');
   await app.tapButton('dictionary.review.again');
-  await app.tapButton('dictionary.review.reveal');
+  await app.page.getByText(app.getText('dictionary.review.revealHint')).tap();
   await captureScreenshot('dictionary-review-long');
   await app.tapButton('dictionary.review.knewIt');
   await app.tapButton('dictionary.review.directions.wordToTranslation');

@@ -5,6 +5,9 @@ import type { Locator } from '@playwright/test';
 import type { AppDriver } from './appDriver';
 import { findTouchPoint } from './controls';
 
+/** The answer bar ignores a press that follows the previous one sooner. */
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
 /** Stores words on the server. Unless they have a `createdAt`, the Dictionary lists them in the given order. */
 async function seedWords(
   { api }: AppDriver,
@@ -51,5 +54,6 @@ export function getReviewCard({ page }: AppDriver): Locator {
 
 export async function answerCard(app: AppDriver, answer: 'again' | 'knewIt'): Promise<void> {
   await app.page.getByText(app.getText('dictionary.review.revealHint')).tap();
+  await app.page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
   await app.tapButton(`dictionary.review.${answer}`);
 }

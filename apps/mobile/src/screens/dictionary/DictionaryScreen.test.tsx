@@ -1,12 +1,14 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { createBookRecord } from '../../../test/bookImport';
 import {
   createDictionarySession,
   createDictionaryWord,
   type WordFields,
 } from '../../../test/dictionaryFixtures';
+import { pressButton } from '../../../test/pressButton';
 import { renderSignedInApp } from '../../../test/renderApp';
 
+const NOW = Date.now();
 const DELETED_BOOK = { ...createBookRecord('Emma'), deletedAt: 1 };
 
 async function renderDictionary(...words: WordFields[]): Promise<void> {
@@ -14,7 +16,7 @@ async function renderDictionary(...words: WordFields[]): Promise<void> {
     words.map((fields) => createDictionaryWord(fields)),
   );
   await tables.book.putRecords([DELETED_BOOK]);
-  await renderSignedInApp(dependencies);
+  await renderSignedInApp({ ...dependencies, getCurrentTime: () => NOW });
   fireEvent.press(screen.getByLabelText('Dictionary'));
   await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
 }
@@ -65,3 +67,13 @@ it.each(['Translation → word', 'Fill the gap'])(
     expect(card.queryByLabelText(/house/)).toBeNull();
   },
 );
+
+it('does not answer a card on a double tap on "Show answer"', async () => {
+  await renderDictionary({ text: 'house' });
+  fireEvent.press(await screen.findByLabelText('Review'));
+  await pressButton('Show answer');
+
+  await fireEventAsync.press(screen.getByLabelText('Knew it'));
+
+  expect(screen.getByText('1 of 1')).toBeOnTheScreen();
+});

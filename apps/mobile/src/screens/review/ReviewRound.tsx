@@ -1,9 +1,7 @@
 import type { ReviewAnswer, SavedWord } from '@glosa/domain';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { StackHeader } from '../../components/StackHeader';
@@ -13,44 +11,10 @@ import { useRecord } from '../../hooks/useRecords';
 import { useShowError } from '../../hooks/useToast';
 import { countRepeatedWords, createReviewStore } from '../../stores/reviewStore';
 import { SCREEN_PADDING, SPACING } from '../../theme/tokens';
+import { AnswerBar } from './AnswerBar';
 import { DirectionPicker } from './DirectionPicker';
 import { Flashcard } from './Flashcard';
 import { ReviewSummary } from './ReviewSummary';
-
-interface AnswerBarProps {
-  isRevealed: boolean;
-  onReveal: () => void;
-  onAnswer: (answer: ReviewAnswer) => void;
-}
-
-function AnswerBar({ isRevealed, onReveal, onAnswer }: AnswerBarProps): ReactNode {
-  const { getText } = useLocalization();
-  const { bottom } = useSafeAreaInsets();
-  return (
-    <View style={[styles.answerBar, { marginBottom: bottom }]}>
-      {isRevealed ? (
-        <>
-          <Button
-            variant="warningTonal"
-            icon="refresh"
-            label={getText('dictionary.review.again')}
-            onPress={() => onAnswer('again')}
-            style={styles.answerButton}
-          />
-          <Button
-            variant="success"
-            icon="checkmark"
-            label={getText('dictionary.review.knewIt')}
-            onPress={() => onAnswer('knewIt')}
-            style={styles.answerButton}
-          />
-        </>
-      ) : (
-        <Button label={getText('dictionary.review.reveal')} onPress={onReveal} style={styles.answerButton} />
-      )}
-    </View>
-  );
-}
 
 export function ReviewRound({ deck }: { deck: SavedWord[] }): ReactNode {
   const session = useSession();
@@ -107,6 +71,4 @@ export function ReviewRound({ deck }: { deck: SavedWord[] }): ReactNode {
 const styles = StyleSheet.create({
   progress: { marginHorizontal: SCREEN_PADDING, marginBottom: SPACING.xs },
   cardArea: { flex: 1, justifyContent: 'center', paddingHorizontal: SCREEN_PADDING },
-  answerBar: { flexDirection: 'row', gap: SPACING.md, padding: SCREEN_PADDING },
-  answerButton: { flex: 1, minHeight: 56, paddingHorizontal: SPACING.sm },
 });
