@@ -1,6 +1,6 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { expect, it } from 'vitest';
-import { createTestSource, openTestReader } from '../../test/readerFixtures';
+import { createLayoutOptions, createTestSource, openTestReader } from '../../test/readerFixtures';
 import type { SpeechOutcome } from '../services/dependencies';
 import { createReadAloudStore } from './readAloudStore';
 
@@ -67,6 +67,13 @@ it('goes back to the last sentence of the previous section', async () => {
   await endUtterance();
   player.getState().readPreviousSentence();
   expect(await getSpokenTexts()).toEqual(['One.', 'Two.', 'Three.', 'Two.']);
+});
+
+it('repeats no sentence when the layout changes', async () => {
+  const { reader, endUtterance, getSpokenTexts } = await startPlayer([['One.', 'Two.']]);
+  await endUtterance();
+  reader.actions.setLayoutOptions(createLayoutOptions({ height: 30 }));
+  expect(await getSpokenTexts()).toEqual(['One.', 'Two.']);
 });
 
 it('follows the user to another page', async () => {

@@ -2,6 +2,7 @@ import type { Section } from '@glosa/book-parser';
 import type { ReadingPosition } from '@glosa/domain';
 import { paginateSection, type LayoutOptions, type Page, type SectionLayout } from '@glosa/page-layout';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { MoveType } from '../services/reader/createPositionWriter';
 import type { OpenedBook } from '../services/reader/openBook';
 
 /** After this many turns the user is reading on, and the offer to go back is withdrawn. */
@@ -36,7 +37,7 @@ export interface ReaderActions {
   /** A jump to a link's target or a search result, which does not finish the book on its last page. */
   visitReference: (offset: number) => Promise<void>;
   returnFromJump: () => Promise<void>;
-  /** Brings the book offset into view as reading on does, without an offer to go back. */
+  /** Brings the book offset into view without an offer to go back, and keeps it there when the layout changes. */
   revealOffset: (offset: number) => Promise<void>;
   loadNeighbors: () => Promise<void>;
   setLayoutOptions: (options: LayoutOptions) => void;
@@ -51,7 +52,7 @@ export interface ReaderStoreOptions {
   layoutOptions: LayoutOptions;
   /** The reading position. If the book opens on another page, the store offers to go back to it. */
   storedOffset: number;
-  onPositionChange: (position: ReadingPosition) => void;
+  onPositionChange: (position: ReadingPosition, moveType: MoveType) => void;
   onPageTurn: () => void;
   /** Receives the failure of any action. The actions themselves never reject. */
   onError: (error: unknown) => void;
@@ -113,6 +114,8 @@ export function createReaderStore(options: ReaderStoreOptions): ReaderStore {
     returnOffset: resolveReturnOffset(initialPages.page, options.storedOffset),
   }));
   const { getState, setState } = store;
+  /** A book that opens away from its reading position keeps it, until the user jumps or is reading on. */
+  let isPreview = getState().returnOffset !== null;
 
   /** Actions run in order, so that a turn which waits for a section is not overtaken by the next one. */
   function enqueueTask(task: () => Promise<void>): Promise<void> {
@@ -120,9 +123,12 @@ export function createReaderStore(options: ReaderStoreOptions): ReaderStore {
     return lastTask;
   }
 
-  function reportPosition(canFinishBook: boolean): void {
-    const position = getPagePosition(getState().page, source.charCount);
-    options.onPositionChange({ ...position, isLastPage: position.isLastPage && canFinishBook });
+  function reportPosition(moveType: MoveType, canFinishBook: boolean): void {
+    const { page, returnOffset, isPastEnd } = getState();
+    if (moveType === 'jump' || returnOffset === null || isPastEnd) isPreview = false;
+    if (isPreview) return;
+    const position = getPagePosition(page, source.charCount);
+    options.onPositionChange({ ...position, isLastPage: position.isLastPage && canFinishBook }, moveType);
   }
 
   /** Returns false when there is no slot in that direction. */
@@ -136,7 +142,7 @@ export function createReaderStore(options: ReaderStoreOptions): ReaderStore {
     if (offset < 0) return false;
     if (offset >= source.charCount) setState({ isPastEnd: true });
     else showAdjacentPage(await source.loadSectionAt(offset), offset, isForward);
-    reportPosition(true);
+    reportPosition('turn', true);
     options.onPageTurn();
     return true;
   }
@@ -182,7 +188,7 @@ export function createReaderStore(options: ReaderStoreOptions): ReaderStore {
       slot: getVisibleSlot(getState()),
       isPastEnd: false,
     });
-    reportPosition(canFinishBook);
+    reportPosition('jump', canFinishBook);
   }
 
   /** Consecutive jumps keep the first one's origin, which is where the user was reading. */
@@ -199,10 +205,12 @@ export function createReaderStore(options: ReaderStoreOptions): ReaderStore {
   }
 
   async function revealOffset(offset: number): Promise<void> {
-    if (isOffsetOnPage(getState().page, offset)) return;
-    const nextPage = await loadPageAt(getState().page.end);
-    if (nextPage && isOffsetOnPage(nextPage, offset)) await turnPage(1);
-    else await showOffset(offset, getState().returnOffset, true);
+    if (!isOffsetOnPage(getState().page, offset)) {
+      const nextPage = await loadPageAt(getState().page.end);
+      if (nextPage && isOffsetOnPage(nextPage, offset)) await turnPage(1);
+      else await showOffset(offset, getState().returnOffset, true);
+    }
+    anchorOffset = offset;
   }
 
   async function loadNeighbors(): Promise<void> {

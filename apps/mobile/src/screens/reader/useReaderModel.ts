@@ -1,9 +1,9 @@
-import { formatLocator, moveBookPosition, resolveLocator, type Book } from '@glosa/domain';
+import { formatLocator, resolveLocator, type Book } from '@glosa/domain';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { useLocalization, useSession } from '../../hooks/contexts';
 import { useShowError, useShowToast } from '../../hooks/useToast';
+import { createPositionWriter } from '../../services/reader/createPositionWriter';
 import type { OpenedBook } from '../../services/reader/openBook';
-import { changeRecord } from '../../services/records/changeRecord';
 import { recordPageTurn } from '../../services/stats/recordActivity';
 import { createReadAloudStore } from '../../stores/readAloudStore';
 import { createReaderStore } from '../../stores/readerStore';
@@ -27,15 +27,14 @@ export function useReaderModel(
   function createModel(): ReaderModel {
     const { source } = openedBook;
     const localLocators = new Set([book.positionLocator]);
+    const writePosition = createPositionWriter(session, book.id);
     const readerStore = createReaderStore({
       openedBook,
       layoutOptions,
       storedOffset: resolveLocator(book.positionLocator, source.charCount),
-      onPositionChange(position) {
+      onPositionChange(position, moveType) {
         localLocators.add(formatLocator(position));
-        changeRecord(session, 'book', book.id, (currentBook, now) =>
-          moveBookPosition(currentBook, position, now),
-        ).catch(showError);
+        writePosition(position, moveType).catch(showError);
       },
       onPageTurn: () => void recordPageTurn(session).catch(showError),
       onError: onReadError,
