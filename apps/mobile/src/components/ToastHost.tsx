@@ -22,24 +22,26 @@ import { Touchable } from './Touchable';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 7000;
-/** Clears the tab bar and the Translation Sheet's button. */
+/** Clears the tab bar and the Reader's footer. */
 const BOTTOM_OFFSET = 76;
 
 /** A native modal covers the app's `ToastHost`, so a sheet renders this again with `showsErrorsOnly`. */
 export function ToastView({ showsErrorsOnly }: { showsErrorsOnly?: boolean }): ReactNode {
-  const { toast, hideToast } = useStore(useAppStores().toast);
+  const { toast, inlineSheetHeight, hideToast } = useStore(useAppStores().toast);
   const { bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
 
   if (!toast || (showsErrorsOnly && !toast.isError)) return null;
   const { message, isError, action } = toast;
+  const coveredHeight = Math.max(bottom + keyboardHeight, inlineSheetHeight);
   return (
     <ThemeContext value={DARK_THEME}>
       <View
+        testID="toast"
         style={[
           styles.container,
           action ? styles.interactive : styles.inert,
-          { bottom: bottom + Math.max(BOTTOM_OFFSET, keyboardHeight + SPACING.sm) },
+          { bottom: Math.max(bottom + BOTTOM_OFFSET, coveredHeight + SPACING.sm) },
         ]}
       >
         <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} style={styles.toast}>

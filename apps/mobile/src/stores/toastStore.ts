@@ -8,6 +8,8 @@ export interface Toast {
 
 export interface ToastState {
   toast: Toast | null;
+  /** The height of the visible `InlineSheet`, which a toast must not cover, or 0. */
+  inlineSheetHeight: number;
   showToast: (toast: Toast) => void;
   hideToast: () => void;
 }
@@ -15,6 +17,7 @@ export interface ToastState {
 export function createToastStore(): StoreApi<ToastState> {
   return createStore((setState) => ({
     toast: null,
+    inlineSheetHeight: 0,
     showToast: (toast) => setState({ toast }),
     hideToast: () => setState({ toast: null }),
   }));

@@ -1,7 +1,8 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppStores } from '../../hooks/contexts';
 import { SheetSurface } from './SheetSurface';
 import { useSheetAnimation } from './useSheetAnimation';
 
@@ -15,6 +16,14 @@ interface InlineSheetProps extends PropsWithChildren {
 export function InlineSheet({ isVisible, onClose, onHeightChange, children }: InlineSheetProps): ReactNode {
   const animationProps = useSheetAnimation();
   const { left, right } = useSafeAreaInsets();
+  const { toast } = useAppStores();
+  const [height, setHeight] = useState(0);
+
+  useEffect(() => {
+    if (!isVisible) return;
+    toast.setState({ inlineSheetHeight: height });
+    return () => toast.setState({ inlineSheetHeight: 0 });
+  }, [height, isVisible, toast]);
 
   // The newest back handler runs first, so subscribing on open precedes the navigator's.
   useEffect(() => {
@@ -37,7 +46,10 @@ export function InlineSheet({ isVisible, onClose, onHeightChange, children }: In
       <SheetSurface
         draggableContent={children}
         onClose={onClose}
-        onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+        onLayout={({ nativeEvent: { layout } }) => {
+          setHeight(layout.height);
+          onHeightChange(layout.height);
+        }}
       />
     </Modal>
   );

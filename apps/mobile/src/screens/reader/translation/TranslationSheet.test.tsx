@@ -154,6 +154,15 @@ it('says when the voice is missing', async () => {
   expect(await screen.findByText('Voice not installed for this language')).toBeOnTheScreen();
 });
 
+it('shows a toast above the sheet', async () => {
+  await (await renderSheet()).selectText('A [house].');
+  fireEvent(screen.getByTestId('translation-sheet'), 'layout', { nativeEvent: { layout: { height: 250 } } });
+
+  await pressButton('Pronounce “house”');
+
+  expect(await screen.findByTestId('toast')).toHaveStyle({ bottom: 258 });
+});
+
 it('says that Russian is not supported', async () => {
   await (await renderSheet('ru')).selectText('Мой [дом].');
 
