@@ -14,11 +14,17 @@ export interface AppStores {
 }
 
 export function createAppStores(dependencies: AppDependencies): AppStores {
+  const auth = createAuthStore(dependencies);
+  const toast = createToastStore();
+  // A toast can quote the previous user's data, and its action needs that user's session.
+  auth.subscribe(({ session }, previousState) => {
+    if (session !== previousState.session) toast.getState().hideToast();
+  });
   return {
-    auth: createAuthStore(dependencies),
+    auth,
     incomingFiles: createIncomingFilesStore(),
     preferences: createPreferencesStore(dependencies.keyValueStorage),
-    toast: createToastStore(),
+    toast,
   };
 }
 
