@@ -5,6 +5,16 @@ import { updateRecord } from '../records/updateRecord';
 import type { UserSession } from '../session/userSession';
 import { getPageBlockText } from './getPageBlockText';
 
+/** Omits headings where there is other text, because the list shows the chapter's title above the excerpt. */
+function createExcerpt({ blocks }: Page): string {
+  const bodyBlocks = blocks.filter(({ block }) => block.type !== 'heading');
+  return (bodyBlocks.length > 0 ? bodyBlocks : blocks)
+    .map(getPageBlockText)
+    .join(' ')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
 export function addBookmark(
   session: UserSession,
   bookId: string,
@@ -16,7 +26,7 @@ export function addBookmark(
     id: createId(),
     bookId,
     positionLocator: formatLocator({ offset: page.start, charCount }),
-    excerpt: page.blocks.map(getPageBlockText).join(' ').replace(/\s+/g, ' ').trim(),
+    excerpt: createExcerpt(page),
   };
   return updateRecord(session, 'bookmark', createBookmark(details, getCurrentTime()));
 }
