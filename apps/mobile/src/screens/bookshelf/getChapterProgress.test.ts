@@ -12,7 +12,7 @@ const MANIFEST = {
 };
 
 it.each([
-  ['', undefined, 2],
+  ['', undefined, 50],
   ['8000/50000', 'Chapter 1', 12],
   ['19990/50000', 'Chapter 1', 1],
   ['20000/50000', 'Chapter 2', 30],

@@ -5,6 +5,7 @@ import { findChapterIndex } from '../../services/reader/bookSource';
 export interface ChapterProgress {
   /** Undefined before the first contents entry. */
   chapterTitle: string | undefined;
+  /** To the end of the chapter, or to the end of the book without a `chapterTitle`. */
   remainingMinutes: number;
 }
 
@@ -12,9 +13,10 @@ export function getChapterProgress(manifest: BookManifest, positionLocator: stri
   const { toc, charCount } = manifest;
   const offset = resolveLocator(positionLocator, charCount);
   const chapterIndex = findChapterIndex(manifest, offset);
-  const chapterEndOffset = toc[chapterIndex + 1]?.offset ?? charCount;
+  const chapter = toc[chapterIndex];
+  const nextChapter = chapter && toc[chapterIndex + 1];
   return {
-    chapterTitle: toc[chapterIndex]?.title,
-    remainingMinutes: estimateReadingMinutes(chapterEndOffset - offset),
+    chapterTitle: chapter?.title,
+    remainingMinutes: estimateReadingMinutes((nextChapter?.offset ?? charCount) - offset),
   };
 }
