@@ -30,13 +30,15 @@ function calculateLineLength(fontSize: number, advance: number): number {
   return Math.floor(TEXT_WIDTH / (fontSize * advance));
 }
 
-/** An underscore separates words too, because a title can be a file name. */
+/** Also breaks at an underscore and after a hyphen, because a title can be a file name. */
 function wrapWords(text: string, maxLineLength: number): string[] {
   const lines: string[] = [];
   for (const word of text.match(/[^\s_]+/g) ?? []) {
-    const extendedLine = `${lines.at(-1)} ${word}`;
-    if (lines.length > 0 && extendedLine.length <= maxLineLength) lines[lines.length - 1] = extendedLine;
-    else lines.push(word);
+    for (const { 0: part, index } of word.matchAll(/-*[^-]+-*|-+/g)) {
+      const extendedLine = `${lines.at(-1)}${index === 0 ? ' ' : ''}${part}`;
+      if (lines.length > 0 && extendedLine.length <= maxLineLength) lines[lines.length - 1] = extendedLine;
+      else lines.push(part);
+    }
   }
   return lines;
 }

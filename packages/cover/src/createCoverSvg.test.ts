@@ -10,6 +10,13 @@ it.each(['Pride and Prejudice', 'Pride_and_Prejudice'])('wraps the title %s', (t
   expect(getLines(title)).toEqual(['Pride and', 'Prejudice']);
 });
 
+it.each([
+  ['pride-and-prejudice', ['pride-and-', 'prejudice']],
+  ['Moby-Dick', ['Moby-Dick']],
+])('wraps %s at a hyphen only where the line is full', (title, expectedLines) => {
+  expect(getLines(title)).toEqual(expectedLines);
+});
+
 it('sets the author in upper case', () => {
   expect(getLines('Emma', 'Jane Austen')).toEqual(['Emma', 'JANE AUSTEN']);
 });
