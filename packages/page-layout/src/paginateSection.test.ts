@@ -52,6 +52,11 @@ describe('paragraphs', () => {
     expect(getLines(page)[0].width).toBeLessThan(30);
   });
 
+  it('adds no hyphen to a web address', () => {
+    const [page] = layOutPages([createParagraph('It was a very long day at standardebooks.org')]);
+    expect(getLineTexts(page)).toEqual(['It was a very long day at', 'standardebooks.org']);
+  });
+
   it('breaks after a dash without adding a hyphen', () => {
     const [page] = layOutPages([createParagraph('She waited—nobody')], { width: 130, isJustified: false });
     expect(getLineTexts(page)).toEqual(['She waited—', 'nobody']);

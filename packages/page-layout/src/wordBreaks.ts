@@ -7,6 +7,8 @@ const MIN_HYPHENATED_LENGTH = 5;
 const LETTER_SEQUENCE = new RegExp(`[A-Za-zÀ-ÖØ-öø-žЀ-ґ]{${MIN_HYPHENATED_LENGTH},}`, 'g');
 /** Dashes or a slash inside a word, unless closing punctuation follows. */
 const INNER_DASHES = /[^-‐–—/“„«"‘(][-‐–—/]+(?=[^-‐–—/”’»"'),.;:!?\]\s])/g;
+/** An added hyphen would read as a part of the address. */
+const DOMAIN_NAME = /\w\.[a-z]{2}/;
 /** A combining mark, a joiner or the second half of a surrogate pair. */
 const CLUSTER_CONTINUATION = /\p{M}|\u200D|[\uDC00-\uDFFF]/u;
 
@@ -27,7 +29,7 @@ export function findDashBreaks(word: string): WordBreak[] {
 
 export function findHyphenationBreaks(word: string, hyphenateWord: Hyphenator): WordBreak[] {
   const breaks: WordBreak[] = [];
-  if (word.length < MIN_HYPHENATED_LENGTH) return breaks;
+  if (word.length < MIN_HYPHENATED_LENGTH || DOMAIN_NAME.test(word)) return breaks;
   for (const match of word.matchAll(LETTER_SEQUENCE)) {
     const maxLength = match.index + match[0].length - MIN_LETTERS_AFTER_HYPHEN;
     let length = match.index;
