@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
-  shrinkable: { flexShrink: 1 },
+  shrinkable: { maxWidth: '100%', flexShrink: 1 },
 });
