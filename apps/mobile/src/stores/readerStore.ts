@@ -114,8 +114,6 @@ export function createReaderStore(options: ReaderStoreOptions): ReaderStore {
     returnOffset: resolveReturnOffset(initialPages.page, options.storedOffset),
   }));
   const { getState, setState } = store;
-  /** A book that opens away from its reading position keeps it, until the user jumps or is reading on. */
-  let isPreview = getState().returnOffset !== null;
 
   /** Actions run in order, so that a turn which waits for a section is not overtaken by the next one. */
   function enqueueTask(task: () => Promise<void>): Promise<void> {
@@ -124,10 +122,7 @@ export function createReaderStore(options: ReaderStoreOptions): ReaderStore {
   }
 
   function reportPosition(moveType: MoveType, canFinishBook: boolean): void {
-    const { page, returnOffset, isPastEnd } = getState();
-    if (moveType === 'jump' || returnOffset === null || isPastEnd) isPreview = false;
-    if (isPreview) return;
-    const position = getPagePosition(page, source.charCount);
+    const position = getPagePosition(getState().page, source.charCount);
     options.onPositionChange({ ...position, isLastPage: position.isLastPage && canFinishBook }, moveType);
   }
 
