@@ -90,7 +90,7 @@ function drawForest(palette: Palette): string {
 
 function drawSkyline(palette: Palette): string {
   return (
-    drawDisc(140, 184, 18, palette.accent) +
+    drawDisc(128, 202, 32, palette.accent) +
     drawSilhouette(
       'M0 240h22v-18h24v-26l10 -26l10 26v40h26v-22h28v14h30v-20h26v24h24V300H0Z',
       palette,
