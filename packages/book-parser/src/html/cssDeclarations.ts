@@ -11,6 +11,8 @@ export interface Declarations {
 }
 
 const MIN_BOLD_WEIGHT = 600;
+/** Text for screen readers only is moved off screen by at least this much, in any unit: `left: -999em`. */
+const MAX_OFF_SCREEN_LEFT = -999;
 
 function parseDeclaration(property: string, value: string): Declarations {
   switch (property) {
@@ -25,6 +27,8 @@ function parseDeclaration(property: string, value: string): Declarations {
     case 'display':
       if (value === 'none') return { display: 'none' };
       return { display: value.startsWith('inline') ? 'inline' : 'block' };
+    case 'left':
+      return parseFloat(value) <= MAX_OFF_SCREEN_LEFT ? { display: 'none' } : {};
     case 'white-space':
       return { isPreformatted: value.startsWith('pre') };
     case 'list-style':

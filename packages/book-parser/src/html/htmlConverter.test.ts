@@ -31,6 +31,8 @@ describe('HTML text', () => {
     ],
     ['reads past a self-closing title or script', '<title/><script src="a.js"/><p>a</p>', 'a'],
     ['drops hidden elements', '<p>a<span style="display: none">b</span><span hidden="">c</span></p>', 'a'],
+    ['drops off-screen text', '<h1 style="position: absolute; left: -999em">b</h1><p>a</p>', 'a'],
+    ['keeps slightly shifted text', '<p style="position: relative; left: -1em">a</p>', 'a'],
     ['keeps words inside a page marker', '<p>a <span epub:type="pagebreak">word</span></p>', 'a word'],
     ['drops printed page numbers', '<p>a <span class="pagenum">[12]</span>b</p>', 'a b'],
   ])('%s', async (_behavior, html, expected) => {
