@@ -8,7 +8,9 @@ export default defineConfig({
   input: {
     main: 'src/main.ts',
     importCatalog: 'src/importCatalog.ts',
+    bundledCatalogProcess: 'src/bundledCatalogProcess.ts',
     dictionaryBuildProcess: 'src/dictionaryBuildProcess.ts',
+    translationWorker: 'src/translationWorker.ts',
   },
   platform: 'node',
   tsconfig: '../../tsconfig.json',

@@ -3,38 +3,23 @@ import { createOfflineStore, translateText } from '@glosa/translator';
 import { hash } from 'node:crypto';
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { z } from 'zod';
-import { startFakeApi } from '../fakeApi/startFakeApi';
-import { createApiClient, type ApiClient, type ApiResponse } from '../test/apiClient';
-import { createServerDependencies } from '../test/createServerDependencies';
-import { startServerProcess } from '../test/startServerProcess';
+import type { ApiClient, ApiResponse } from '../test/apiClient';
+import { startFakeContractApi } from '../test/apiImplementations';
+import { startTestServerProcess } from '../test/startServerProcess';
 
 /** Ukrainian has the fewest headwords, so its dictionaries are the quickest to build. */
 const PAIR: LanguagePair = { source: 'uk', target: 'en' };
 const BUILD_TIMEOUT_MS = 300_000;
 
-type RunningApi = ApiClient & { close: () => Promise<void> };
-
-async function startInMemoryApi(): Promise<RunningApi> {
-  const { url, close } = await startFakeApi({ onMessage: () => undefined });
-  return { ...createApiClient(url), close };
-}
-
-/** A process of its own, because the build process inherits its TypeScript loader. */
-async function startApiProcess(): Promise<RunningApi> {
-  const dependencies = await createServerDependencies();
-  const server = await startServerProcess(dependencies.environment);
-  return { ...server, close: () => server.close().then(dependencies.close) };
-}
-
 describe.each([
-  { name: 'fake', startApi: startInMemoryApi, texts: ['будинок'] },
+  { name: 'fake', startApi: startFakeContractApi, texts: ['будинок'] },
   {
     name: 'real',
-    startApi: startApiProcess,
+    startApi: startTestServerProcess,
     texts: ['будинок', 'мріями', 'ішов', 'сім’єю', 'тому що', 'темної ночі'],
   },
 ])('offline dictionaries of the $name API', ({ startApi, texts }) => {
-  let api: RunningApi;
+  let api: ApiClient & { close: () => Promise<void> };
   let token: string;
   let firstResponse: ApiResponse;
   let dictionary: OfflineDictionary;

@@ -11,7 +11,12 @@ export const CATALOG_DIRECTORY = join(GENERATED_DIRECTORY, 'catalog');
 export const LEXICON_LICENSES_DIRECTORY = fileURLToPath(
   new URL('../../../data/lexicon/licences', import.meta.url),
 );
-/** An entry point like main: `.ts` in the source, and `.js` in the bundle. */
-export const DICTIONARY_BUILD_PROCESS_PATH = fileURLToPath(
-  new URL(`dictionaryBuildProcess${extname(import.meta.url)}`, import.meta.url),
-);
+
+/** An entry point is `.ts` in the source, and `.js` in the bundle. */
+function resolveEntryPoint(name: string): string {
+  return fileURLToPath(new URL(name + extname(import.meta.url), import.meta.url));
+}
+
+export const BUNDLED_CATALOG_PROCESS_PATH = resolveEntryPoint('bundledCatalogProcess');
+export const DICTIONARY_BUILD_PROCESS_PATH = resolveEntryPoint('dictionaryBuildProcess');
+export const TRANSLATION_WORKER_PATH = resolveEntryPoint('translationWorker');

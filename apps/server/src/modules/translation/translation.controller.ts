@@ -1,10 +1,5 @@
-import {
-  translateRequestSchema,
-  translateResponseSchema,
-  type TranslateRequest,
-  type TranslateResponse,
-} from '@glosa/domain';
-import { Body, Controller, HttpCode, HttpStatus, Post } from '@nestjs/common';
+import { translateRequestSchema, translateResponseSchema, type TranslateRequest } from '@glosa/domain';
+import { Body, Controller, Header, HttpCode, HttpStatus, Post } from '@nestjs/common';
 import { ApiBearerAuth, ApiOkResponse } from '@nestjs/swagger';
 import { TranslationService } from './translation.service';
 
@@ -15,8 +10,9 @@ export class TranslationController {
 
   @Post()
   @HttpCode(HttpStatus.OK)
+  @Header('Content-Type', 'application/json; charset=utf-8')
   @ApiOkResponse({ standardSchema: translateResponseSchema })
-  translateText(@Body({ schema: translateRequestSchema }) request: TranslateRequest): TranslateResponse {
+  translateText(@Body({ schema: translateRequestSchema }) request: TranslateRequest): Promise<string> {
     return this.translation.translateText(request);
   }
 }

@@ -1,13 +1,13 @@
-import { startTestServer, type TestServer } from '@glosa/dev/test/startTestServer';
+import { startTestServerProcess, type ServerProcess } from '@glosa/dev/test/startServerProcess';
 import { beforeAll, expect, it } from 'vitest';
 
 const VALID_REQUEST = { text: 'house', source: 'en', target: 'pl' };
 
-let server: TestServer;
+let server: ServerProcess;
 let token: string;
 
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startTestServerProcess();
   ({ token } = await server.createAccount());
   return server.close;
 });
