@@ -1,13 +1,9 @@
 import { translateResponseSchema } from '@glosa/domain';
 import { beforeAll, describe, expect, it } from 'vitest';
 import type { ApiResponse } from '../test/apiClient';
-import { startFakeContractApi } from '../test/apiImplementations';
-import { startTestServerProcess } from '../test/startServerProcess';
+import { TRANSLATING_API_IMPLEMENTATIONS } from '../test/apiImplementations';
 
-describe.each([
-  { name: 'fake', startApi: startFakeContractApi },
-  { name: 'real', startApi: startTestServerProcess },
-])('POST /translate of the $name API', ({ startApi }) => {
+describe.each(TRANSLATING_API_IMPLEMENTATIONS)('POST /translate of the $name API', ({ startApi }) => {
   let translateText: (text: string, target?: string) => Promise<ApiResponse>;
 
   beforeAll(async () => {

@@ -14,7 +14,7 @@ import {
 import { readBundledFiles } from '@glosa/server/modules/catalog/import/loadBundledCatalog';
 import { beforeAll, describe, expect, it } from 'vitest';
 import type { z } from 'zod';
-import { API_IMPLEMENTATIONS, type ContractApi } from '../test/apiImplementations';
+import { TRANSLATING_API_IMPLEMENTATIONS, type ContractApi } from '../test/apiImplementations';
 import { DEMO_BOOKS } from './demoLibrary';
 import { DEMO_ACCOUNT, seedDemoAccount } from './seedDemoAccount';
 
@@ -22,7 +22,7 @@ function isDemoBook({ fileName }: BookFile): boolean {
   return DEMO_BOOKS.some(({ query }) => fileName.includes(query.toLowerCase().replaceAll(' ', '-')));
 }
 
-describe.each(API_IMPLEMENTATIONS)('the demo account of the $name API', ({ startApi }) => {
+describe.each(TRANSLATING_API_IMPLEMENTATIONS)('the demo account of the $name API', ({ startApi }) => {
   let api: ContractApi;
   let token: string;
 

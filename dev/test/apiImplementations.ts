@@ -4,6 +4,7 @@ import { importEdition } from '@glosa/server/modules/catalog/import/importEditio
 import { startFakeApi } from '../fakeApi/startFakeApi';
 import { Mailbox } from '../fakeSmtp/mailbox';
 import { createApiClient, type ApiClient } from './apiClient';
+import { startTestServerProcess } from './startServerProcess';
 import { startTestServer } from './startTestServer';
 
 export interface ContractApi extends ApiClient {
@@ -12,7 +13,7 @@ export interface ContractApi extends ApiClient {
   close: () => Promise<void>;
 }
 
-export async function startFakeContractApi(): Promise<ContractApi> {
+async function startFakeContractApi(): Promise<ContractApi> {
   const mailbox = new Mailbox();
   const fakeApi = await startFakeApi({ onMessage: mailbox.addMessage });
   return { ...fakeApi, ...createApiClient(fakeApi.url), mailbox };
@@ -24,8 +25,29 @@ async function startRealContractApi(): Promise<ContractApi> {
   return { ...server, importEdition: (file) => importEdition(database, file, 'operator') };
 }
 
+async function startContractApiProcess(): Promise<ContractApi> {
+  const server = await startTestServerProcess();
+  const database = new DatabaseService(server.databaseUrl);
+  return {
+    ...server,
+    importEdition: (file) => importEdition(database, file, 'operator'),
+    close: () => database.onApplicationShutdown().then(server.close),
+  };
+}
+
+interface ApiImplementation {
+  name: string;
+  startApi: () => Promise<ContractApi>;
+}
+
 /** The contract tests run against each of these. */
-export const API_IMPLEMENTATIONS: { name: string; startApi: () => Promise<ContractApi> }[] = [
+export const API_IMPLEMENTATIONS: ApiImplementation[] = [
   { name: 'fake', startApi: startFakeContractApi },
   { name: 'real', startApi: startRealContractApi },
+];
+
+/** For the tests that translate. The real API runs in a process of its own, which is slower to start. */
+export const TRANSLATING_API_IMPLEMENTATIONS: ApiImplementation[] = [
+  { name: 'fake', startApi: startFakeContractApi },
+  { name: 'real', startApi: startContractApiProcess },
 ];

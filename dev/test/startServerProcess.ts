@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { ROOT_DIRECTORY, SERVER_ARGUMENTS } from '../paths';
 import { createApiClient, type ApiClient } from './apiClient';
-import { createServerDependencies } from './createServerDependencies';
+import { createServerDependencies, type ServerDependencies } from './createServerDependencies';
 
 const LISTENING_URL_PATTERN = /"message":"Server listening".*"url":"([^"]+)"/;
 
@@ -56,8 +56,8 @@ export async function startServerProcess(
  * Starts the real API on a temporary database that `close` drops. Tests that translate or build a dictionary need
  * this instead of `startTestServer`, because the worker thread and the build process inherit its TypeScript loader.
  */
-export async function startTestServerProcess(): Promise<ServerProcess> {
+export async function startTestServerProcess(): Promise<ServerProcess & ServerDependencies> {
   const dependencies = await createServerDependencies();
   const server = await startServerProcess(dependencies.environment);
-  return { ...server, close: () => server.close().then(dependencies.close) };
+  return { ...dependencies, ...server, close: () => server.close().then(dependencies.close) };
 }
