@@ -13,7 +13,7 @@ export interface ContractApi extends ApiClient {
   close: () => Promise<void>;
 }
 
-async function startFakeContractApi(): Promise<ContractApi> {
+export async function startFakeContractApi(): Promise<ContractApi> {
   const mailbox = new Mailbox();
   const fakeApi = await startFakeApi({ onMessage: mailbox.addMessage });
   return { ...fakeApi, ...createApiClient(fakeApi.url), mailbox };
